@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { isLocalDate, isLocalTime, isTimestamp } from '../domain/dates.ts';
+
+export const DEFAULT_PAGE_SIZE = 200;
+export const MAX_PAGE_SIZE = 1_000;
+
+// PostgreSQL stores neither a NUL character nor an unpaired surrogate.
+const UNSTORABLE_PATTERN = /[\0\p{Surrogate}]/u;
+
+/** Any string that reaches SQL. */
+export const textSchema = z.string().refine((text) => !UNSTORABLE_PATTERN.test(text));
+
+export const idSchema = z.guid().toLowerCase();
+
+export const localDateSchema = z.string().refine(isLocalDate).meta({ format: 'date' });
+
+export const localTimeSchema = z.string().refine(isLocalTime).meta({ example: '08:00' });
+
+export const timestampSchema = z.string().refine(isTimestamp).meta({ format: 'date-time' });
+
+export const limitSchema = z.coerce
+  .number()
+  .int()
+  .min(1)
+  .max(MAX_PAGE_SIZE)
+  .default(DEFAULT_PAGE_SIZE);
+
+/** A request field that may be omitted or `null`; both parse to `null`. */
+export function optionalAsNull<T extends z.ZodType>(schema: T): z.ZodDefault<z.ZodNullable<T>> {
+  return schema.nullable().default(null);
+}

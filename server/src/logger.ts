@@ -1,0 +1,30 @@
+import { pino, type DestinationStream, type Logger } from 'pino';
+
+export type { Logger };
+
+interface SerializedError {
+  type: string;
+  code?: unknown;
+  frames?: string[];
+  cause?: SerializedError;
+}
+
+/** Omits the message and other properties: pg and nodemailer put row values and addresses there. */
+function serializeError(error: unknown): SerializedError {
+  if (!(error instanceof Error)) return { type: typeof error };
+  const messageLineCount = error.message.split('\n').length;
+  return {
+    type: error.constructor.name,
+    code: 'code' in error ? error.code : undefined,
+    frames: error.stack
+      ?.split('\n')
+      .slice(messageLineCount)
+      .map((frame) => frame.trim()),
+    cause: error.cause === undefined ? undefined : serializeError(error.cause),
+  };
+}
+
+/** Log a failure as `logger.error({ error }, 'Message')`. */
+export function createLogger(level: string, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { error: serializeError } }, destination);
+}

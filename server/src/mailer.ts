@@ -1,0 +1,31 @@
+import { createTransport } from 'nodemailer';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  /** Resolves when the SMTP server has accepted `mail`. */
+  send(mail: Mail): Promise<void>;
+}
+
+// Below the app's 15-second timeout, so that the user sees the 503 and not an offline banner.
+const SMTP_TIMEOUT_MS = 8_000;
+
+export function createMailer(smtpUrl: string, from: string): Mailer {
+  const transport = createTransport({
+    url: smtpUrl,
+    dnsTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return {
+    async send({ to, subject, text }) {
+      // A string would be parsed as an address list; an object is exactly one recipient.
+      await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+    },
+  };
+}

@@ -1,0 +1,4 @@
+import { healthRoutes } from './health/routes.ts';
+import type { Route } from './http/route.ts';
+
+export const routes: readonly Route[] = [...healthRoutes];

@@ -1,0 +1,63 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { getOnlyRow, withDatabase } from '../src/db/database.ts';
+import { migrateDatabase } from '../src/db/migrate.ts';
+import { OperatorError } from '../src/operatorError.ts';
+
+export interface TemporaryDatabase {
+  url: string;
+  drop(): Promise<void>;
+}
+
+/** `DATABASE_URL`, or the local Unix socket as the current user. */
+export function getAdminDatabaseUrl(): string {
+  if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
+  const hasDebianSocket = existsSync('/var/run/postgresql/.s.PGSQL.5432');
+  return `postgresql:///postgres?host=${hasDebianSocket ? '/var/run/postgresql' : '/tmp'}`;
+}
+
+/** The URL of the database `name` on the server of `getAdminDatabaseUrl`. */
+export function getDatabaseUrl(name: string): string {
+  // `new URL` rejects a user without a host, which is valid for a Unix socket.
+  return getAdminDatabaseUrl().replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
+}
+
+/** Throws an `OperatorError` with the fix unless the role can connect and create databases. */
+export async function assertCanCreateDatabases(): Promise<void> {
+  const rows = await withDatabase(getAdminDatabaseUrl(), (database) =>
+    database.query<{ role: string; isAllowed: boolean }>(
+      `SELECT rolname AS role, rolcreatedb OR rolsuper AS "isAllowed"
+       FROM pg_roles WHERE rolname = current_user`,
+    ),
+  );
+  const { role, isAllowed } = getOnlyRow(rows);
+  if (isAllowed) return;
+  throw new OperatorError(
+    `The role ${role} may not create databases. Run: sudo -u postgres psql -c 'ALTER ROLE "${role}" CREATEDB'`,
+  );
+}
+
+async function runAdminStatement(sql: string): Promise<void> {
+  await withDatabase(getAdminDatabaseUrl(), (database) => database.query(sql));
+}
+
+export async function createEmptyDatabase(): Promise<TemporaryDatabase> {
+  const name = `ayumi_test_${randomBytes(6).toString('hex')}`;
+  await runAdminStatement(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
+  return {
+    url: getDatabaseUrl(name),
+    drop: () => runAdminStatement(`DROP DATABASE ${name} WITH (FORCE)`),
+  };
+}
+
+/** A new database with every migration applied. */
+export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+  const database = await createEmptyDatabase();
+  try {
+    await migrateDatabase(database.url);
+    return database;
+  } catch (error) {
+    await database.drop();
+    throw error;
+  }
+}

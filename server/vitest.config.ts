@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{src,test}/**/*.test.ts'],
+    globalSetup: 'test/globalSetup.ts',
+    // Neither UTC nor the +09:00 of the fixtures, so a dependency on the process's zone fails.
+    env: { TZ: 'America/Los_Angeles' },
+    testTimeout: 30_000,
+    hookTimeout: 60_000,
+  },
+});
