@@ -47,7 +47,9 @@ export interface ClinicalRecordByKind {
   'care-wishes': CareWish;
 }
 
-export type ClinicalKind = keyof ClinicalRecordByKind;
+export const CLINICAL_KINDS = ['tests', 'prescriptions', 'care-wishes'] as const;
+
+export type ClinicalKind = (typeof CLINICAL_KINDS)[number];
 
 export type Comparator = '<' | '<=' | '>=' | '>';
 

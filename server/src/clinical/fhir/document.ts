@@ -1,0 +1,118 @@
+import { parse } from 'lossless-json';
+import type { z } from 'zod';
+import { OperatorError } from '../../operatorError.ts';
+import { bundleSchema, resourceSchema, type Reference } from './schemas.ts';
+
+const MAX_NESTING_DEPTH = 8;
+
+export interface ResourceNode {
+  resourceType: string;
+  id: string | undefined;
+  /** The path from the root, such as `Bundle.entry[3].resource`. */
+  location: string;
+  /** The references by which other entries name this one. A contained resource has none. */
+  addresses: string[];
+  container: ResourceNode | null;
+  contained: ResourceNode[];
+  json: unknown;
+}
+
+export interface FhirDocument {
+  /** The root, the Bundle entries and the contained resources, in the order of the file. */
+  nodes: ResourceNode[];
+  nodeByAddress: Map<string, ResourceNode>;
+}
+
+/** The elements of `node` that `schema` describes. Throws with the path of an invalid one. */
+export function readElements<Schema extends z.ZodType>(
+  node: Pick<ResourceNode, 'json' | 'location'>,
+  schema: Schema,
+): z.infer<Schema> {
+  const result = schema.safeParse(node.json);
+  if (result.success) return result.data;
+  const { path = [], message } = result.error.issues[0] ?? {};
+  const elementPath = path.map((key) => (typeof key === 'number' ? `[${key}]` : `.${String(key)}`));
+  throw new OperatorError(`${node.location}${elementPath.join('')}: ${message}.`);
+}
+
+interface NodePosition {
+  location: string;
+  depth: number;
+  fullUrl?: string | undefined;
+  container?: ResourceNode;
+}
+
+function listNodes(json: unknown, position: NodePosition): ResourceNode[] {
+  const { depth, fullUrl, container = null } = position;
+  if (depth > MAX_NESTING_DEPTH) {
+    throw new OperatorError(`Resources are nested deeper than ${MAX_NESTING_DEPTH} levels.`);
+  }
+  const { resourceType, id, contained } = readElements({ json, ...position }, resourceSchema);
+  const location = depth === 0 ? resourceType : position.location;
+  const addresses = container ? [] : [fullUrl, id && `${resourceType}/${id}`];
+  const node: ResourceNode = {
+    resourceType,
+    id,
+    location,
+    addresses: addresses.filter((address) => address !== undefined),
+    container,
+    contained: [],
+    json,
+  };
+  node.contained = contained.flatMap((resource, index) =>
+    listNodes(resource, {
+      location: `${location}.contained[${index}]`,
+      depth: depth + 1,
+      container: node,
+    }),
+  );
+  const entries = resourceType === 'Bundle' ? readElements(node, bundleSchema).entry : [];
+  const entryNodes = entries.flatMap((entry, index) =>
+    entry.resource === undefined
+      ? []
+      : listNodes(entry.resource, {
+          location: `${location}.entry[${index}].resource`,
+          depth: depth + 1,
+          fullUrl: entry.fullUrl,
+        }),
+  );
+  return [node, ...node.contained, ...entryNodes];
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return parse(text);
+  } catch (error) {
+    if (error instanceof RangeError) throw new OperatorError('The JSON is nested too deeply.');
+    if (!(error instanceof SyntaxError)) throw error;
+    throw new OperatorError(`The file is not valid JSON: ${error.message}.`);
+  }
+}
+
+export function parseDocument(text: string): FhirDocument {
+  const nodes = listNodes(parseJson(text), { location: 'root', depth: 0 });
+  const nodeByAddress = new Map(
+    nodes.flatMap((node) => node.addresses.map((address) => [address, node] as const)),
+  );
+  return { nodes, nodeByAddress };
+}
+
+/** `Type/id` of a relative, absolute or versioned reference; any other reference unchanged. */
+export function toRelativeAddress(reference: string): string {
+  return /(?:^|\/)([A-Z][A-Za-z]+\/[^/]+)(?:\/_history\/[^/]+)?$/.exec(reference)?.[1] ?? reference;
+}
+
+/** The resource in this file that `reference`, written in `source`, names. Nothing is fetched. */
+export function resolveReference(
+  document: FhirDocument,
+  source: ResourceNode,
+  reference: Reference | undefined,
+): ResourceNode | undefined {
+  const address = reference?.reference;
+  if (address === undefined) return undefined;
+  if (address.startsWith('#')) {
+    return (source.container ?? source).contained.find((node) => `#${node.id}` === address);
+  }
+  const { nodeByAddress } = document;
+  return nodeByAddress.get(address) ?? nodeByAddress.get(toRelativeAddress(address));
+}
