@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Pressable } from 'react-native';
+
+import type { ColorToken } from '../themes/palettes';
+import { useTheme } from '../themes/ThemeProvider';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+
+const VARIANTS = {
+  primary: { background: 'bg-accent', foreground: 'onAccent' },
+  /** On a card. */
+  tinted: { background: 'bg-accentTint', foreground: 'accent' },
+  /** On the screen background. */
+  surface: { background: 'bg-surface', foreground: 'accent' },
+  danger: { background: 'bg-dangerTint', foreground: 'danger' },
+  plain: { background: 'bg-transparent', foreground: 'accent' },
+} satisfies Record<string, { background: string; foreground: ColorToken }>;
+
+export type ButtonVariant = keyof typeof VARIANTS;
+
+export interface ButtonProps {
+  label: string;
+  onPress(): void;
+  /** For screen readers, when `label` alone does not say what the button acts on. */
+  accessibilityLabel?: string;
+  variant?: ButtonVariant;
+  icon?: IconComponent;
+  /** The taller main action of a screen. */
+  isLarge?: boolean;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+  /** Layout classes, such as `flex-1`. */
+  className?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  accessibilityLabel = label,
+  variant = 'primary',
+  icon,
+  isLarge = false,
+  isDisabled = false,
+  isBusy = false,
+  className = '',
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const { background, foreground } = VARIANTS[variant];
+  const height = isLarge ? 'min-h-14' : 'min-h-[52px]';
+  const opacity = isDisabled ? 'opacity-50' : '';
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={onPress}
+      className={`flex-row items-center justify-center gap-2 rounded-control px-4 py-2 active:opacity-70 ${height} ${background} ${opacity} ${className}`}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {!isBusy && icon && <Icon icon={icon} color={foreground} />}
+      <Text
+        variant={isLarge ? 'heading' : 'body'}
+        weight="medium"
+        color={foreground}
+        className="shrink text-center"
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+interface IconButtonProps {
+  icon: IconComponent;
+  label: string;
+  onPress(): void;
+  variant?: ButtonVariant;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'surface',
+  isDisabled = false,
+}: IconButtonProps): ReactElement {
+  const { background, foreground } = VARIANTS[variant];
+  const isNeutral = variant === 'surface' || variant === 'plain';
+  const opacity = isDisabled ? 'opacity-30' : '';
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      className={`size-touch items-center justify-center rounded-full active:opacity-70 ${background} ${opacity}`}
+    >
+      <Icon icon={icon} color={isNeutral ? 'text' : foreground} size={24} />
+    </Pressable>
+  );
+}

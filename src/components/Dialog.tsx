@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ThemeVariables } from '../themes/ThemeProvider';
+import { Text } from './Text';
+
+interface DialogProps {
+  title: string;
+  /** Android's back button calls it. */
+  onDismiss(): void;
+  children: ReactNode;
+}
+
+/** Visible while mounted. */
+export function Dialog({ title, onDismiss, children }: DialogProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <ThemeVariables>
+        <View
+          className="flex-1 items-center justify-center bg-scrim px-5"
+          style={{ paddingTop: insets.top + 10, paddingBottom: insets.bottom + 10 }}
+        >
+          <View className="max-h-full w-full max-w-md overflow-hidden rounded-3xl bg-surface">
+            <ScrollView contentContainerClassName="gap-3 p-5" keyboardShouldPersistTaps="handled">
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {children}
+            </ScrollView>
+          </View>
+        </View>
+      </ThemeVariables>
+    </Modal>
+  );
+}

@@ -1,0 +1,39 @@
+export interface Scale {
+  min: number;
+  max: number;
+  ticks: number[];
+}
+
+const MAX_INTERVAL_COUNT = 4;
+const STEP_FACTORS = [1, 2, 2.5, 5, 10];
+
+function roundToPrecision(value: number): number {
+  return Number(value.toPrecision(12));
+}
+
+/** A range with round ticks that contains all `values`. It never has zero height. */
+export function createScale(values: readonly number[], minStep = 0): Scale {
+  const low = values.length > 0 ? Math.min(...values) : 0;
+  const high = values.length > 0 ? Math.max(...values) : 0;
+  const span = high - low || Math.abs(high) / 10 || 1;
+  const roughStep = Math.max(span / MAX_INTERVAL_COUNT, minStep);
+  const magnitude = 10 ** Math.floor(Math.log10(roughStep));
+  const factor = STEP_FACTORS.find((candidate) => candidate * magnitude >= roughStep) ?? 10;
+  const step = factor * magnitude;
+  const isFlat = low === high;
+  const firstIndex = Math.floor(roundToPrecision(low / step)) - (isFlat && low !== 0 ? 1 : 0);
+  const lastIndex = Math.ceil(roundToPrecision(high / step)) + (isFlat ? 1 : 0);
+  const ticks = Array.from({ length: lastIndex - firstIndex + 1 }, (_, index) =>
+    roundToPrecision((firstIndex + index) * step),
+  );
+  return {
+    min: roundToPrecision(firstIndex * step),
+    max: roundToPrecision(lastIndex * step),
+    ticks,
+  };
+}
+
+/** The position of `value` from 0 (`min`) to 1 (`max`); the middle when they are equal. */
+export function getFraction(value: number, range: { min: number; max: number }): number {
+  return range.max === range.min ? 0.5 : (value - range.min) / (range.max - range.min);
+}

@@ -1,0 +1,37 @@
+import { createInstance, type i18n as I18n } from 'i18next';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { I18nextProvider, useTranslation } from 'react-i18next';
+
+import { usePreferences } from '../hooks/usePreferences';
+import { useServices } from '../hooks/useServices';
+import { resources, type Language } from './resources';
+
+function isLanguage(code: string): code is Language {
+  return code in resources;
+}
+
+function createI18n(language: Language): I18n {
+  const i18n = createInstance();
+  void i18n.init({
+    resources,
+    lng: language,
+    defaultNS: 'common',
+    initAsync: false,
+    // React renders text, not HTML.
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}
+
+export function useLanguage(): Language {
+  return useTranslation().i18n.language === 'ja' ? 'ja' : 'en';
+}
+
+export function LanguageProvider({ children }: { children: ReactNode }): ReactElement {
+  const { locale } = useServices();
+  const setting = usePreferences().preferences.language;
+  const language =
+    setting === 'system' ? (locale.getLanguageCodes().find(isLanguage) ?? 'en') : setting;
+  const i18n = useMemo(() => createI18n(language), [language]);
+  return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
+}

@@ -1,0 +1,3 @@
+export function RestoringScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ClinicalScreen(): null {
+  return null;
+}

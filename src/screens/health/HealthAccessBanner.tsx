@@ -1,0 +1,3 @@
+export function HealthAccessBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HealthSyncChip(): null {
+  return null;
+}

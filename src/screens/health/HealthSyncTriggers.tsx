@@ -1,0 +1,3 @@
+export function HealthSyncTriggers(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReminderTriggers(): null {
+  return null;
+}

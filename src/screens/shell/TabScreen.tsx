@@ -1,0 +1,101 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  FlatList,
+  RefreshControl,
+  ScrollView,
+  View,
+  type FlatListProps,
+  type RefreshControlProps,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ScreenGradient } from '../../components/Gradient';
+import { useSession } from '../../hooks/useSession';
+import { getTabBarOverlap } from '../../navigation/TabBar';
+import { useTheme } from '../../themes/ThemeProvider';
+import { TabHeader } from './TabHeader';
+
+const SCREEN_MARGIN = 14;
+
+/** The gradient and the profile header of a tab. Its content is a `TabScroll` or a `TabList`. */
+export function TabScreen({ children }: { children: ReactNode }): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View className="flex-1">
+      <ScreenGradient />
+      <View className="w-full max-w-2xl flex-1 self-center" style={{ paddingTop: top }}>
+        <TabHeader />
+        {children}
+      </View>
+    </View>
+  );
+}
+
+interface RefreshProps {
+  /** What a pull does besides exchanging records with the server. It must not reject. */
+  onPull?(): Promise<unknown>;
+}
+
+function useRefreshControl(onPull: RefreshProps['onPull']): ReactElement<RefreshControlProps> {
+  const { colors } = useTheme();
+  const { sync } = useSession();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshContent(): Promise<void> {
+    setIsRefreshing(true);
+    await Promise.all([sync.syncNow(), onPull?.()]);
+    setIsRefreshing(false);
+  }
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={() => void refreshContent()}
+      tintColor={colors.text}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
+}
+
+function useContentStyle(): ViewStyle {
+  const { bottom } = useSafeAreaInsets();
+  return {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: getTabBarOverlap(bottom) + SCREEN_MARGIN,
+  };
+}
+
+export function TabScroll({
+  onPull,
+  children,
+}: RefreshProps & { children: ReactNode }): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
+  return (
+    <ScrollView
+      ref={scrollRef}
+      refreshControl={useRefreshControl(onPull)}
+      contentContainerStyle={useContentStyle()}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View className="gap-gap">{children}</View>
+    </ScrollView>
+  );
+}
+
+/** Items set their own vertical spacing. */
+export function TabList<T>({ onPull, ...list }: RefreshProps & FlatListProps<T>): ReactElement {
+  const listRef = useRef<FlatList<T>>(null);
+  useScrollToTop(listRef);
+  return (
+    <FlatList
+      ref={listRef}
+      refreshControl={useRefreshControl(onPull)}
+      contentContainerStyle={useContentStyle()}
+      {...list}
+    />
+  );
+}
