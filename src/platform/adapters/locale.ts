@@ -1,0 +1,7 @@
+import { getLocales } from 'react-native-localize';
+
+import type { Locale } from '../services';
+
+export const locale: Locale = {
+  getLanguageCodes: () => getLocales().map(({ languageCode }) => languageCode),
+};
