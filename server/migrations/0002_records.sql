@@ -51,6 +51,8 @@ CREATE TABLE vitals (
 );
 CREATE INDEX vitals_timeline ON vitals (account_id, profile_id, measured_instant, id);
 CREATE INDEX vitals_changes ON vitals (account_id, change_sequence);
+CREATE INDEX vitals_point_days ON vitals (account_id, profile_id, local_date)
+  WHERE type IN ('steps', 'bpSys_bpDia');
 CREATE UNIQUE INDEX vitals_external_id ON vitals (account_id, profile_id, type, external_id)
   WHERE external_id IS NOT NULL;
 
@@ -71,7 +73,7 @@ CREATE TABLE medications (
   PRIMARY KEY (account_id, id),
   FOREIGN KEY (account_id, profile_id) REFERENCES profiles ON DELETE CASCADE
 );
-CREATE INDEX medications_profile ON medications (account_id, profile_id, id);
+CREATE INDEX medications_profile ON medications (account_id, profile_id, start_date, id);
 CREATE INDEX medications_changes ON medications (account_id, change_sequence);
 
 CREATE TABLE dose_logs (
@@ -110,6 +112,7 @@ CREATE TABLE meals (
   FOREIGN KEY (account_id, profile_id) REFERENCES profiles ON DELETE CASCADE
 );
 CREATE INDEX meals_timeline ON meals (account_id, profile_id, eaten_instant, id);
+CREATE INDEX meals_point_days ON meals (account_id, profile_id, local_date);
 CREATE INDEX meals_changes ON meals (account_id, change_sequence);
 
 CREATE TABLE checks (

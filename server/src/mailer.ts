@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import parseAddresses from 'nodemailer/lib/addressparser';
 
 export interface Mail {
   to: string;
@@ -7,6 +8,8 @@ export interface Mail {
 }
 
 export interface Mailer {
+  /** The sender's address without its display name. */
+  senderAddress: string;
   /** Resolves when the SMTP server has accepted `mail`. */
   send(mail: Mail): Promise<void>;
 }
@@ -23,6 +26,7 @@ export function createMailer(smtpUrl: string, from: string): Mailer {
     socketTimeout: SMTP_TIMEOUT_MS,
   });
   return {
+    senderAddress: parseAddresses(from, { flatten: true })[0]?.address ?? from,
     async send({ to, subject, text }) {
       // A string would be parsed as an address list; an object is exactly one recipient.
       await transport.sendMail({ from, to: { name: '', address: to }, subject, text });

@@ -1,0 +1,38 @@
+import type { Queryable } from '../db/database.ts';
+import type { Dependencies } from '../dependencies.ts';
+import { deleteCounters } from '../rateLimits.ts';
+import { deleteAccountRow, findAccountEmail, upsertAccount } from './accountRepository.ts';
+import { deleteCode } from './codeRepository.ts';
+import type { Keys } from './keys.ts';
+import { startSession, type TokenPair } from './sessions.ts';
+import { consumeCode } from './signInCodes.ts';
+
+export function signIn(
+  dependencies: Dependencies,
+  { email, code, consentVersion }: { email: string; code: string; consentVersion: string | null },
+): Promise<TokenPair> {
+  return consumeCode(dependencies, { email, code, purpose: 'signIn' }, async (transaction) => {
+    const accountId = await upsertAccount(transaction, email, consentVersion);
+    return startSession(transaction, dependencies.keys, accountId);
+  });
+}
+
+/** Erases every row of the account with the normalized address `email`, if one exists. */
+export async function deleteAccountByEmail(
+  transaction: Queryable,
+  keys: Keys,
+  email: string,
+): Promise<void> {
+  const emailHash = keys.hashValue(email);
+  // The code is locked before the account, as in a sign-in, so that the two cannot deadlock.
+  await deleteCode(transaction, emailHash);
+  const accountId = await deleteAccountRow(transaction, email);
+  if (accountId !== undefined) await deleteCounters(transaction, [accountId, emailHash]);
+}
+
+export function deleteAccount({ database, keys }: Dependencies, accountId: string): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const email = await findAccountEmail(transaction, accountId);
+    if (email !== undefined) await deleteAccountByEmail(transaction, keys, email);
+  });
+}

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import type { IssueCode } from '../domain/issues.ts';
+import { normalizeEmail, normalizeSignInCode } from '../domain/signIn.ts';
+import { optionalAsNull, textSchema } from '../http/schemas.ts';
+import { LANGUAGES } from './codeMail.ts';
+
+const MAX_CONSENT_VERSION_LENGTH = 100;
+
+function createNormalizingSchema(
+  normalize: (text: string) => string | null,
+  code: IssueCode,
+): z.ZodType<string, string> {
+  return z.string().transform((text, context) => {
+    const normalized = normalize(text);
+    if (normalized !== null) return normalized;
+    context.addIssue({ code: 'custom', params: { code } });
+    return z.NEVER;
+  });
+}
+
+export const emailSchema = createNormalizingSchema(normalizeEmail, 'invalidEmail');
+
+export const codeSchema = createNormalizingSchema(normalizeSignInCode, 'invalidCode');
+
+export const codeRequestSchema = z
+  .object({ email: emailSchema, language: z.enum(LANGUAGES).nullish() })
+  .meta({ id: 'CodeRequest' });
+
+export const codeVerificationSchema = z
+  .object({
+    email: emailSchema,
+    code: codeSchema,
+    consentVersion: optionalAsNull(textSchema.max(MAX_CONSENT_VERSION_LENGTH)),
+  })
+  .meta({ id: 'CodeVerification' });
+
+export const refreshRequestSchema = z.object({ refreshToken: z.string() });
+
+export const tokenPairSchema = z
+  .object({ accessToken: z.string(), refreshToken: z.string() })
+  .meta({ id: 'TokenPair' });
+
+export const mailSenderSchema = z.object({ address: z.string() });

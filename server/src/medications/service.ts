@@ -1,0 +1,37 @@
+import { updateDoseAwards } from '../dose-logs/doseAwards.ts';
+import { listDoseAwardDates } from '../dose-logs/repository.ts';
+import type { Medication } from '../domain/records.ts';
+import { loadProfileLookup } from '../profiles/lookup.ts';
+import type { ResourceDefinition } from '../records/resourceDefinition.ts';
+import { getChangedRange } from './changedRange.ts';
+import { deleteMedicationRow, findMedicationRows, upsertMedicationRows } from './repository.ts';
+import type { MedicationInput } from './schema.ts';
+
+export const medicationResource: ResourceDefinition<MedicationInput, Medication> = {
+  name: 'medications',
+  immutableFields: ['profileId'],
+  isDeletionFinal: true,
+  getProfileId: (medication) => medication.profileId,
+  findRows: findMedicationRows,
+  upsertRows: upsertMedicationRows,
+  deleteRecord: deleteMedicationRow,
+
+  async loadWriteRules(transaction, accountId, inputs) {
+    const profiles = await loadProfileLookup(transaction, accountId, inputs);
+    return {
+      createRecord(input, version) {
+        profiles.assertExists(input.profileId);
+        return { ...input, ...version };
+      },
+    };
+  },
+
+  async updatePoints(transaction, accountId, profileId, changes) {
+    const ranges = changes.map(getChangedRange).filter((range) => range !== null);
+    const bounds = ranges.flatMap(({ from, to }) => [from, to]).sort();
+    const [from, to] = [bounds.at(0), bounds.at(-1)];
+    if (from === undefined || to === undefined) return;
+    const dates = await listDoseAwardDates(transaction, accountId, profileId, from, to);
+    if (dates.length > 0) await updateDoseAwards(transaction, accountId, profileId, dates);
+  },
+};

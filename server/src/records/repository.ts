@@ -1,0 +1,82 @@
+import type { Queryable } from '../db/database.ts';
+import type { Resource, Timestamp } from '../domain/records.ts';
+import type { FeedColumns } from './resourceDefinition.ts';
+
+export interface Tombstone extends FeedColumns {
+  id: string;
+  profileId: string | null;
+  deletedAt: Timestamp;
+}
+
+/**
+ * Reserves `count` change sequence numbers and returns the first, or `undefined` if the account no
+ * longer exists. The row lock lasts until commit, so an account's changes become visible in
+ * sequence order and a cursor never skips one.
+ */
+export async function lockAccount(
+  transaction: Queryable,
+  accountId: string,
+  count: number,
+): Promise<number | undefined> {
+  const [account] = await transaction.query<{ firstSequence: number }>(
+    `UPDATE accounts SET change_sequence = change_sequence + $2 WHERE id = $1
+     RETURNING change_sequence - $2 + 1 AS "firstSequence"`,
+    [accountId, count],
+  );
+  return account?.firstSequence;
+}
+
+export function findTombstones(
+  database: Queryable,
+  accountId: string,
+  resource: Resource,
+  ids: string[],
+): Promise<Tombstone[]> {
+  return database.query(
+    `SELECT id, profile_id AS "profileId", deleted_at AS "deletedAt", dates,
+            change_sequence AS "changeSequence"
+     FROM tombstones WHERE account_id = $1 AND resource = $2 AND id = ANY($3)`,
+    [accountId, resource, ids],
+  );
+}
+
+export async function upsertTombstones(
+  transaction: Queryable,
+  accountId: string,
+  resource: Resource,
+  tombstones: Tombstone[],
+): Promise<void> {
+  await transaction.query(
+    `INSERT INTO tombstones (account_id, resource, id, profile_id, deleted_at, dates, change_sequence)
+     SELECT $1, $2, id, "profileId", "deletedAt", dates, "changeSequence"
+     FROM json_to_recordset($3) AS input (
+       id uuid, "profileId" uuid, "deletedAt" text, dates date[], "changeSequence" bigint)
+     ON CONFLICT (account_id, resource, id) DO UPDATE SET
+       profile_id = excluded.profile_id, deleted_at = excluded.deleted_at, dates = excluded.dates,
+       change_sequence = excluded.change_sequence`,
+    [accountId, resource, JSON.stringify(tombstones)],
+  );
+}
+
+export async function deleteTombstones(
+  transaction: Queryable,
+  accountId: string,
+  resource: Resource,
+  ids: string[],
+): Promise<void> {
+  await transaction.query(
+    'DELETE FROM tombstones WHERE account_id = $1 AND resource = $2 AND id = ANY($3)',
+    [accountId, resource, ids],
+  );
+}
+
+export async function deleteProfileTombstones(
+  transaction: Queryable,
+  accountId: string,
+  profileId: string,
+): Promise<void> {
+  await transaction.query('DELETE FROM tombstones WHERE account_id = $1 AND profile_id = $2', [
+    accountId,
+    profileId,
+  ]);
+}

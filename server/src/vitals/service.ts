@@ -1,0 +1,100 @@
+import { groupBy, listUnique } from '../collections.ts';
+import type { Queryable } from '../db/database.ts';
+import { getLocalDate } from '../domain/dates.ts';
+import { calculateVitalAwards } from '../domain/points.ts';
+import type { LocalDate, PointReason, Vital } from '../domain/records.ts';
+import { VITAL_UNITS } from '../domain/vitals.ts';
+import { createValidationError, HttpError } from '../http/httpError.ts';
+import { replaceAwards } from '../points/repository.ts';
+import { loadProfileLookup } from '../profiles/lookup.ts';
+import { listChangedRecords, type ResourceDefinition } from '../records/resourceDefinition.ts';
+import {
+  deleteVitalRow,
+  findVitalRows,
+  findVitalsByExternalKey,
+  listPointVitals,
+  upsertVitalRows,
+  type ExternalKey,
+} from './repository.ts';
+import type { VitalInput } from './schema.ts';
+
+const REASONS: PointReason[] = ['steps5000', 'steps8000', 'bpMeasured'];
+
+function getDate({ measuredAt }: Pick<Vital, 'measuredAt'>): LocalDate {
+  return getLocalDate(measuredAt);
+}
+
+function canEarnPoints({ type }: Vital): boolean {
+  return type === 'steps' || type === 'bpSys_bpDia';
+}
+
+function formatExternalKey({ profileId, type, externalId }: ExternalKey): string {
+  return `${profileId}/${type}/${externalId}`;
+}
+
+async function loadIdsByExternalKey(
+  transaction: Queryable,
+  accountId: string,
+  inputs: VitalInput[],
+): Promise<Map<string, string>> {
+  const keys = inputs.filter(({ externalId }) => externalId);
+  const vitals = keys.length > 0 ? await findVitalsByExternalKey(transaction, accountId, keys) : [];
+  return new Map(vitals.map((vital) => [formatExternalKey(vital), vital.id]));
+}
+
+export const vitalResource: ResourceDefinition<VitalInput, Vital> = {
+  name: 'vitals',
+  immutableFields: ['profileId', 'type', 'source'],
+  isDeletionFinal: false,
+  getProfileId: (vital) => vital.profileId,
+  getDate,
+  findRows: findVitalRows,
+  upsertRows: upsertVitalRows,
+  deleteRecord: deleteVitalRow,
+
+  async loadWriteRules(transaction, accountId, inputs) {
+    const [profiles, idsByExternalKey] = await Promise.all([
+      loadProfileLookup(transaction, accountId, inputs),
+      loadIdsByExternalKey(transaction, accountId, inputs),
+    ]);
+    return {
+      createRecord(input, { id, updatedAt }) {
+        profiles.assertExists(input.profileId);
+        return {
+          id,
+          profileId: input.profileId,
+          type: input.type,
+          value1: input.value1,
+          value2: input.value2,
+          unit: VITAL_UNITS[input.type],
+          measuredAt: input.measuredAt,
+          source: input.source ?? 'manual',
+          externalId: input.externalId || null,
+          note: input.note,
+          updatedAt,
+        };
+      },
+      acceptRecord(vital) {
+        if (vital.source === 'healthStore' && !profiles.isSelf(vital.profileId)) {
+          throw createValidationError([{ field: 'source', code: 'invalid' }]);
+        }
+        if (vital.externalId === null) return;
+        const key = formatExternalKey(vital);
+        if ((idsByExternalKey.get(key) ?? vital.id) !== vital.id) {
+          throw new HttpError(409, 'Another vital of this profile and type has this externalId');
+        }
+        idsByExternalKey.set(key, vital.id);
+      },
+    };
+  },
+
+  async updatePoints(transaction, accountId, profileId, changes) {
+    const dates = listUnique(listChangedRecords(changes).filter(canEarnPoints).map(getDate));
+    if (dates.length === 0) return;
+    const vitals = await listPointVitals(transaction, accountId, profileId, dates);
+    const awards = [...groupBy(vitals, getDate)].flatMap(([date, dayVitals]) =>
+      calculateVitalAwards(date, dayVitals),
+    );
+    await replaceAwards(transaction, accountId, { profileId, dates, reasons: REASONS }, awards);
+  },
+};
