@@ -3,7 +3,7 @@ import 'react-native-get-random-values';
 import 'intl-pluralrules';
 import './global.css';
 
-import { useState } from 'react';
+import { createElement, useState } from 'react';
 import { AppRegistry } from 'react-native';
 
 import { name as appName } from './app.json';
@@ -14,7 +14,7 @@ import { createNativeServices } from './src/platform/nativeServices';
 /** MainActivity.kt and AppDelegate.swift pass `apiBaseUrl`, which is set when the app is built. */
 function Root({ apiBaseUrl }) {
   const [services] = useState(() => createNativeServices(apiBaseUrl));
-  return <App services={services} />;
+  return createElement(App, { services });
 }
 
 registerNotificationHandlers();

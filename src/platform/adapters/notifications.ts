@@ -13,6 +13,7 @@ import notifee, {
   type NotificationSettings,
 } from 'react-native-notify-kit';
 
+import { createMutex } from '../../lib/storage/mutex';
 import type { LocalNotification, NotificationPermission, Notifications } from '../services';
 
 const CHANNEL_ID = 'medication-reminders';
@@ -77,13 +78,8 @@ async function scheduleNotification(notification: LocalNotification): Promise<vo
 }
 
 export function createNotifications(): Notifications {
-  let lastUpdate = Promise.resolve();
-
-  /** Runs updates in order, so that a sign-out cannot be overtaken by an earlier rebuild. */
-  function enqueueUpdate(update: () => Promise<void>): Promise<void> {
-    lastUpdate = lastUpdate.then(update, update);
-    return lastUpdate;
-  }
+  // Updates run in order, so an unfinished rebuild cannot schedule reminders after a sign-out.
+  const runExclusively = createMutex();
 
   return {
     getPermission: async () => toPermission(await notifee.getNotificationSettings()),
@@ -93,7 +89,7 @@ export function createNotifications(): Notifications {
       return settings.android.alarm !== AndroidNotificationSetting.DISABLED;
     },
     replaceScheduled: (notifications, channelName) =>
-      enqueueUpdate(async () => {
+      runExclusively(async () => {
         await notifee.createChannel({
           id: CHANNEL_ID,
           name: channelName,
@@ -103,7 +99,7 @@ export function createNotifications(): Notifications {
         await notifee.cancelTriggerNotifications();
         for (const notification of notifications) await scheduleNotification(notification);
       }),
-    cancelAll: () => enqueueUpdate(() => notifee.cancelAllNotifications()),
+    cancelAll: () => runExclusively(() => notifee.cancelAllNotifications()),
     subscribeToTaps(listener) {
       tapListeners.add(listener);
       void notifee.getInitialNotification().then((initial) => {

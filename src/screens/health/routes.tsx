@@ -1,15 +1,19 @@
-import { Stack } from '../../navigation/stack';
+import { FORM_OPTIONS, Stack } from '../../navigation/stack';
+import { HealthIntroductionScreen } from './HealthIntroductionScreen';
+import { HealthSettingsScreen } from './HealthSettingsScreen';
 
 export type HealthRouteParams = {
   HealthIntroduction: undefined;
   HealthSettings: undefined;
 };
 
-const Placeholder = (): null => null;
-
 export const healthRoutes = (
   <>
-    <Stack.Screen name="HealthIntroduction" component={Placeholder} />
-    <Stack.Screen name="HealthSettings" component={Placeholder} />
+    <Stack.Screen
+      name="HealthIntroduction"
+      component={HealthIntroductionScreen}
+      options={FORM_OPTIONS}
+    />
+    <Stack.Screen name="HealthSettings" component={HealthSettingsScreen} />
   </>
 );

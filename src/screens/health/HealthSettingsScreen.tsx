@@ -1,0 +1,78 @@
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { useConfirm } from '../../components/ConfirmProvider';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { useShowError } from '../../hooks/useFeedback';
+import { useHealthSync, useHealthSyncStatus } from '../../hooks/useHealthSync';
+import { useSelfProfile } from '../../hooks/useProfiles';
+import { getHealthCondition } from '../../lib/health/status';
+import type { ScreenProps } from '../../navigation/stack';
+import { ConnectionCard } from './ConnectionCard';
+import { HealthNotice } from './HealthNotice';
+import { InstallButton, OpenSettingsButton } from './SystemButtons';
+import { TypeOutcomeList } from './TypeOutcomeList';
+import { useStoreName } from './useHealthLabels';
+
+export function HealthSettingsScreen({ navigation }: ScreenProps<'HealthSettings'>): ReactElement {
+  const { t } = useTranslation('health');
+  const { name } = useSelfProfile();
+  const healthSync = useHealthSync();
+  const status = useHealthSyncStatus();
+  const store = useStoreName();
+  const confirm = useConfirm();
+  const showError = useShowError();
+  const condition = getHealthCondition(status);
+  const isLinked = status.link !== null;
+  const isAvailable = status.availability === 'available';
+
+  async function confirmAndDisconnect(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('settings.disconnectTitle', { store }),
+      message: t('settings.disconnectMessage'),
+      confirmLabel: t('actions.disconnect'),
+      cancelLabel: t('settings.stayConnected'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await healthSync.disconnect().catch(showError);
+  }
+
+  return (
+    <Screen title={store} profileName={name}>
+      {condition === 'disconnected' && (
+        <EmptyState
+          icon={HeartPulse}
+          title={t('status.disconnected')}
+          message={t('settings.disconnectedDetail')}
+        >
+          <Button
+            label={t('actions.requestAccess')}
+            onPress={() => navigation.navigate('HealthIntroduction')}
+          />
+          {isAvailable && <OpenSettingsButton variant="tinted" />}
+        </EmptyState>
+      )}
+      {condition !== 'disconnected' && condition !== 'connected' && (
+        <HealthNotice condition={condition}>
+          {condition === 'updateRequired' && <InstallButton />}
+        </HealthNotice>
+      )}
+      {isLinked && isAvailable && (
+        <>
+          <ConnectionCard status={status} />
+          <TypeOutcomeList outcomes={status.outcomes} />
+        </>
+      )}
+      {isLinked && (
+        <Button
+          variant="danger"
+          label={t('actions.disconnect')}
+          onPress={() => void confirmAndDisconnect()}
+        />
+      )}
+    </Screen>
+  );
+}
