@@ -1,0 +1,45 @@
+import type { AxiosInstance } from 'axios';
+
+export interface Tokens {
+  accessToken: string;
+  refreshToken: string;
+}
+
+export interface CodeRequest {
+  email: string;
+  language: 'ja' | 'en';
+}
+
+export interface CodeVerification {
+  email: string;
+  code: string;
+  consentVersion?: string;
+}
+
+export async function requestCode(client: AxiosInstance, body: CodeRequest): Promise<void> {
+  await client.post('/auth/request-code', body);
+}
+
+export async function getMailSender(client: AxiosInstance): Promise<string> {
+  return (await client.get<{ address: string }>('/auth/mail-sender')).data.address;
+}
+
+export async function verifyCode(client: AxiosInstance, body: CodeVerification): Promise<Tokens> {
+  return (await client.post<Tokens>('/auth/verify-code', body)).data;
+}
+
+export async function refreshTokens(client: AxiosInstance, refreshToken: string): Promise<Tokens> {
+  return (await client.post<Tokens>('/auth/refresh', { refreshToken })).data;
+}
+
+export async function signOut(client: AxiosInstance): Promise<void> {
+  await client.post('/auth/sign-out');
+}
+
+export async function signOutOthers(client: AxiosInstance): Promise<void> {
+  await client.post('/auth/sign-out-others');
+}
+
+export async function deleteAccount(client: AxiosInstance): Promise<void> {
+  await client.delete('/account');
+}

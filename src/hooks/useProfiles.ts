@@ -1,0 +1,54 @@
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { z } from 'zod';
+
+import type { Profile } from '../../server/src/domain/records';
+import { saveProfile, type SaveProfileOutcome } from '../lib/session/profileWrites';
+import type { RecordSave } from '../lib/storage/localWrites';
+import type { DocumentKey } from '../lib/storage/types';
+import { useDocument, useWriteDocument } from './useDocument';
+import { useSession } from './useSession';
+import { useStoreQuery } from './useStoreQuery';
+
+export const ACTIVE_PROFILE_ID_KEY: DocumentKey<string> = {
+  name: 'active-profile-id',
+  profileId: null,
+  schema: z.string(),
+};
+
+export function useProfiles(): UseQueryResult<Profile[]> {
+  return useStoreQuery({
+    key: ['profiles'],
+    profileId: null,
+    topics: ['profiles'],
+    read: (store) => store.listProfiles(),
+  });
+}
+
+/** Only for components that are mounted while `useAccountSetup` is `ready`. */
+export function useSelfProfile(): Profile {
+  const selfProfile = useProfiles().data?.find((profile) => profile.isSelf);
+  if (!selfProfile) throw new Error('useSelfProfile was called before the account setup is ready');
+  return selfProfile;
+}
+
+/** The selected profile, or the self profile if that one is deleted. */
+export function useActiveProfile(): Profile {
+  const selfProfile = useSelfProfile();
+  const activeId = useDocument(ACTIVE_PROFILE_ID_KEY).data;
+  return useProfiles().data?.find((profile) => profile.id === activeId) ?? selfProfile;
+}
+
+export function useSetActiveProfile(): UseMutationResult<void, Error, string | null> {
+  return useWriteDocument(ACTIVE_PROFILE_ID_KEY);
+}
+
+export function useSaveProfile(): UseMutationResult<
+  SaveProfileOutcome,
+  Error,
+  RecordSave<'profiles'>
+> {
+  const session = useSession();
+  return useMutation({
+    mutationFn: ({ draft, previous }) => saveProfile(session, draft, previous),
+  });
+}

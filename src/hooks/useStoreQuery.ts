@@ -1,0 +1,73 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { LocalDate } from '../../server/src/domain/records';
+import type { Store } from '../lib/storage/store';
+import type { Page } from '../lib/storage/types';
+import type { StoreDependency } from './queryClient';
+import { useSession } from './useSession';
+
+interface StoreQueryOptions<T> extends StoreDependency {
+  /** A name, and every value other than `profileId` on which `read` depends. */
+  key: readonly unknown[];
+  read(store: Store): Promise<T>;
+  enabled?: boolean;
+  /** Shows the previous key's data while the new key loads, but never another profile's. */
+  keepPreviousData?: boolean;
+}
+
+interface StorePagesOptions<T> extends StoreDependency {
+  key: readonly unknown[];
+  readPage(store: Store, cursor: LocalDate | null): Promise<Page<T>>;
+}
+
+/** Reads from the device store, and again whenever one of `topics` changes for `profileId`. */
+export function useStoreQuery<T>(options: StoreQueryOptions<T>): UseQueryResult<T> {
+  const { key, read, enabled, topics, profileId, documentName } = options;
+  const { store } = useSession();
+  return useQuery({
+    queryKey: [profileId, ...key],
+    queryFn: () => read(store),
+    meta: { dependency: { topics, profileId, documentName } },
+    staleTime: Infinity,
+    enabled,
+    placeholderData: options.keepPreviousData
+      ? (data, query) => (query?.queryKey[0] === profileId ? keepPreviousData(data) : undefined)
+      : undefined,
+  });
+}
+
+function flattenPages<T>({ pages }: InfiniteData<Page<T>>): T[] {
+  return pages.flatMap((page) => page.items);
+}
+
+/** Like `useStoreQuery`, for a newest-first list. `data` holds the items of all loaded pages. */
+export function useStorePages<T>(options: StorePagesOptions<T>): UseInfiniteQueryResult<T[]> {
+  const { key, readPage, topics, profileId } = options;
+  const { store } = useSession();
+  return useInfiniteQuery({
+    queryKey: [profileId, ...key],
+    queryFn: ({ pageParam }) => readPage(store, pageParam),
+    initialPageParam: null as LocalDate | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+    meta: { dependency: { topics, profileId } },
+    staleTime: Infinity,
+  });
+}
+
+/** Writes to the device store, which invalidates the affected queries and starts a sync. */
+export function useStoreMutation<T, Variables = void>(
+  write: (store: Store, variables: Variables) => Promise<T>,
+): UseMutationResult<T, Error, Variables> {
+  const { store } = useSession();
+  return useMutation({ mutationFn: (variables) => write(store, variables) });
+}

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+
+import type { Tokens } from '../../api/auth';
+import { getAccountId, type TokenStorage } from '../../api/tokenManager';
+import type { Keychain, KeyValueStorage, Services } from '../../platform/services';
+import { StoreError } from '../storage/errors';
+import { parseJson } from '../storage/parseJson';
+
+const ACCOUNT_RECORD_KEY = 'session';
+
+const accountRecordSchema = z.object({
+  accountId: z.string(),
+  email: z.string(),
+  /** The server has ended the session. The account's data waits for the next sign-in. */
+  isExpired: z.boolean(),
+});
+
+const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+
+/**
+ * Names the account whose data is on the device. It is outside the keychain, so that a launch does
+ * not depend on a keychain read, and so that its absence reveals a reinstallation on iOS.
+ */
+export type AccountRecord = z.infer<typeof accountRecordSchema>;
+
+export async function readAccountRecord(storage: KeyValueStorage): Promise<AccountRecord | null> {
+  const entries = await storage.getMany([ACCOUNT_RECORD_KEY]);
+  return parseJson(entries[ACCOUNT_RECORD_KEY] ?? null, accountRecordSchema);
+}
+
+export async function writeAccountRecord(
+  storage: KeyValueStorage,
+  record: AccountRecord,
+): Promise<void> {
+  try {
+    await storage.setMany({ [ACCOUNT_RECORD_KEY]: JSON.stringify(record) });
+  } catch (error) {
+    throw new StoreError('writeFailed', `Storage refused the key ${ACCOUNT_RECORD_KEY}`, error);
+  }
+}
+
+export function removeAccountRecord(storage: KeyValueStorage): Promise<void> {
+  return storage.removeMany([ACCOUNT_RECORD_KEY]);
+}
+
+export function createTokenStorage(keychain: Keychain): TokenStorage {
+  return {
+    readTokens: async () => parseJson(await keychain.readSecret(), tokensSchema),
+    writeTokens: (tokens) => keychain.writeSecret(JSON.stringify(tokens)),
+  };
+}
+
+/** Makes the next launch start signed in. */
+export async function storeSignIn(
+  { storage, keychain }: Pick<Services, 'storage' | 'keychain'>,
+  email: string,
+  tokens: Tokens,
+): Promise<AccountRecord> {
+  const record = { accountId: getAccountId(tokens.accessToken), email, isExpired: false };
+  await createTokenStorage(keychain).writeTokens(tokens);
+  await writeAccountRecord(storage, record);
+  return record;
+}

@@ -1,0 +1,148 @@
+import { normalizeEmail } from '../../../server/src/domain/signIn';
+import * as authApi from '../../api/auth';
+import { createAuthenticatedClient } from '../../api/authenticatedClient';
+import { createClient } from '../../api/client';
+import { getAccountId } from '../../api/tokenManager';
+import type { Unsubscribe } from '../../platform/services';
+import { createObservable } from '../observable';
+import { eraseAllAccounts } from '../storage/database';
+import { createMutex } from '../storage/mutex';
+import {
+  createTokenStorage,
+  readAccountRecord,
+  removeAccountRecord,
+  storeSignIn,
+  writeAccountRecord,
+  type AccountRecord,
+} from './credentials';
+import { openSession, type OpenSession, type Session, type SessionServices } from './session';
+
+export type SessionState =
+  | { status: 'restoring' }
+  | { status: 'signedOut'; email: string | null; reason: 'expired' | null }
+  | { status: 'signedIn'; session: Session };
+
+const SIGNED_OUT: SessionState = { status: 'signedOut', email: null, reason: null };
+
+export interface SessionManager {
+  getState(): SessionState;
+  subscribe(listener: () => void): Unsubscribe;
+  /** Leaves `restoring`, without a request. */
+  start(): Promise<void>;
+  /** Closes the session and erases nothing, as the end of the process does. */
+  stop(): Promise<void>;
+  requestCode(request: authApi.CodeRequest): Promise<void>;
+  /** The address from which the code is sent. */
+  getMailSender(): Promise<string>;
+  /** Keeps the data on the device only if it is the same account's. */
+  verifyCode(verification: authApi.CodeVerification): Promise<void>;
+  /** Erases the account from the device. Works offline. */
+  signOut(): Promise<void>;
+  deleteAccount(session: Session): Promise<void>;
+}
+
+/** Best effort: a session that the server never hears about again expires there. */
+async function revokeSession(services: SessionServices, tokens: authApi.Tokens): Promise<void> {
+  const { client } = createAuthenticatedClient({
+    apiBaseUrl: services.apiBaseUrl,
+    httpAdapter: services.httpAdapter,
+    clock: services.clock,
+    tokenStorage: { readTokens: async () => tokens, writeTokens: async () => undefined },
+    onSessionExpired: () => undefined,
+  });
+  await authApi.signOut(client).catch(() => undefined);
+}
+
+export function createSessionManager(services: SessionServices): SessionManager {
+  const { apiBaseUrl, httpAdapter, storage, keychain, notifications, fileSharing } = services;
+  const state = createObservable<SessionState>({ status: 'restoring' });
+  const publicClient = createClient({ apiBaseUrl, httpAdapter });
+  const tokenStorage = createTokenStorage(keychain);
+  const runExclusively = createMutex();
+  let current: OpenSession | null = null;
+
+  async function enterSession(record: AccountRecord): Promise<void> {
+    current = await openSession(services, record, (session) => void expireSession(session));
+    state.setValue({ status: 'signedIn', session: current.session });
+  }
+
+  async function leaveSession(nextState: SessionState): Promise<void> {
+    const closing = current?.close();
+    current = null;
+    state.setValue(nextState);
+    await closing;
+  }
+
+  /** A step that fails is repeated by the next launch. */
+  async function clearSystemState(): Promise<void> {
+    await Promise.allSettled([
+      keychain.deleteSecret(),
+      notifications.cancelAll(),
+      fileSharing.deleteDownloads(),
+    ]);
+  }
+
+  async function eraseDevice(): Promise<void> {
+    // First, so that the next launch finishes an interrupted erasure.
+    await removeAccountRecord(storage);
+    await leaveSession(SIGNED_OUT);
+    await Promise.allSettled([eraseAllAccounts(storage), clearSystemState()]);
+  }
+
+  function expireSession(session: Session): Promise<void> {
+    return runExclusively(async () => {
+      if (current?.session !== session) return;
+      const { accountId, email } = session;
+      await leaveSession({ status: 'signedOut', email, reason: 'expired' });
+      // If this write fails, the missing tokens expire the session at the next launch.
+      const record = { accountId, email, isExpired: true };
+      await Promise.allSettled([writeAccountRecord(storage, record), clearSystemState()]);
+    });
+  }
+
+  return {
+    getState: state.getValue,
+    subscribe: state.subscribe,
+
+    start: () =>
+      runExclusively(async () => {
+        const record = await readAccountRecord(storage);
+        if (record === null) return eraseDevice();
+        if (!record.isExpired) return enterSession(record);
+        state.setValue({ status: 'signedOut', email: record.email, reason: 'expired' });
+        return clearSystemState();
+      }),
+
+    stop: () => runExclusively(() => leaveSession({ status: 'restoring' })),
+
+    requestCode: (request) => authApi.requestCode(publicClient, request),
+
+    getMailSender: () => authApi.getMailSender(publicClient),
+
+    async verifyCode(verification) {
+      const tokens = await authApi.verifyCode(publicClient, verification);
+      const accountId = getAccountId(tokens.accessToken);
+      const email = normalizeEmail(verification.email) ?? verification.email;
+      await runExclusively(async () => {
+        await current?.close();
+        if ((await readAccountRecord(storage))?.accountId !== accountId) {
+          await removeAccountRecord(storage);
+          await eraseAllAccounts(storage);
+        }
+        await enterSession(await storeSignIn(services, email, tokens));
+      });
+    },
+
+    signOut: () =>
+      runExclusively(async () => {
+        const tokens = await tokenStorage.readTokens().catch(() => null);
+        await eraseDevice();
+        if (tokens) void revokeSession(services, tokens);
+      }),
+
+    async deleteAccount(session) {
+      await authApi.deleteAccount(session.client);
+      await runExclusively(eraseDevice);
+    },
+  };
+}

@@ -1,0 +1,109 @@
+import type { KeyValueStorage, Unsubscribe } from '../../platform/services';
+import { StoreError } from './errors';
+import { createMutex } from './mutex';
+import { getProfileKeyPrefix, PENDING_ERASURES } from './partitions';
+import { removeKeysWithPrefix } from './storedValues';
+import { Transaction } from './transaction';
+import type { StoreChange } from './types';
+import { readQueueEntries, WriteQueue, type QueueEntries } from './writeQueue';
+
+const ACCOUNT_KEY_PREFIX = 'account/';
+
+export interface WriteContext {
+  transaction: Transaction;
+  queue: WriteQueue;
+}
+
+type ChangeListener = (changes: StoreChange[]) => void;
+
+export function eraseAllAccounts(storage: KeyValueStorage): Promise<void> {
+  return removeKeysWithPrefix(storage, ACCOUNT_KEY_PREFIX);
+}
+
+/** One account's keys in the storage. Writes are atomic and run one at a time. */
+export class Database {
+  private readonly storage: KeyValueStorage;
+  private readonly keyPrefix: string;
+  private readonly runExclusively = createMutex();
+  private readonly listeners = new Set<ChangeListener>();
+  private queueEntries: QueueEntries | null = null;
+  private isClosed = false;
+
+  constructor(storage: KeyValueStorage, accountId: string) {
+    this.storage = storage;
+    this.keyPrefix = `${ACCOUNT_KEY_PREFIX}${accountId}/`;
+  }
+
+  /** Does not wait for a running write; subscribers read again after its commit. */
+  read<T>(operation: (transaction: Transaction) => Promise<T>): Promise<T> {
+    return operation(this.createTransaction());
+  }
+
+  write<T>(operation: (context: WriteContext) => Promise<T>): Promise<T> {
+    return this.runExclusively(async () => {
+      const queue = new WriteQueue(await this.openQueue());
+      const transaction = this.createTransaction();
+      const result = await operation({ transaction, queue });
+      const queueEntries = await queue.flush(transaction);
+      const changes = await transaction.commit();
+      this.queueEntries = queueEntries;
+      this.notifyListeners(changes);
+      if (changes.some(({ topic }) => topic === 'profiles')) await this.eraseRemovedProfiles();
+      return result;
+    });
+  }
+
+  /** The queue after every write that has been requested so far. */
+  loadQueueEntries(): Promise<QueueEntries> {
+    return this.runExclusively(() => this.openQueue());
+  }
+
+  /** Empty until the first write or `loadQueueEntries`. */
+  getQueueEntries(): QueueEntries {
+    return this.queueEntries ?? new Map();
+  }
+
+  subscribe(listener: ChangeListener): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Resolves when the writes requested so far have ended. Later ones are rejected. */
+  close(): Promise<void> {
+    return this.runExclusively(async () => {
+      this.isClosed = true;
+      this.listeners.clear();
+    });
+  }
+
+  private createTransaction(): Transaction {
+    return new Transaction(this.storage, this.keyPrefix);
+  }
+
+  private notifyListeners(changes: StoreChange[]): void {
+    if (changes.length > 0) this.listeners.forEach((listener) => listener(changes));
+  }
+
+  private async openQueue(): Promise<QueueEntries> {
+    if (this.isClosed) throw new StoreError('closed', 'The database is closed');
+    if (this.queueEntries === null) {
+      this.queueEntries = await readQueueEntries(this.createTransaction());
+      this.notifyListeners([{ topic: 'queue', profileId: null }]);
+      await this.eraseRemovedProfiles();
+    }
+    return this.queueEntries;
+  }
+
+  private async eraseRemovedProfiles(): Promise<void> {
+    try {
+      const transaction = this.createTransaction();
+      for (const profileId of await transaction.read(PENDING_ERASURES)) {
+        await removeKeysWithPrefix(this.storage, this.keyPrefix + getProfileKeyPrefix(profileId));
+      }
+      await transaction.update(PENDING_ERASURES, () => []);
+      await transaction.commit();
+    } catch {
+      // The removal itself is committed. PENDING_ERASURES makes the next launch try again.
+    }
+  }
+}

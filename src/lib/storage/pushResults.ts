@@ -1,0 +1,45 @@
+import type { WriteContext } from './database';
+import { discardEntry } from './localWrites';
+import { listParentIds } from './recordLocations';
+import { isParentResource } from './tombstones';
+import type { Rejection } from './types';
+import type { QueueEntry, WriteQueue } from './writeQueue';
+
+/** The server's final answer for the version in `entry`. */
+export interface PushResult extends Rejection {
+  entry: QueueEntry;
+}
+
+/** Makes the writes that waited for the server to have `parentId` pending again. */
+export function unblockChildren(queue: WriteQueue, parentId: string): void {
+  for (const entry of queue.listEntries()) {
+    const isBlocked = entry.state.status === 'blocked';
+    if (isBlocked && entry.record && listParentIds(entry.record).includes(parentId)) {
+      queue.setEntry({ ...entry, state: { status: 'pending' } });
+    }
+  }
+}
+
+export async function applyPushResults(
+  context: WriteContext,
+  results: PushResult[],
+): Promise<void> {
+  const { queue } = context;
+  for (const { entry: sentEntry, httpStatus, issues } of results) {
+    const entry = queue.getEntry(sentEntry.resource, sentEntry.id);
+    // The record was edited while the request was in flight; that version has no answer yet.
+    if (entry?.editedAt !== sentEntry.editedAt) continue;
+    if (httpStatus < 300) {
+      queue.removeEntry(entry);
+      if (isParentResource(entry.resource)) unblockChildren(queue, entry.id);
+    } else if (entry.record === null) {
+      // A refused deletion has no record to mark, so the record returns.
+      await discardEntry(context, entry);
+    } else if (httpStatus === 404) {
+      // Either the next pull brings the parent's deletion, or the parent is sent later.
+      queue.setEntry({ ...entry, state: { status: 'blocked' } });
+    } else {
+      queue.setEntry({ ...entry, state: { status: 'rejected', httpStatus, issues } });
+    }
+  }
+}

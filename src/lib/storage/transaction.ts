@@ -1,0 +1,120 @@
+import { z } from 'zod';
+
+import type { KeyValueStorage } from '../../platform/services';
+import { removeDuplicates } from './collections';
+import { StoreError } from './errors';
+import { parseJson } from './parseJson';
+import { encodeValue, readValues, removeKeys, type StoredValue } from './storedValues';
+import type { StoreChange } from './types';
+
+const FORMAT_VERSION = 1;
+
+const envelopeSchema = z.object({
+  version: z.literal(FORMAT_VERSION),
+  items: z.array(z.unknown()),
+});
+
+/** A list that is stored under one key, and is read and written as a whole. */
+export interface Partition<T> {
+  key: string;
+  itemSchema: z.ZodType<T>;
+  /** What subscribers are told when the list changes. */
+  change?: StoreChange;
+}
+
+interface LoadedPartition {
+  stored: StoredValue;
+  items: readonly unknown[];
+}
+
+/** Skips invalid items, so that one of them never discards the others. */
+function parseItems<T>(text: string | null, itemSchema: z.ZodType<T>): T[] {
+  const items = parseJson(text, envelopeSchema)?.items ?? [];
+  return items.flatMap((item) => {
+    const result = itemSchema.safeParse(item);
+    return result.success ? [result.data] : [];
+  });
+}
+
+/** Reads each partition once, and holds writes in memory until `commit` stores all or none. */
+export class Transaction {
+  private readonly storage: KeyValueStorage;
+  private readonly keyPrefix: string;
+  private readonly loaded = new Map<string, LoadedPartition>();
+  private readonly written = new Map<string, Partition<unknown>>();
+
+  constructor(storage: KeyValueStorage, keyPrefix: string) {
+    this.storage = storage;
+    this.keyPrefix = keyPrefix;
+  }
+
+  /** Loads `partitions` in one storage call, instead of one call per `read`. */
+  async prefetch(partitions: readonly Partition<unknown>[]): Promise<void> {
+    const missing = removeDuplicates(
+      partitions.filter(({ key }) => !this.loaded.has(key)),
+      ({ key }) => key,
+    );
+    const keys = missing.map(({ key }) => this.keyPrefix + key);
+    const values = await readValues(this.storage, keys);
+    for (const { key, itemSchema } of missing) {
+      const stored = values.get(this.keyPrefix + key) ?? { text: null, chunkKeys: [] };
+      this.loaded.set(key, { stored, items: parseItems(stored.text, itemSchema) });
+    }
+  }
+
+  async read<T>(partition: Partition<T>): Promise<readonly T[]> {
+    if (!this.loaded.has(partition.key)) await this.prefetch([partition]);
+    return this.getLoaded(partition.key).items as readonly T[];
+  }
+
+  /** The items of all `partitions`, concatenated. */
+  async readAll<T>(partitions: readonly Partition<T>[]): Promise<T[]> {
+    await this.prefetch(partitions);
+    return partitions.flatMap(({ key }) => this.getLoaded(key).items as readonly T[]);
+  }
+
+  async update<T>(
+    partition: Partition<T>,
+    getItems: (items: readonly T[]) => readonly T[],
+  ): Promise<void> {
+    const items = getItems(await this.read(partition));
+    this.getLoaded(partition.key).items = items;
+    this.written.set(partition.key, partition);
+  }
+
+  /** Stores the partitions whose content differs, and returns their changes. */
+  async commit(): Promise<StoreChange[]> {
+    const entries: Record<string, string> = {};
+    const obsoleteKeys: string[] = [];
+    const changes: StoreChange[] = [];
+    for (const { key, change } of this.written.values()) {
+      const { stored, items } = this.getLoaded(key);
+      const text = JSON.stringify({ version: FORMAT_VERSION, items });
+      if (text === stored.text || (items.length === 0 && stored.text === null)) continue;
+      Object.assign(entries, encodeValue(this.keyPrefix + key, text));
+      obsoleteKeys.push(...stored.chunkKeys.filter((chunkKey) => !(chunkKey in entries)));
+      if (items.length === 0) obsoleteKeys.push(this.keyPrefix + key);
+      if (change) changes.push(change);
+    }
+    await this.writeEntries(entries);
+    // A removal cannot join the atomic write. If it fails, the keys are only unused.
+    await removeKeys(this.storage, obsoleteKeys).catch(() => undefined);
+    return removeDuplicates(changes, (change) => JSON.stringify(change));
+  }
+
+  private async writeEntries(entries: Record<string, string>): Promise<void> {
+    const entryCount = Object.keys(entries).length;
+    if (entryCount === 0) return;
+    try {
+      await this.storage.setMany(entries);
+    } catch (error) {
+      throw new StoreError('writeFailed', `Storage refused a write of ${entryCount} keys`, error);
+    }
+  }
+
+  private getLoaded(key: string): LoadedPartition {
+    const partition = this.loaded.get(key);
+    if (!partition) throw new Error(`Partition ${key} is not loaded`);
+    return partition;
+  }
+}
