@@ -74,7 +74,7 @@ const COMPARATOR_BY_TEXT: Partial<Record<string, Comparator>> = {
 };
 
 const NUMERIC_VALUE_PATTERN =
-  /^(<=|>=|[<>≤≦≥≧])?\s*([+-]?(?:(?:[1-9]\d{0,2}(?:,\d{3})+|\d+)(?:\.\d+)?|\.\d+))\s*(未満|以下|以上)?$/;
+  /^(<=|>=|[<>≤≦≥≧])?\s*([+-]?(?:(?:[1-9]\d{0,2}(?:,\d{3})+|\d+)(?:\.\d+)?|\.\d+)(?:[eE][+-]?\d{1,2})?)\s*(未満|以下|以上)?$/;
 
 /** Parses `6.0`, `１，２００`, `<0.1` or `60以上`. Returns `null` for a qualitative value. */
 export function parseTestValue(value: string): NumericValue | null {

@@ -28,9 +28,9 @@ function normalizeCell(text: string): string {
   return text.normalize('NFKC').toUpperCase().replace(DASHES_PATTERN, '-');
 }
 
-/** A dash marks a cell as not applicable. It is not one in `value`, where it means negative. */
+/** Marks a cell as not applicable. This does not hold for `value`, where a dash means negative. */
 function isPlaceholder(text: string): boolean {
-  return /^-+$/.test(normalizeCell(text));
+  return /^(-+|N\/A|なし)$/.test(normalizeCell(text));
 }
 
 export function parseDate(text: string): LocalDate {
@@ -89,11 +89,12 @@ export function parseFlag(text: string): Interpretation | null {
 /** Clinic systems write 0 for a prescription without a duration. */
 export function parseDayCount(text: string): number | null {
   if (isPlaceholder(text)) return null;
-  const [, digits] = /^(\d+)(?:\.0{1,2})?\s*(?:日[分間]?|DAYS?)?$/.exec(normalizeCell(text)) ?? [];
-  if (digits === undefined || Number(digits) > MAX_DAY_COUNT) {
+  const value = parseTestValue(normalizeCell(text).replace(/(日[分間]?|DAYS?)$/, ''));
+  const dayCount = value?.comparator === null ? value.number : NaN;
+  if (!Number.isInteger(dayCount) || dayCount < 0 || dayCount > MAX_DAY_COUNT) {
     throw new CellError(`is not a whole number of days up to ${MAX_DAY_COUNT}`);
   }
-  return Number(digits) || null;
+  return dayCount || null;
 }
 
 export function parseLinkCode(text: string): string {

@@ -15,22 +15,39 @@ function describeSyntaxError(error: CsvError): string {
     : `${location}: a double quote is unbalanced; quote the whole cell and double each quote in it.`;
 }
 
-/** The rows below the header, without empty rows and the header's repeats after page breaks. */
+/** False for an empty row, one with only a row number or a remark, and a repeat of the header. */
+function hasData(header: Header, cells: string[]): boolean {
+  if (header.cells.every((cell, index) => cell.trim() === cells[index])) return false;
+  // In a row of another width the cells may have shifted, so any content counts.
+  if (cells.length !== header.cells.length) return cells.some((cell) => cell !== '');
+  return [...header.indexByColumn.values()].some((index) => cells[index] !== '');
+}
+
 async function* parseDataRows(header: Header, chunks: Iterable<string>): AsyncGenerator<CsvRow> {
-  const records: AsyncIterable<string[]> = Readable.from(chunks).pipe(
+  let isLastLineOpen = false;
+  const source = Readable.from(chunks).on('data', (chunk: string) => {
+    if (chunk !== '') isLastLineOpen = !/[\r\n]$/.test(chunk);
+  });
+  const records: AsyncIterable<string[]> = source.pipe(
     parse({ ...PARSER_OPTIONS, delimiter: header.delimiter, max_record_size: MAX_ROW_BYTES }),
   );
   let rowNumber = 0;
+  let cells: string[] = [];
   try {
     for await (const record of records) {
       rowNumber += 1;
-      const cells = record.map((cell) => cell.trim());
-      const isEmpty = cells.every((cell) => cell === '');
-      const isHeader = header.cells.every((cell, index) => cell.trim() === cells[index]);
-      if (rowNumber > header.rowNumber && !isEmpty && !isHeader) yield { header, rowNumber, cells };
+      cells = record.map((cell) => cell.trim());
+      if (rowNumber > header.rowNumber && hasData(header, cells))
+        yield { header, rowNumber, cells };
     }
   } catch (error) {
     throw error instanceof CsvError ? new OperatorError(describeSyntaxError(error)) : error;
+  }
+  // An interrupted copy would otherwise import 12 where the clinic wrote 128.
+  if (isLastLineOpen && cells.length < header.cells.length && hasData(header, cells)) {
+    throw new OperatorError(
+      `row ${rowNumber}, column ${cells.length}: the file ends inside this row, so it may be cut off. If it is complete, end it with a line break.`,
+    );
   }
 }
 

@@ -37,7 +37,13 @@ function readText(row: CsvRow, column: Column): string | null {
     ? `"${text}" is a spreadsheet error`
     : findTextFault(text);
   if (fault !== null) throw createCellError(row, column, fault);
-  return text.replace(/\r\n?/g, '\n');
+  // An invisible difference in a key field would add a row where the file means to replace one.
+  return (
+    text
+      .replace(/\r\n?/g, '\n')
+      .replace(/\u00a0/g, ' ')
+      .replace(/\u200b/g, '') || null
+  );
 }
 
 function readOptional<T>(row: CsvRow, column: Column, parseCell: (text: string) => T): T | null {

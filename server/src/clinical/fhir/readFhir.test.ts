@@ -1,0 +1,76 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import {
+  createBundle,
+  createMedicationRequest,
+  createObservation,
+  readResource,
+} from '../../../test/fhirFixtures.ts';
+import { OperatorError } from '../../operatorError.ts';
+import { readFhir } from './readFhir.ts';
+
+const IDENTIFIER = { system: 'urn:oid:1.2.3', value: '42' };
+
+const readText = (text) => readFhir(text, { institution: null });
+const createResultOf = (subject, contained) => createObservation({ subject, contained });
+const createPatient = (id, elements) => ({ resourceType: 'Patient', id, ...elements });
+
+test('accepts one patient who is named by reference and by identifier', () => {
+  const bundle = createBundle(
+    createPatient('a', { identifier: [IDENTIFIER] }),
+    createResultOf({ reference: 'Patient/a' }),
+    createMedicationRequest({ subject: { identifier: IDENTIFIER } }),
+  );
+  expect(readResource(bundle).rows).toHaveLength(2);
+});
+
+test.each([
+  ['references', ['Patient/a', 'Patient/b'].map((reference) => createResultOf({ reference }))],
+  ['identifiers', ['1', '2'].map((value) => createResultOf({ identifier: { value } }))],
+  ['Patient entries', [createPatient('a'), createPatient('b'), createObservation()]],
+  [
+    'contained patients under one id',
+    ['花', '太郎'].map((text) =>
+      createResultOf({ reference: '#p' }, [createPatient('p', { name: [{ text }] })]),
+    ),
+  ],
+  [
+    'birth dates under one identifier',
+    ['1940-01-01', '1945-01-01'].map((birthDate) =>
+      createResultOf({ reference: '#p' }, [
+        createPatient('p', { identifier: [IDENTIFIER], birthDate }),
+      ]),
+    ),
+  ],
+])('refuses two %s as mixed patients', (_name, resources) => {
+  expect(() => readResource(createBundle(...resources))).toThrow('second patient');
+});
+
+test('names the path of an invalid element', () => {
+  const bundle = createBundle(createObservation({ valueQuantity: { value: 'high' } }));
+  expect(() => readResource(bundle)).toThrow('Bundle.entry[0].resource.valueQuantity.value');
+});
+
+test.each([
+  ['cut-off JSON', '{"resourceType": "Bun', 'not valid JSON'],
+  ['JSON that is not FHIR', '{"rows": []}', 'root.resourceType'],
+  ['no clinical resource', '{"resourceType": "Patient"}', 'no Observation'],
+  ['deep nesting', '{"a":'.repeat(100_000), 'nested too deeply'],
+])('refuses %s', (_name, text, message) => {
+  expect(() => readText(text)).toThrow(message);
+});
+
+test('reports any malformed element as an operator error', () => {
+  const names = ['code', 'status', 'subject', 'component', 'contained', 'dosageInstruction'];
+  const resources = fc.constantFrom(createObservation(), createMedicationRequest());
+  fc.assert(
+    fc.property(resources, fc.constantFrom(...names), fc.jsonValue(), (resource, name, value) => {
+      try {
+        return Array.isArray(readResource({ ...resource, [name]: value }).rows);
+      } catch (error) {
+        return error instanceof OperatorError;
+      }
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
