@@ -4,6 +4,7 @@ import type { Dependencies } from './dependencies.ts';
 import { createErrorHandler } from './http/errorHandler.ts';
 import { HttpError } from './http/httpError.ts';
 import { createRouter } from './http/router.ts';
+import { createPageRouter } from './pages/router.ts';
 import { routes } from './routes.ts';
 
 export function createApp(dependencies: Dependencies): Express {
@@ -13,6 +14,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.set('etag', false);
   app.use(helmet());
   app.use(createRouter(routes, dependencies));
+  app.use(createPageRouter(dependencies));
   app.use(() => {
     throw new HttpError(404, 'No route matches the method and path');
   });

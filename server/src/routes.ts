@@ -3,6 +3,7 @@ import { changeRoutes } from './changes/routes.ts';
 import { checkRoutes } from './checks/routes.ts';
 import { clinicalRoutes } from './clinical/routes.ts';
 import { doseLogRoutes } from './dose-logs/routes.ts';
+import { exportRoutes } from './export/routes.ts';
 import { healthRoutes } from './health/routes.ts';
 import type { Route } from './http/route.ts';
 import { mealRoutes } from './meals/routes.ts';
@@ -24,5 +25,6 @@ export const routes: readonly Route[] = [
   ...pointRoutes,
   ...changeRoutes,
   ...clinicalRoutes,
+  ...exportRoutes,
   ...visitSummaryRoutes,
 ];

@@ -1,0 +1,74 @@
+import type { Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import type { Bundle, BundleEntry, FhirResource, Patient } from 'fhir/r4.d.ts';
+import type { Profile, Sex } from '../domain/records.ts';
+import { toFhirString, toFullUrl } from './fhirElements.ts';
+import { createMedicationAdministration, createMedicationStatement } from './fhirMedications.ts';
+import {
+  createCheckResources,
+  createMealObservation,
+  createVitalObservation,
+} from './fhirObservations.ts';
+import { joinChunks } from './joinChunks.ts';
+import type { Labels } from './labels.ts';
+import type { ProfileRecords } from './profileRecords.ts';
+
+const GENDERS: Record<Sex, Patient['gender']> = {
+  m: 'male',
+  f: 'female',
+  other: 'other',
+  unset: 'unknown',
+};
+
+function createPatient({ id, name, sex, birthDate }: Profile): Patient {
+  return {
+    resourceType: 'Patient',
+    id,
+    name: [{ text: toFhirString(name) }],
+    gender: GENDERS[sex],
+    birthDate: birthDate ?? undefined,
+  };
+}
+
+async function* createResources(
+  records: ProfileRecords,
+  labels: Labels,
+  now: Date,
+): AsyncGenerator<FhirResource> {
+  const today = now.toISOString().slice(0, 10);
+  for await (const vital of records.vitals) yield createVitalObservation(vital, labels);
+  for (const medication of records.medications) yield createMedicationStatement(medication, today);
+  for await (const dose of records.doses) yield createMedicationAdministration(dose);
+  for await (const meal of records.meals) yield createMealObservation(meal, labels);
+  for await (const check of records.checks) yield* createCheckResources(check, labels);
+}
+
+function formatEntry(resource: FhirResource): string {
+  const entry: BundleEntry = { fullUrl: resource.id && toFullUrl(resource.id), resource };
+  return JSON.stringify(entry);
+}
+
+async function* formatBundle(records: ProfileRecords, labels: Labels): AsyncGenerator<string> {
+  const now = new Date();
+  const bundle: Bundle = {
+    resourceType: 'Bundle',
+    type: 'collection',
+    timestamp: now.toISOString(),
+  };
+  const openBundle = JSON.stringify(bundle).slice(0, -1);
+  yield `${openBundle},"entry":[\n${formatEntry(createPatient(records.profile))}`;
+  for await (const resource of createResources(records, labels, now)) {
+    yield `,\n${formatEntry(resource)}`;
+  }
+  yield '\n]}\n';
+}
+
+/** Writes an R4 collection Bundle. After a failure it lacks its end, so it is not valid JSON. */
+export function writeFhirBundle(
+  records: ProfileRecords,
+  labels: Labels,
+  output: Writable,
+  signal: AbortSignal,
+): Promise<void> {
+  return pipeline(formatBundle(records, labels), joinChunks, output, { signal });
+}
