@@ -1,7 +1,9 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
+import { addDays } from '../../server/src/domain/dates';
 import type { Dose } from '../../server/src/domain/doses';
-import type { DoseStatus } from '../../server/src/domain/records';
+import type { DoseLog, DoseStatus, LocalDate } from '../../server/src/domain/records';
+import { createDayPlan, type DayPlan } from '../lib/medication/dayPlan';
 import { createDoseLogDraft, type DoseSlot } from '../lib/storage/doseLogs';
 import type { DateRange } from '../lib/storage/types';
 import { useServices } from './useServices';
@@ -18,6 +20,32 @@ export function useDoses(profileId: string, range: DateRange): UseQueryResult<Do
     profileId,
     topics: ['medications', 'dose-logs'],
     read: (store) => store.listDoses(profileId, range),
+  });
+}
+
+export function useDayPlan(profileId: string, date: LocalDate): UseQueryResult<DayPlan> {
+  return useStoreQuery({
+    key: ['day-plan', date],
+    profileId,
+    topics: ['medications', 'dose-logs'],
+    read: async (store) =>
+      createDayPlan(
+        await store.listMedications(profileId),
+        await store.listDoses(profileId, { from: addDays(date, -1), to: date }),
+        date,
+      ),
+  });
+}
+
+export function useLastTakenLog(
+  profileId: string,
+  medicationId: string,
+): UseQueryResult<DoseLog | null> {
+  return useStoreQuery({
+    key: ['last-taken-log', medicationId],
+    profileId,
+    topics: ['dose-logs'],
+    read: (store) => store.getLastTakenLog(profileId, medicationId),
   });
 }
 

@@ -1,7 +1,23 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
+import { formatTimestamp, getLocalDate } from '../../server/src/domain/dates';
 import type { Medication } from '../../server/src/domain/records';
-import { useStoreQuery } from './useStoreQuery';
+import {
+  saveMedication,
+  stopMedication,
+  type MedicationReference,
+} from '../lib/medication/medicationWrites';
+import { hasEnded, type MedicationFields } from '../lib/medication/scheduleChanges';
+import { useServices } from './useServices';
+import { useStoreMutation, useStoreQuery } from './useStoreQuery';
+import { useToday } from './useToday';
+
+interface MedicationsByStatus {
+  /** Includes those that start later. */
+  current: Medication[];
+  /** The latest start first. */
+  ended: Medication[];
+}
 
 export function useMedications(profileId: string): UseQueryResult<Medication[]> {
   return useStoreQuery({
@@ -10,4 +26,38 @@ export function useMedications(profileId: string): UseQueryResult<Medication[]> 
     topics: ['medications'],
     read: (store) => store.listMedications(profileId),
   });
+}
+
+export function useMedicationsByStatus(profileId: string): UseQueryResult<MedicationsByStatus> {
+  const today = useToday();
+  return useStoreQuery({
+    key: ['medications-by-status', today],
+    profileId,
+    topics: ['medications', 'dose-logs'],
+    keepPreviousData: true,
+    async read(store) {
+      const medications = await store.listMedications(profileId);
+      const todayDoses = await store.listDoses(profileId, { from: today, to: today });
+      const ended = medications.filter((medication) => hasEnded(medication, todayDoses, today));
+      const current = medications.filter((medication) => !ended.includes(medication));
+      return { current, ended: ended.reverse() };
+    },
+  });
+}
+
+export function useSaveMedication(
+  reference: MedicationReference,
+): UseMutationResult<void, Error, MedicationFields> {
+  const { clock } = useServices();
+  return useStoreMutation((store, fields) =>
+    saveMedication(store, reference, fields, getLocalDate(formatTimestamp(clock.getTime()))),
+  );
+}
+
+/** Resolves with the medication as it was before. */
+export function useStopMedication(): UseMutationResult<Medication, Error, MedicationReference> {
+  const { clock } = useServices();
+  return useStoreMutation((store, reference) =>
+    stopMedication(store, reference, getLocalDate(formatTimestamp(clock.getTime()))),
+  );
 }

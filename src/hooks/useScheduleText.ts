@@ -1,33 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Schedule } from '../../server/src/domain/records';
-
-/** ISO weekdays, Sunday first as on the calendar. */
-export const WEEKDAYS = [7, 1, 2, 3, 4, 5, 6] as const;
-
-interface ScheduleText {
-  /** Such as "Twice a day, 08:00, 20:00", "Every Mon, Thu, 08:00" or "As needed". */
-  describeFrequency(schedule: Schedule): string;
-  /** The dose text, if there is one, and the frequency. */
-  describeSchedule(schedule: Schedule): string;
-}
+import { createScheduleText, type ScheduleText } from '../lib/medication/scheduleText';
 
 export function useScheduleText(): ScheduleText {
-  const { t } = useTranslation('medication');
-
-  function describeFrequency({ times, weekdays }: Schedule): string {
-    if (times.length === 0) return t('schedule.asNeeded');
-    const timesText = times.join(t('schedule.listSeparator'));
-    if (weekdays === null) return t('schedule.daily', { count: times.length, times: timesText });
-    const weekdaysText = WEEKDAYS.filter((weekday) => weekdays.includes(weekday))
-      .map((weekday) => t(`weekdays.${weekday}`))
-      .join(t('schedule.listSeparator'));
-    return t('schedule.weekly', { weekdays: weekdaysText, times: timesText });
-  }
-
-  function describeSchedule(schedule: Schedule): string {
-    return [schedule.doseText, describeFrequency(schedule)].filter(Boolean).join(t('separator'));
-  }
-
-  return { describeFrequency, describeSchedule };
+  return createScheduleText(useTranslation('medication').t);
 }

@@ -1,18 +1,20 @@
-import type { LocalDate, Medication, Profile } from '../../../server/src/domain/records';
-import { Stack } from '../../navigation/stack';
+import type { LocalDate, Profile } from '../../../server/src/domain/records';
+import { FORM_OPTIONS, Stack } from '../../navigation/stack';
+import { DayDosesScreen } from './DayDosesScreen';
+import { MedicationFormScreen } from './MedicationFormScreen';
+import type { MedicationSource } from './medicationSchema';
+import { ReminderSettingsScreen } from './ReminderSettingsScreen';
 
 export type MedicationRouteParams = {
-  MedicationForm: { profile: Profile; medication?: Medication };
+  MedicationForm: { profile: Profile } & MedicationSource;
   DayDoses: { profile: Profile; date: LocalDate };
   ReminderSettings: undefined;
 };
 
-const Placeholder = (): null => null;
-
 export const medicationRoutes = (
   <>
-    <Stack.Screen name="MedicationForm" component={Placeholder} />
-    <Stack.Screen name="DayDoses" component={Placeholder} />
-    <Stack.Screen name="ReminderSettings" component={Placeholder} />
+    <Stack.Screen name="MedicationForm" component={MedicationFormScreen} options={FORM_OPTIONS} />
+    <Stack.Screen name="DayDoses" component={DayDosesScreen} />
+    <Stack.Screen name="ReminderSettings" component={ReminderSettingsScreen} />
   </>
 );

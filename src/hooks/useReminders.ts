@@ -1,0 +1,57 @@
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { getRemindersEnabledKey, PERMISSION_ANSWER_KEY } from '../lib/reminders/documents';
+import {
+  readNotificationAccess,
+  requestNotificationPermission,
+  type NotificationAccess,
+} from '../lib/reminders/permission';
+import type { NotificationPermission } from '../platform/services';
+import { useWriteDocument } from './useDocument';
+import { useServices } from './useServices';
+import { useStoreMutation, useStoreQuery } from './useStoreQuery';
+
+/** Follows changes that the user makes in the phone's settings. */
+export function useNotificationAccess(): UseQueryResult<NotificationAccess> {
+  const { notifications, lifecycle } = useServices();
+  const query = useStoreQuery({
+    key: ['notification-access'],
+    profileId: null,
+    topics: ['documents'],
+    documentName: PERMISSION_ANSWER_KEY.name,
+    read: (store) => readNotificationAccess(store, notifications),
+  });
+  const { refetch } = query;
+  useEffect(() => {
+    void refetch();
+    return lifecycle.subscribeToForeground(() => void refetch());
+  }, [lifecycle, refetch]);
+  return query;
+}
+
+export function useRequestNotificationPermission(): UseMutationResult<
+  NotificationPermission,
+  Error,
+  void
+> {
+  const { notifications } = useServices();
+  return useStoreMutation((store) => requestNotificationPermission(store, notifications));
+}
+
+export function useRemindersEnabled(profileId: string): UseQueryResult<boolean> {
+  const key = getRemindersEnabledKey(profileId);
+  return useStoreQuery({
+    key: ['reminders-enabled'],
+    profileId,
+    topics: ['documents'],
+    documentName: key.name,
+    read: async (store) => (await store.readDocument(key)) ?? true,
+  });
+}
+
+export function useSetRemindersEnabled(
+  profileId: string,
+): UseMutationResult<void, Error, boolean | null> {
+  return useWriteDocument(getRemindersEnabledKey(profileId));
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { addDays, MIN_DATE } from '../../../server/src/domain/dates';
+import { RowCard } from '../../components/Card';
+import { PeriodPager } from '../../components/PeriodPager';
+import { QueryFallback } from '../../components/QueryFallback';
+import { Screen } from '../../components/Screen';
+import { useDayPlan } from '../../hooks/useDoses';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useToday';
+import type { ScreenProps } from '../../navigation/stack';
+import { DayPlanView } from './DayPlanView';
+import { DayProgress } from './DayProgress';
+
+export function DayDosesScreen({ route, navigation }: ScreenProps<'DayDoses'>): ReactElement {
+  const { t } = useTranslation('medication');
+  const { profile, date } = route.params;
+  const { formatDay } = useFormatter();
+  const today = useToday();
+  const plan = useDayPlan(profile.id, date);
+  const moveDate = (dayCount: number): void =>
+    navigation.setParams({ date: addDays(date, dayCount) });
+  return (
+    <Screen title={t('day.title')} profileName={profile.name}>
+      <RowCard>
+        <View className="pt-2">
+          <PeriodPager
+            title={formatDay(date)}
+            previous={{
+              label: t('day.previous'),
+              isDisabled: date <= MIN_DATE,
+              onPress: () => moveDate(-1),
+            }}
+            next={{ label: t('day.next'), isDisabled: date >= today, onPress: () => moveDate(1) }}
+          >
+            {plan.data && <DayProgress plan={plan.data} />}
+          </PeriodPager>
+        </View>
+      </RowCard>
+      {plan.data ? (
+        <RowCard>
+          <DayPlanView
+            key={`${profile.id}/${date}`}
+            profile={profile}
+            plan={plan.data}
+            isCompact={false}
+          />
+        </RowCard>
+      ) : (
+        <QueryFallback queries={[plan]} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { compareTimestamps } from '../../../server/src/domain/dates';
+import { countDoses } from '../../../server/src/domain/doses';
+import { Text } from '../../components/Text';
+import { useIsOffline } from '../../hooks/useSyncStatus';
+import { listPlanDoses, type DayPlan } from '../../lib/medication/dayPlan';
+import { SyncBadge } from '../sync/SyncBadge';
+
+/** The number of taken doses and, while offline, the pending mark of the newest log. */
+export function DayProgress({ plan }: { plan: DayPlan }): ReactElement {
+  const { t } = useTranslation('medication');
+  // Online, the mark would flash after each tap, and could move the buttons under it.
+  const isOffline = useIsOffline();
+  const doses = listPlanDoses(plan);
+  const { taken, scheduled } = countDoses(doses);
+  const newestLog = [...doses, ...plan.asNeededItems.flatMap((item) => item.uses)]
+    .flatMap(({ log }) => log ?? [])
+    .sort((left, right) => compareTimestamps(left.updatedAt, right.updatedAt))
+    .pop();
+  return (
+    <View className="min-h-8 shrink flex-row flex-wrap items-center gap-x-gap">
+      {isOffline && newestLog && <SyncBadge resource="dose-logs" id={newestLog.id} />}
+      {scheduled > 0 && (
+        <Text color="muted" accessibilityLabel={t('today.progress', { taken, scheduled })}>
+          {`${taken} / ${scheduled}`}
+        </Text>
+      )}
+    </View>
+  );
+}

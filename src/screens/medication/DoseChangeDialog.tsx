@@ -1,0 +1,54 @@
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DoseStatus } from '../../../server/src/domain/records';
+import { Button } from '../../components/Button';
+import { Divider } from '../../components/Card';
+import { ChoiceRow } from '../../components/ChoiceRow';
+import { Dialog } from '../../components/Dialog';
+import { Text } from '../../components/Text';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { NamedDose } from '../../lib/medication/dayPlan';
+import { TapGuard } from './TapGuard';
+
+const STATUSES = ['taken', 'skipped', 'pending'] as const;
+
+interface DoseChangeDialogProps {
+  dose: NamedDose;
+  onSelect(status: DoseStatus): void;
+  onDismiss(): void;
+}
+
+export function DoseChangeDialog({
+  dose,
+  onSelect,
+  onDismiss,
+}: DoseChangeDialogProps): ReactElement {
+  const { t } = useTranslation(['medication', 'common']);
+  const { formatDay } = useFormatter();
+  const details = [`${formatDay(dose.date)} ${dose.time}`, dose.doseText].filter(Boolean);
+  return (
+    <Dialog title={dose.name} onDismiss={onDismiss}>
+      <Text color="muted">{details.join(t('separator'))}</Text>
+      <TapGuard layoutKey={dose.status}>
+        {STATUSES.map((status) => (
+          <Fragment key={status}>
+            <Divider />
+            <ChoiceRow
+              role="radio"
+              title={t(`dose.actions.${status}`)}
+              isChecked={status === dose.status}
+              onPress={() => (status === dose.status ? onDismiss() : onSelect(status))}
+            />
+          </Fragment>
+        ))}
+        <Button
+          variant="tinted"
+          label={t('common:actions.close')}
+          className="mt-2"
+          onPress={onDismiss}
+        />
+      </TapGuard>
+    </Dialog>
+  );
+}
