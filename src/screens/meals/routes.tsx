@@ -1,14 +1,12 @@
-import type { Meal, Profile } from '../../../server/src/domain/records';
-import { Stack } from '../../navigation/stack';
+import type { LocalDate, Meal, MealType, Profile } from '../../../server/src/domain/records';
+import { FORM_OPTIONS, Stack } from '../../navigation/stack';
+import { MealFormScreen } from './MealFormScreen';
 
 export type MealRouteParams = {
-  MealForm: { profile: Profile; meal?: Meal };
+  /** Edits `meal`, or adds one, by default today's meal of the current hour. */
+  MealForm: { profile: Profile; meal?: Meal; date?: LocalDate; mealType?: MealType };
 };
 
-const Placeholder = (): null => null;
-
 export const mealRoutes = (
-  <>
-    <Stack.Screen name="MealForm" component={Placeholder} />
-  </>
+  <Stack.Screen name="MealForm" component={MealFormScreen} options={FORM_OPTIONS} />
 );

@@ -1,14 +1,9 @@
 import type { Profile } from '../../../server/src/domain/records';
 import { Stack } from '../../navigation/stack';
+import { PointsScreen } from './PointsScreen';
 
 export type PointRouteParams = {
   Points: { profile: Profile };
 };
 
-const Placeholder = (): null => null;
-
-export const pointRoutes = (
-  <>
-    <Stack.Screen name="Points" component={Placeholder} />
-  </>
-);
+export const pointRoutes = <Stack.Screen name="Points" component={PointsScreen} />;

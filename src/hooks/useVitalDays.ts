@@ -1,0 +1,41 @@
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+
+import type { VitalType } from '../../server/src/domain/records';
+import type { DateRange, Draft, VitalDaySummary } from '../lib/storage/types';
+import { listVitalDays, readVitalOverview, type VitalOverview } from '../lib/vitals/vitalDays';
+import { VITAL_DISPLAY_ORDER } from '../lib/vitals/vitalTypes';
+import { useStoreMutation, useStoreQuery } from './useStoreQuery';
+
+export function useVitalDays(
+  profileId: string,
+  type: VitalType,
+  range: DateRange,
+): UseQueryResult<VitalDaySummary[]> {
+  return useStoreQuery({
+    key: ['vitalDays', type, range],
+    profileId,
+    topics: type === 'water' ? ['vitals', 'meals'] : ['vitals'],
+    read: (store) => listVitalDays(store, profileId, type, range),
+  });
+}
+
+/** One overview per type, in display order. */
+export function useVitalOverviews(
+  profileId: string,
+  range: DateRange,
+): UseQueryResult<VitalOverview[]> {
+  return useStoreQuery({
+    key: ['vitalOverviews', range],
+    profileId,
+    topics: ['vitals', 'meals'],
+    read: (store) =>
+      Promise.all(
+        VITAL_DISPLAY_ORDER.map((type) => readVitalOverview(store, profileId, type, range)),
+      ),
+  });
+}
+
+/** Adds several vitals in one write, such as a blood pressure and its pulse. */
+export function useAddVitals(): UseMutationResult<number, Error, Draft<'vitals'>[]> {
+  return useStoreMutation((store, drafts) => store.saveRecords('vitals', drafts));
+}

@@ -1,0 +1,38 @@
+import Flame from 'lucide-react-native/icons/flame';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '../../components/Badge';
+import { ScreenGradient } from '../../components/Gradient';
+import { Text } from '../../components/Text';
+import { ValueText } from '../../components/ValueText';
+import { formatNumber } from '../../i18n/formatter';
+
+interface TotalCardProps {
+  total: number;
+  streakLength: number;
+}
+
+export function TotalCard({ total, streakLength }: TotalCardProps): ReactElement {
+  const { t } = useTranslation('points');
+  return (
+    <View className="overflow-hidden rounded-card">
+      <ScreenGradient />
+      <View className="flex-row flex-wrap items-center justify-between gap-gap p-4">
+        <View accessible className="max-w-full">
+          <Text>{t('total')}</Text>
+          <ValueText
+            variant="display"
+            value={formatNumber(total)}
+            unit={t('unit')}
+            unitColor="text"
+          />
+        </View>
+        {streakLength > 1 && (
+          <Badge tone="warning" icon={Flame} label={t('streak', { count: streakLength })} />
+        )}
+      </View>
+    </View>
+  );
+}

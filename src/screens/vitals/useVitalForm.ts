@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { v4 as createUuid } from 'uuid';
+
+import { createInstant, formatTimestamp, getLocalDate } from '../../../server/src/domain/dates';
+import type { LocalDate, Timestamp } from '../../../server/src/domain/records';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useForm, type Form } from '../../hooks/useForm';
+import { useSaveRecord } from '../../hooks/useRecordMutations';
+import { useServices } from '../../hooks/useServices';
+import { useRecordSyncState } from '../../hooks/useSyncStatus';
+import { useAddVitals } from '../../hooks/useVitalDays';
+import { getVitalAdvice, type VitalAdvice } from '../../lib/vitals/advice';
+import {
+  createVitalDrafts,
+  createVitalFormSchema,
+  createVitalFormValues,
+  hasEnteredText,
+  toVitalFormValues,
+  type VitalEntry,
+  type VitalFormValues,
+} from '../../lib/vitals/vitalForm';
+import type { VitalRouteParams } from './routes';
+
+interface VitalForm {
+  form: Form<VitalFormValues>;
+  /** Set after a save that deserves advice. The screen stays open until `dismissAdvice`. */
+  advice: VitalAdvice | null;
+  dismissAdvice(): void;
+  deleteVital(): Promise<void>;
+}
+
+/** `now`, or noon of `date` if that is another day. */
+function getInitialTimestamp(now: Date, date: LocalDate | undefined): Timestamp {
+  const isToday = date === undefined || date === getLocalDate(formatTimestamp(now));
+  return formatTimestamp(isToday ? now : createInstant(date, '12:00'));
+}
+
+export function useVitalForm({
+  profile,
+  vital,
+  type = 'bpSys_bpDia',
+  date,
+}: VitalRouteParams['VitalForm']): VitalForm {
+  const { clock } = useServices();
+  const { saveWithFeedback, deleteWithUndo } = useFeedback(profile.id);
+  const addVitals = useAddVitals();
+  const editVital = useSaveRecord('vitals');
+  const [advice, setAdvice] = useState<VitalAdvice | null>(null);
+  // The ids are fixed per form, so that a repeated submit cannot add a second record.
+  const [ids] = useState(() => ({
+    profileId: profile.id,
+    id: vital?.id ?? createUuid(),
+    pulseId: createUuid(),
+  }));
+  const [initialValues] = useState(() =>
+    vital
+      ? toVitalFormValues(vital)
+      : createVitalFormValues(type, getInitialTimestamp(clock.getTime(), date)),
+  );
+  const syncState = useRecordSyncState('vitals', ids.id);
+  const form = useForm({
+    initialValues,
+    schema: createVitalFormSchema(() => clock.getTime().getTime()),
+    initialIssues: syncState.status === 'rejected' ? syncState.issues : [],
+    onSubmit: saveEntry,
+  });
+  const close = useDiscardGuard(vital ? form.isEdited : hasEnteredText(form.values));
+
+  async function saveEntry(entry: VitalEntry): Promise<void> {
+    const drafts = createVitalDrafts(entry, ids);
+    const isSaved = await saveWithFeedback(() =>
+      vital
+        ? editVital.mutateAsync({ draft: drafts[0], previous: vital })
+        : addVitals.mutateAsync(drafts),
+    );
+    if (!isSaved) return;
+    const entryAdvice = getVitalAdvice(entry);
+    if (entryAdvice) setAdvice(entryAdvice);
+    else close();
+  }
+
+  function dismissAdvice(): void {
+    setAdvice(null);
+    close();
+  }
+
+  async function deleteVital(): Promise<void> {
+    if (vital && (await deleteWithUndo('vitals', vital))) close();
+  }
+
+  return { form, advice, dismissAdvice, deleteVital };
+}
