@@ -5,10 +5,10 @@ import type { Backend } from '../../dev/runner/backend';
 import type { FakeHealthStoreState } from '../../dev/standIns/healthStore';
 import type { NotificationsState } from '../../dev/standIns/notifications';
 import type { Language } from '../../src/i18n/resources';
+import { storeSignIn } from '../../src/lib/session/credentials';
 import { PREFERENCES_KEY, type Preferences } from '../../src/lib/storage/preferences';
 import type { LocalNotification } from '../../src/platform/services';
 import { createTestServices } from '../createTestServices';
-import { storeSession } from '../storeSession';
 import { NOW } from './environment';
 
 export interface PhoneSettings {
@@ -105,7 +105,7 @@ export class Phone {
   /** The app's own code writes the session in this process, and the result is copied to the page. */
   private async storeSession(email: string, tokens: Tokens): Promise<void> {
     const { storage, keychain } = createTestServices();
-    await storeSession({ storage, keychain }, email, tokens);
+    await storeSignIn({ storage, keychain }, email, tokens);
     const secret = await keychain.readSecret();
     await this.page.evaluate((value) => window.device.keychain.writeSecret(value!), secret);
     const entries = await storage.getMany(await storage.getAllKeys());
