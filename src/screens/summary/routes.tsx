@@ -1,14 +1,9 @@
 import type { Profile } from '../../../server/src/domain/records';
 import { Stack } from '../../navigation/stack';
+import { VisitSummaryScreen } from './VisitSummaryScreen';
 
 export type SummaryRouteParams = {
   VisitSummary: { profile: Profile };
 };
 
-const Placeholder = (): null => null;
-
-export const summaryRoutes = (
-  <>
-    <Stack.Screen name="VisitSummary" component={Placeholder} />
-  </>
-);
+export const summaryRoutes = <Stack.Screen name="VisitSummary" component={VisitSummaryScreen} />;
