@@ -20,9 +20,9 @@ import { Text } from '../../components/Text';
 import { useShowError } from '../../hooks/useFeedback';
 import { useHealthSync, useHealthSyncStatus } from '../../hooks/useHealthSync';
 import { useSelfProfile } from '../../hooks/useProfiles';
-import { VITAL_DISPLAY_ORDER } from '../../lib/vitals/vitalTypes';
 import type { ScreenProps } from '../../navigation/stack';
 import { useVitalText } from '../vitals/useVitalText';
+import { HEALTH_DISPLAY_ORDER } from './displayOrder';
 import { HealthNotice } from './HealthNotice';
 import { InstallButton } from './SystemButtons';
 import { useStoreName } from './useHealthLabels';
@@ -63,7 +63,7 @@ export function HealthIntroductionScreen({
   async function confirmAndConnect(): Promise<void> {
     const isOwnPhone = await confirm({
       title: t('introduction.ownerTitle', { name }),
-      message: t('introduction.ownerMessage', { name }),
+      message: t('introduction.ownerMessage'),
       confirmLabel: t('introduction.ownerConfirm'),
       cancelLabel: t('introduction.ownerCancel'),
     });
@@ -99,7 +99,7 @@ export function HealthIntroductionScreen({
           aria-label={t('introduction.typesHeading')}
           className="flex-row flex-wrap justify-center gap-1.5 pt-1"
         >
-          {VITAL_DISPLAY_ORDER.map((type) => (
+          {HEALTH_DISPLAY_ORDER.map((type) => (
             <View key={type} role="listitem" className="max-w-full">
               <Badge tone="accent" label={getName(type)} />
             </View>

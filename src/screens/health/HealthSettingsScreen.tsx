@@ -13,13 +13,14 @@ import { getHealthCondition } from '../../lib/health/status';
 import type { ScreenProps } from '../../navigation/stack';
 import { ConnectionCard } from './ConnectionCard';
 import { HealthNotice } from './HealthNotice';
+import { StepsEmptyCard } from './StepsEmptyCard';
 import { InstallButton, OpenSettingsButton } from './SystemButtons';
 import { TypeOutcomeList } from './TypeOutcomeList';
 import { useStoreName } from './useHealthLabels';
 
 export function HealthSettingsScreen({ navigation }: ScreenProps<'HealthSettings'>): ReactElement {
   const { t } = useTranslation('health');
-  const { name } = useSelfProfile();
+  const profile = useSelfProfile();
   const healthSync = useHealthSync();
   const status = useHealthSyncStatus();
   const store = useStoreName();
@@ -41,7 +42,7 @@ export function HealthSettingsScreen({ navigation }: ScreenProps<'HealthSettings
   }
 
   return (
-    <Screen title={store} profileName={name}>
+    <Screen title={store} profileName={profile.name}>
       {condition === 'disconnected' && (
         <EmptyState
           icon={HeartPulse}
@@ -60,6 +61,7 @@ export function HealthSettingsScreen({ navigation }: ScreenProps<'HealthSettings
           {condition === 'updateRequired' && <InstallButton />}
         </HealthNotice>
       )}
+      {condition === 'unsupported' && <StepsEmptyCard profile={profile} />}
       {isLinked && isAvailable && (
         <>
           <ConnectionCard status={status} />

@@ -5,7 +5,6 @@ import { showToast } from '../../components/Toast';
 import { useHealthSync } from '../../hooks/useHealthSync';
 import { useActiveProfile } from '../../hooks/useProfiles';
 import { useServices } from '../../hooks/useServices';
-import { useStoreName } from './useHealthLabels';
 
 /** Imports at launch and on resume, and announces the points that an import earns. */
 export function HealthSyncTriggers(): null {
@@ -13,7 +12,7 @@ export function HealthSyncTriggers(): null {
   const { lifecycle, haptics } = useServices();
   const { isSelf } = useActiveProfile();
   const healthSync = useHealthSync();
-  const message = t('imported', { store: useStoreName() });
+  const message = t('imported');
 
   useEffect(() => {
     void healthSync.syncIfDue();

@@ -8,10 +8,10 @@ import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useServices } from '../../hooks/useServices';
 import type { HealthSyncStatus, TypeOutcome } from '../../lib/health/status';
-import { VITAL_DISPLAY_ORDER } from '../../lib/vitals/vitalTypes';
 import type { Tone } from '../../themes/tones';
 import { useVitalText } from '../vitals/useVitalText';
 import { VITAL_ICONS } from '../vitals/vitalIcons';
+import { HEALTH_DISPLAY_ORDER } from './displayOrder';
 
 const OUTCOME_TONES: Record<TypeOutcome, Tone> = {
   imported: 'success',
@@ -41,7 +41,7 @@ export function TypeOutcomeList({ outcomes }: Pick<HealthSyncStatus, 'outcomes'>
         {t('settings.typesHeading')}
       </Text>
       <RowCard>
-        {VITAL_DISPLAY_ORDER.map((type, index) => (
+        {HEALTH_DISPLAY_ORDER.map((type, index) => (
           <Fragment key={type}>
             {index > 0 && <Divider />}
             <ListRow
