@@ -4,6 +4,8 @@ import type { LocalDate } from '../domain/records.ts';
 /** Makes every later statement of the transaction see one state of the database. Call it first. */
 export async function startSnapshot(transaction: Queryable): Promise<void> {
   await transaction.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
+  // The transaction locks no row and idles while a slow client reads, so the pool's limit is too short.
+  await transaction.query("SET LOCAL idle_in_transaction_session_timeout = '5min'");
 }
 
 /** The dates that have a dose log, newest first. */

@@ -1,3 +1,4 @@
+import { get } from 'node:http';
 import { expect, test } from 'vitest';
 import { insertHeartRates, requestExport } from '../../test/exportFixtures.ts';
 import { useTestServer } from '../../test/testServer.ts';
@@ -52,15 +53,16 @@ test('aborts the download when the database connection is lost', async () => {
 });
 
 test('refuses a third export of one account until a running one is cancelled', async () => {
-  const account = await createLargeAccount();
-  const startExport = () => requestExport(server.url, account, 'format=fhir');
-  const getNextStatus = async () => {
-    const response = await startExport();
-    await response.body.cancel();
-    return response.status;
-  };
+  const { profileId, accessToken } = await createLargeAccount();
+  // After a cancellation fetch opens an unused connection, which would delay the server's shutdown.
+  const startExport = () =>
+    new Promise((resolve) => {
+      const headers = { Authorization: `Bearer ${accessToken}` };
+      get(`${server.url}/profiles/${profileId}/export?format=fhir`, { headers }, resolve);
+    });
+  const getNextStatus = async () => (await startExport()).destroy().statusCode;
   const runningExports = [await startExport(), await startExport()];
   expect(await getNextStatus()).toBe(429);
-  await Promise.all(runningExports.map((response) => response.body.cancel()));
+  for (const response of runningExports) response.destroy();
   await expect.poll(getNextStatus, { timeout: 10_000 }).toBe(200);
 });

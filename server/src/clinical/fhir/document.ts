@@ -1,9 +1,10 @@
-import { parse } from 'lossless-json';
 import type { z } from 'zod';
 import { OperatorError } from '../../operatorError.ts';
 import { bundleSchema, resourceSchema, type Reference } from './schemas.ts';
 
 const MAX_NESTING_DEPTH = 8;
+// This cannot match inside a JSON string, where every quote is escaped.
+const QUANTITY_VALUE_PATTERN = /("value"\s*:\s*)(-?\d[\d.eE+-]*)/g;
 
 export interface ResourceNode {
   resourceType: string;
@@ -79,11 +80,11 @@ function listNodes(json: unknown, position: NodePosition): ResourceNode[] {
   return [node, ...node.contained, ...entryNodes];
 }
 
+/** Quantities are parsed as strings: in FHIR, 6.0 states a precision that the number 6 has lost. */
 function parseJson(text: string): unknown {
   try {
-    return parse(text);
+    return JSON.parse(text.replace(QUANTITY_VALUE_PATTERN, '$1"$2"'));
   } catch (error) {
-    if (error instanceof RangeError) throw new OperatorError('The JSON is nested too deeply.');
     if (!(error instanceof SyntaxError)) throw error;
     throw new OperatorError(`The file is not valid JSON: ${error.message}.`);
   }

@@ -76,7 +76,7 @@ function readDosageDays({ extension, timing }: Dosage): number | undefined {
 export function readDayCount(request: MedicationRequest): number | null {
   const supplyDays = convertToDays(request.dispenseRequest?.expectedSupplyDuration);
   if (supplyDays !== undefined) return supplyDays;
-  const daysBySequence = new Map<string | undefined, number>();
+  const daysBySequence = new Map<number | undefined, number>();
   for (const dosage of request.dosageInstruction) {
     const longestDays = daysBySequence.get(dosage.sequence) ?? 0;
     daysBySequence.set(dosage.sequence, Math.max(longestDays, readDosageDays(dosage) ?? 0));

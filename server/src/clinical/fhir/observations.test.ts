@@ -55,6 +55,8 @@ describe('value', () => {
     [{ valueQuantity: { value: 0 } }, '0'],
     [{ valueCodeableConcept: { coding: [{ display: '陰性' }] } }, '陰性'],
     [{ valueString: '1-4' }, '1-4'],
+    [{ valueString: '"value": 1' }, '"value": 1'],
+    [{ valueInteger: 0 }, '0'],
   ])('is read from %j', (element, expected) => {
     expect(readWith({ valueQuantity: undefined, ...element }).value).toBe(expected);
   });

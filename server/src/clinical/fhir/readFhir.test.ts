@@ -55,7 +55,11 @@ test.each([
   ['cut-off JSON', '{"resourceType": "Bun', 'not valid JSON'],
   ['JSON that is not FHIR', '{"rows": []}', 'root.resourceType'],
   ['no clinical resource', '{"resourceType": "Patient"}', 'no Observation'],
-  ['deep nesting', '{"a":'.repeat(100_000), 'nested too deeply'],
+  [
+    'deep nesting',
+    '{"resourceType":"Basic","contained":['.repeat(9_000) + ']}'.repeat(9_000),
+    'nested deeper than 8',
+  ],
 ])('refuses %s', (_name, text, message) => {
   expect(() => readText(text)).toThrow(message);
 });

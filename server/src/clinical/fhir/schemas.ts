@@ -1,5 +1,4 @@
 import type * as R4 from 'fhir/r4.d.ts';
-import { LosslessNumber } from 'lossless-json';
 import { z } from 'zod';
 import { findTextFault } from '../import/fieldRules.ts';
 
@@ -15,11 +14,10 @@ const text = z
   .transform((value) => value || undefined)
   .optional();
 
-/** The digits as written: in FHIR, 6.0 states a precision that 6 does not. */
+/** The digits as written, which `parseDocument` has quoted. */
 const decimal = z
-  .instanceof(LosslessNumber, { error: 'expected a number' })
-  .transform((number) => number.value)
-  .refine((digits) => Number.isFinite(Number(digits)), 'the number is too large')
+  .string()
+  .regex(/^-?\d{1,20}(\.\d{1,20})?([eE][+-]?\d{1,2})?$/, 'expected a number')
   .optional();
 
 function createListSchema<Item extends z.ZodType>(item: Item): z.ZodDefault<z.ZodArray<Item>> {
@@ -70,7 +68,7 @@ const resultSchema = z.object({
   valueQuantity: quantity.optional(),
   valueCodeableConcept: concept.optional(),
   valueString: text,
-  valueInteger: decimal,
+  valueInteger: z.int().transform(String).optional(),
   interpretation: createListSchema(concept),
   referenceRange: createListSchema(range.extend({ type: concept.optional() })),
 });
@@ -96,7 +94,7 @@ export const observationSchema = z.object({
 export const reportSchema = eventSchema.extend({ result: createListSchema(reference) });
 
 const dosageSchema = z.object({
-  sequence: decimal,
+  sequence: z.int().optional(),
   text,
   additionalInstruction: createListSchema(concept),
   extension: createListSchema(z.object({ url: text, valueDuration: quantity.optional() })),
