@@ -49,7 +49,7 @@ interface ChipGroupProps<T> {
   label: string;
   options: readonly Option<T>[];
   value: T | null;
-  onChange(value: T): void;
+  onChange(value: NoInfer<T>): void;
   isOnCard?: boolean;
 }
 

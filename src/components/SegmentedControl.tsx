@@ -8,7 +8,7 @@ interface SegmentedControlProps<T> {
   label: string;
   options: readonly Option<T>[];
   value: T;
-  onChange(value: T): void;
+  onChange(value: NoInfer<T>): void;
   className?: string;
 }
 

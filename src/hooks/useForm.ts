@@ -26,6 +26,7 @@ export interface Form<Values> {
   /** Shows a message at `field` until the next edit, such as the server's answer. */
   setError(field: keyof Values & string, message: string): void;
   submit(): void;
+  resetForm(): void;
 }
 
 /** Validates on submit and, from then on, on each edit, so that typing is never interrupted. */
@@ -79,5 +80,9 @@ export function useForm<Values extends FormikValues, Output>({
     getError: (field) => formik.errors[field] as string | undefined,
     setError: formik.setFieldError,
     submit: () => void submitOnce(),
+    resetForm() {
+      setHasSubmitted(false);
+      formik.resetForm();
+    },
   };
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { FieldIssue } from '../../server/src/domain/issues';
-import { ApiError } from '../api/errors';
+import { ApiError, hasStatus } from '../api/errors';
 import { formatNumber } from '../i18n/formatter';
 import { StoreError } from '../lib/storage/errors';
 
@@ -11,6 +11,8 @@ interface Messages {
   describeIssue(issue: FieldIssue): string;
   describeRateLimit(retryAfterSeconds: number | null): string;
   describeError(error: unknown): string;
+  /** For a sign-in code request, where 503 means that the mail was not accepted. */
+  describeMailError(error: unknown): string;
 }
 
 /** Turns failures into the user's language. Messages of the server and of libraries never show. */
@@ -36,5 +38,9 @@ export function useMessages(): Messages {
     return error.issues[0] ? describeIssue(error.issues[0]) : t('errors.unexpected');
   }
 
-  return { describeIssue, describeRateLimit, describeError };
+  function describeMailError(error: unknown): string {
+    return hasStatus(error, 503) ? t('errors.mailNotSent') : describeError(error);
+  }
+
+  return { describeIssue, describeRateLimit, describeError, describeMailError };
 }

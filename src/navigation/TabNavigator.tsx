@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ChecksScreen } from '../screens/checks/ChecksScreen';
 import { ClinicalScreen } from '../screens/clinical/ClinicalScreen';
+import { ClinicalTriggers } from '../screens/clinical/ClinicalTriggers';
 import { HealthSyncTriggers } from '../screens/health/HealthSyncTriggers';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ReminderTriggers } from '../screens/medication/ReminderTriggers';
@@ -28,6 +29,7 @@ export function TabNavigator(): ReactElement {
       </Tab.Navigator>
       <HealthSyncTriggers />
       <ReminderTriggers />
+      <ClinicalTriggers />
     </>
   );
 }

@@ -1,14 +1,12 @@
 import type { Profile } from '../../../server/src/domain/records';
-import { Stack } from '../../navigation/stack';
+import { FORM_OPTIONS, Stack } from '../../navigation/stack';
+import { ProfileFormScreen } from './ProfileFormScreen';
 
 export type ProfileRouteParams = {
+  /** Without `profile` the form adds a family member. */
   ProfileForm: { profile?: Profile };
 };
 
-const Placeholder = (): null => null;
-
 export const profileRoutes = (
-  <>
-    <Stack.Screen name="ProfileForm" component={Placeholder} />
-  </>
+  <Stack.Screen name="ProfileForm" component={ProfileFormScreen} options={FORM_OPTIONS} />
 );
