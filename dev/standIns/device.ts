@@ -20,6 +20,7 @@ import {
   type NotificationsStandIn,
   type NotificationsState,
 } from './notifications';
+import { createScreenReaderStandIn, type ScreenReaderStandIn } from './screenReader';
 import { createState, updateState, type State } from './state';
 import { createStorageStandIn, type StorageStandIn } from './storage';
 
@@ -46,6 +47,7 @@ export interface Device extends Omit<Services, 'dateTimePicker'> {
   clock: ClockStandIn;
   locale: LocaleStandIn;
   haptics: HapticsStandIn;
+  screenReader: ScreenReaderStandIn;
   healthStore: HealthStoreStandIn;
   notifications: NotificationsStandIn;
   fileSharing: FileSharingStandIn;
@@ -84,6 +86,7 @@ export function createDevice({
     clock,
     locale: createLocaleStandIn(createDeviceState('languageCodes', ['ja'])),
     haptics: createHapticsStandIn(),
+    screenReader: createScreenReaderStandIn(),
     // A spread would copy the current value of the `kind` getter.
     healthStore: Object.assign(createFakeHealthStore(healthStoreState.getValue, clock), {
       state: healthStoreState,

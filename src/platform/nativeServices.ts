@@ -10,6 +10,7 @@ import { lifecycle } from './adapters/lifecycle';
 import { locale } from './adapters/locale';
 import { createNetworkMonitor } from './adapters/network';
 import { createNotifications } from './adapters/notifications';
+import { screenReader } from './adapters/screenReader';
 import type { Services } from './services';
 
 export function createNativeServices(apiBaseUrl: string): Services {
@@ -23,6 +24,7 @@ export function createNativeServices(apiBaseUrl: string): Services {
     clock: { getTime: () => new Date() },
     locale,
     haptics,
+    screenReader,
     healthStore,
     notifications: createNotifications(),
     fileSharing,

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
+import type { HostInstance } from 'react-native';
 
 import type { HealthStore } from './healthStore';
 
@@ -41,6 +42,10 @@ export interface Locale {
 
 export interface Haptics {
   playFeedback(kind: 'success' | 'selection' | 'error'): void;
+}
+
+export interface ScreenReader {
+  moveFocus(view: HostInstance): void;
 }
 
 export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
@@ -123,6 +128,7 @@ export interface Services {
   clock: Clock;
   locale: Locale;
   haptics: Haptics;
+  screenReader: ScreenReader;
   healthStore: HealthStore;
   notifications: Notifications;
   fileSharing: FileSharing;

@@ -1,0 +1,31 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { CheckKind } from '../../server/src/domain/records';
+import { getDraftKey, type CheckDraft } from '../lib/checks/draft';
+import { useWriteDocument } from './useDocument';
+import { useStoreQuery } from './useStoreQuery';
+
+export function useCheckDraft(
+  profileId: string,
+  kind: CheckKind,
+): UseQueryResult<CheckDraft | null> {
+  return useStoreQuery({
+    key: ['checkDraft', kind],
+    profileId,
+    topics: ['documents', 'checks'],
+    async read(store) {
+      const draft = await store.readDocument(getDraftKey(profileId, kind));
+      const results = await store.listChecks(profileId);
+      // The app may have been killed between saving the result and deleting its draft.
+      return results.some(({ id }) => id === draft?.id) ? null : draft;
+    },
+  });
+}
+
+/** The returned function stores a draft; `null` deletes it. */
+export function useWriteCheckDraft(
+  profileId: string,
+  kind: CheckKind,
+): (draft: CheckDraft | null) => Promise<void> {
+  return useWriteDocument(getDraftKey(profileId, kind)).mutateAsync;
+}
