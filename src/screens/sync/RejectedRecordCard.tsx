@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EqualColumns } from '../../components/AdaptiveRow';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { useConfirm } from '../../components/ConfirmProvider';
+import { Text } from '../../components/Text';
+import { FieldError } from '../../components/TextField';
+import { useShowError } from '../../hooks/useFeedback';
+import { useMessages } from '../../hooks/useMessages';
+import { useProfiles } from '../../hooks/useProfiles';
+import { useDiscardRejected } from '../../hooks/useRecordMutations';
+import type { RejectedRecord } from '../../lib/storage/types';
+import { useRejectedRecordDetails } from './useRejectedRecordDetails';
+
+export function RejectedRecordCard({ rejected }: { rejected: RejectedRecord }): ReactElement {
+  const { resource, record, issues } = rejected;
+  const { t } = useTranslation(['settings', 'common']);
+  const { describeIssue } = useMessages();
+  const confirm = useConfirm();
+  const showError = useShowError();
+  const discardRejected = useDiscardRejected();
+  const { description, openForm } = useRejectedRecordDetails(rejected);
+  const profileId = 'profileId' in record ? record.profileId : record.id;
+  const profile = useProfiles().data?.find(({ id }) => id === profileId);
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('sync.discardTitle'),
+      message: t('sync.discardMessage'),
+      confirmLabel: t('sync.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await discardRejected.mutateAsync({ resource, id: record.id });
+  }
+
+  return (
+    <Card className="mt-gap gap-2">
+      <Text variant="caption" color="muted">
+        {[profile?.name, t(`sync.resources.${resource}`)].filter(Boolean).join(' · ')}
+      </Text>
+      <Text weight="medium">{description}</Text>
+      <FieldError
+        message={issues.map(describeIssue).join('\n') || t('sync.rejectedWithoutIssues')}
+      />
+      <EqualColumns>
+        {openForm && profile && (
+          <Button
+            variant="tinted"
+            label={t('common:actions.edit')}
+            onPress={() => openForm(profile)}
+          />
+        )}
+        <Button
+          variant="danger"
+          label={t('sync.discard')}
+          onPress={() => void confirmDiscard().catch(showError)}
+        />
+      </EqualColumns>
+    </Card>
+  );
+}
