@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Rect } from 'react-native-svg';
+import { Rect, type RectProps } from 'react-native-svg';
 
 import { formatNumber } from '../../i18n/formatter';
 import { useTheme } from '../../themes/ThemeProvider';
@@ -12,7 +12,7 @@ const MAX_BAR_WIDTH = 36;
 const MAX_CORNER_RADIUS = 10;
 /** A value of 0 is a stub, which tells it apart from no value. */
 const MIN_BAR_HEIGHT = 4;
-const DIMMED_OPACITY = 0.62;
+const DIMMED_OPACITY = 0.75;
 /** The scale's maximum relative to the highest bar, which leaves room for its label. */
 const LABEL_HEADROOM = 1.16;
 
@@ -31,7 +31,7 @@ export function BarChart({
   hasValueLabels = false,
   ...frame
 }: BarChartProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, progressGradient } = useTheme();
   const { lineHeight } = useLabelSize();
   const highest = Math.max(
     1,
@@ -45,6 +45,12 @@ export function BarChart({
     ((index + 0.5) * width) / values.length;
   const getTop = (value: number, { getY }: Plot): number =>
     Math.min(getY(value), getY(0) - MIN_BAR_HEIGHT);
+
+  function getPaint(value: number, index: number): RectProps {
+    if (value === 0) return { fill: colors.border };
+    if (index === highlightedIndex) return { fill: colors.accent };
+    return { fill: progressGradient[0], opacity: DIMMED_OPACITY };
+  }
 
   function renderBars(plot: Plot): (ReactElement | null)[] {
     const barWidth = Math.min((plot.width / values.length) * BAR_WIDTH_RATIO, MAX_BAR_WIDTH);
@@ -60,8 +66,7 @@ export function BarChart({
           width={barWidth}
           height={barHeight}
           rx={Math.min(barWidth / 3, barHeight / 2, MAX_CORNER_RADIUS)}
-          fill={value === 0 ? colors.border : colors.accent}
-          opacity={index === highlightedIndex || value === 0 ? 1 : DIMMED_OPACITY}
+          {...getPaint(value, index)}
         />
       );
     });

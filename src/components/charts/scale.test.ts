@@ -22,6 +22,10 @@ describe('createScale', () => {
     expect(max).toBeGreaterThan(min);
   });
 
+  it('keeps ticks on multiples of minStep', () => {
+    expect(createScale([63, 73], 1).ticks).toEqual([60, 65, 70, 75]);
+  });
+
   it('keeps ticks at least minStep apart', () => {
     expect(createScale([96, 98], 1).ticks).toEqual([96, 97, 98]);
   });

@@ -4,7 +4,8 @@ export interface Scale {
   ticks: number[];
 }
 
-const MAX_INTERVAL_COUNT = 4;
+/** Rounding the step up and the ends outwards turns this into 2 to 5 intervals. */
+const TARGET_INTERVAL_COUNT = 3.5;
 const STEP_FACTORS = [1, 2, 2.5, 5, 10];
 
 function roundToPrecision(value: number): number {
@@ -16,10 +17,12 @@ export function createScale(values: readonly number[], minStep = 0): Scale {
   const low = values.length > 0 ? Math.min(...values) : 0;
   const high = values.length > 0 ? Math.max(...values) : 0;
   const span = high - low || Math.abs(high) / 10 || 1;
-  const roughStep = Math.max(span / MAX_INTERVAL_COUNT, minStep);
+  const roughStep = Math.max(span / TARGET_INTERVAL_COUNT, minStep);
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
-  const factor = STEP_FACTORS.find((candidate) => candidate * magnitude >= roughStep) ?? 10;
-  const step = factor * magnitude;
+  const steps = STEP_FACTORS.map((factor) => roundToPrecision(factor * magnitude));
+  const isAllowed = (step: number): boolean =>
+    step >= roughStep && (minStep === 0 || Number.isInteger(roundToPrecision(step / minStep)));
+  const step = steps.find(isAllowed) ?? 10 * magnitude;
   const isFlat = low === high;
   const firstIndex = Math.floor(roundToPrecision(low / step)) - (isFlat && low !== 0 ? 1 : 0);
   const lastIndex = Math.ceil(roundToPrecision(high / step)) + (isFlat ? 1 : 0);

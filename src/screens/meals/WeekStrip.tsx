@@ -26,7 +26,7 @@ export function WeekStrip({ range, meals, selectedDate, onSelect }: WeekStripPro
   const { formatDate, formatDay } = useFormatter();
   const today = useToday();
   return (
-    <View role="tablist" aria-label={t('week.label')} className="-mx-3 -mb-1 flex-row">
+    <View role="tablist" aria-label={t('week.label')} className="-mx-2 -mb-1 flex-row">
       {listDates(range.from, range.to).map((date) => {
         const count = meals.filter((meal) => getLocalDate(meal.eatenAt) === date).length;
         const isSelected = date === selectedDate;
@@ -45,7 +45,7 @@ export function WeekStrip({ range, meals, selectedDate, onSelect }: WeekStripPro
               {formatDate(date, 'weekday')}
             </Text>
             <View
-              className={`aspect-square w-11/12 max-w-11 items-center justify-center rounded-full border-2 ${fill} ${border}`}
+              className={`aspect-square w-11/12 max-w-[42px] items-center justify-center rounded-full border-2 ${fill} ${border}`}
             >
               <Text
                 weight="medium"

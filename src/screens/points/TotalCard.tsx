@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
-import { ScreenGradient } from '../../components/Gradient';
+import { GradientFill } from '../../components/Gradient';
 import { Text } from '../../components/Text';
 import { ValueText } from '../../components/ValueText';
 import { formatNumber } from '../../i18n/formatter';
+import { useTheme } from '../../themes/ThemeProvider';
 
 interface TotalCardProps {
   total: number;
@@ -16,9 +17,10 @@ interface TotalCardProps {
 
 export function TotalCard({ total, streakLength }: TotalCardProps): ReactElement {
   const { t } = useTranslation('points');
+  const { screenGradient } = useTheme();
   return (
     <View className="overflow-hidden rounded-card">
-      <ScreenGradient />
+      <GradientFill colors={screenGradient} end={{ x: 1, y: 0.6 }} />
       <View className="flex-row flex-wrap items-center justify-between gap-gap p-4">
         <View accessible className="max-w-full">
           <Text>{t('total')}</Text>

@@ -12,9 +12,19 @@ import type { DateRange, VitalDaySummary } from '../../lib/storage/types';
 import { BLOOD_PRESSURE_REFERENCE } from '../../lib/vitals/bloodPressure';
 import { createChartBuckets, type ChartBuckets } from '../../lib/vitals/chartBuckets';
 import { calculateStatistics } from '../../lib/vitals/statistics';
-import { getFractionDigits, isDailyTotal } from '../../lib/vitals/vitalTypes';
+import { isDailyTotal } from '../../lib/vitals/vitalTypes';
 import { createBloodPressureScale } from './bloodPressureScale';
 import { useVitalText } from './useVitalText';
+
+/** Keeps everyday variation from filling the chart's whole height. */
+const MIN_TICK_STEPS: Partial<Record<VitalType, number>> = {
+  weight: 1,
+  bodyTemp: 0.5,
+  heartRate: 5,
+  glucose: 10,
+  spo2: 2,
+  respRate: 2,
+};
 
 interface VitalChartProps {
   type: VitalType;
@@ -77,9 +87,13 @@ export function VitalChart({ type, days, range, height }: VitalChartProps): Reac
   const firstSeries: ChartSeries = { color: 'accent', points: listPoints('value1') };
 
   if (type !== 'bpSys_bpDia') {
-    const minTickStep = getFractionDigits(type) > 0 ? 0.5 : 1;
     return (
-      <LineChart {...frame} xRange={xRange} series={[firstSeries]} minTickStep={minTickStep} />
+      <LineChart
+        {...frame}
+        xRange={xRange}
+        series={[firstSeries]}
+        minTickStep={MIN_TICK_STEPS[type]}
+      />
     );
   }
 

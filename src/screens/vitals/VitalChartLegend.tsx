@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { VitalType } from '../../../server/src/domain/records';
 import { ChartLegend } from '../../components/charts/ChartLegend';
-import { BLOOD_PRESSURE_REFERENCE } from '../../lib/vitals/bloodPressure';
 
 /** Renders nothing for a type whose chart has one series and no reference line. */
 export function VitalChartLegend({ type }: { type: VitalType }): ReactElement | null {
@@ -18,7 +17,7 @@ export function VitalChartLegend({ type }: { type: VitalType }): ReactElement | 
       entries={[
         { color: 'accent', label: t('chart.systolic') },
         { color: 'secondary', label: t('chart.diastolic') },
-        { ...referenceLine, label: t('chart.reference', BLOOD_PRESSURE_REFERENCE) },
+        { ...referenceLine, label: t('chart.reference') },
       ]}
     />
   );

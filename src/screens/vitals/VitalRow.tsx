@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { getLocalDate, getLocalTime } from '../../../server/src/domain/dates';
 import type { Vital } from '../../../server/src/domain/records';
 import { ListRow } from '../../components/ListRow';
 import { ValueText } from '../../components/ValueText';
@@ -15,14 +16,14 @@ interface VitalRowProps {
 
 /** An imported record is read-only, so its row is not a button. */
 export function VitalRow({ vital, onEdit }: VitalRowProps): ReactElement {
-  const { formatDayAndTime } = useFormatter();
+  const { formatDay, formatTime } = useFormatter();
   const { formatValues, getUnit } = useVitalText();
   return (
     <ListRow
-      title={formatDayAndTime(vital.measuredAt)}
-      subtitle={vital.note ?? undefined}
+      title={formatDay(getLocalDate(vital.measuredAt))}
+      subtitle={[formatTime(getLocalTime(vital.measuredAt)), vital.note].filter(Boolean).join('  ')}
       trailing={
-        <ValueText variant="heading" value={formatValues(vital)} unit={getUnit(vital.type)} />
+        <ValueText variant="title" value={formatValues(vital)} unit={getUnit(vital.type)} />
       }
       onPress={vital.source === 'manual' ? onEdit : undefined}
     >

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 
-import { Chip } from '../../components/Chip';
+import { EqualColumns } from '../../components/AdaptiveRow';
+import { Text } from '../../components/Text';
 
 const PRESET_VOLUMES_ML = ['100', '200', '500'] as const;
 
@@ -15,16 +16,25 @@ interface WaterPresetsProps {
 export function WaterPresets({ value, onSelect }: WaterPresetsProps): ReactElement {
   const { t } = useTranslation('vitals');
   return (
-    <View className="flex-row flex-wrap gap-2">
-      {PRESET_VOLUMES_ML.map((volume) => (
-        <Chip
-          key={volume}
-          isOnCard
-          label={t(`waterPresets.${volume}`)}
-          isSelected={volume === value}
-          onPress={() => onSelect(volume)}
-        />
-      ))}
-    </View>
+    <EqualColumns>
+      {PRESET_VOLUMES_ML.map((volume) => {
+        const isSelected = volume === value;
+        return (
+          <Pressable
+            key={volume}
+            role="button"
+            onPress={() => onSelect(volume)}
+            className={`min-h-touch grow items-center justify-center rounded-control px-1 py-2 active:opacity-70 ${isSelected ? 'bg-accentTint' : 'bg-background'}`}
+          >
+            <Text variant="caption" color="muted" className="text-center">
+              {t(`waterPresets.${volume}`)}
+            </Text>
+            <Text weight="medium" color={isSelected ? 'accent' : 'text'}>
+              {`${volume} ${t('units.water')}`}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </EqualColumns>
   );
 }

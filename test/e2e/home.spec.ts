@@ -1,0 +1,73 @@
+import { addDays } from '../../server/src/domain/dates';
+import { createTimestamp, expect, test, TODAY } from '../harness';
+import {
+  fillBloodPressure,
+  getButton,
+  getField,
+  getVisibleText,
+  listPointEvents,
+  putVitals,
+  submitForm,
+} from '../harness/records';
+
+test.use({ language: 'en' });
+
+const TOMORROW = addDays(TODAY, 1);
+
+test("today's points reset while Home stays open past midnight", async ({
+  page,
+  phone,
+  account,
+}) => {
+  await putVitals(account, [{}]);
+  await phone.launchApp(account);
+  await expect(getVisibleText(page, '10 points today, 10 in total')).toBeVisible();
+  await phone.setTime(createTimestamp(TOMORROW, '00:01'));
+  await expect(getVisibleText(page, '0 points today, 10 in total')).toBeVisible();
+});
+
+test('a new entry belongs to the new day after a resume past midnight', async ({
+  page,
+  phone,
+  account,
+  t,
+}) => {
+  await phone.launchApp(account);
+  await expect(getButton(page, 'Add blood pressure')).toBeVisible();
+  await phone.setTime(createTimestamp(TOMORROW, '00:01'));
+  await phone.enterForeground();
+  await getButton(page, 'Add blood pressure').click();
+  await fillBloodPressure(page, t, '128', '82');
+  await submitForm(page, t);
+  await expect.poll(() => listPointEvents(account)).toEqual([`${TOMORROW} bpMeasured 10`]);
+});
+
+test("steps entered from Home replace the day's earlier number", async ({
+  page,
+  phone,
+  account,
+  t,
+}) => {
+  await putVitals(account, [{ type: 'steps', value1: 3_000 }]);
+  await phone.launchApp(account);
+  await getButton(page, "Enter today's steps").click();
+  await getField(page, 'Steps').fill('9,000');
+  await submitForm(page, t);
+  await expect(
+    page.getByRole('button', { name: '9,000 steps today, 20 points today' }),
+  ).toBeVisible();
+});
+
+test("a relative's steps are saved to that relative", async ({ page, phone, demoAccount, t }) => {
+  await phone.launchApp(demoAccount);
+  await getButton(page, t('profiles:switcher.open', { name: '太郎' })).click();
+  await getVisibleText(page, '花').last().click();
+  await getButton(page, "Enter today's steps").click();
+  await getField(page, 'Steps').fill('4321');
+  await submitForm(page, t);
+  await expect
+    .poll(() =>
+      demoAccount.api.listRecords('vitals', { profileId: demoAccount.hanaId, from: TODAY }),
+    )
+    .toContainEqual(expect.objectContaining({ type: 'steps', value1: 4_321 }));
+});
