@@ -11,13 +11,13 @@ import { useDayPlan } from '../../hooks/useDoses';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/stack';
+import { DayHeading } from './DayHeading';
 import { DayPlanView } from './DayPlanView';
-import { DayProgress } from './DayProgress';
 
 export function DayDosesScreen({ route, navigation }: ScreenProps<'DayDoses'>): ReactElement {
   const { t } = useTranslation('medication');
   const { profile, date } = route.params;
-  const { formatDay } = useFormatter();
+  const { formatDate, formatDay } = useFormatter();
   const today = useToday();
   const plan = useDayPlan(profile.id, date);
   const moveDate = (dayCount: number): void =>
@@ -27,20 +27,19 @@ export function DayDosesScreen({ route, navigation }: ScreenProps<'DayDoses'>): 
       <RowCard>
         <View className="pt-2">
           <PeriodPager
-            title={formatDay(date)}
+            title={formatDate(date, 'dayWithWeekday')}
             previous={{
               label: t('day.previous'),
               isDisabled: date <= MIN_DATE,
               onPress: () => moveDate(-1),
             }}
             next={{ label: t('day.next'), isDisabled: date >= today, onPress: () => moveDate(1) }}
-          >
-            {plan.data && <DayProgress plan={plan.data} />}
-          </PeriodPager>
+          />
         </View>
       </RowCard>
       {plan.data ? (
         <RowCard>
+          <DayHeading title={t('day.heading', { day: formatDay(date) })} plan={plan.data} />
           <DayPlanView
             key={`${profile.id}/${date}`}
             profile={profile}

@@ -31,9 +31,11 @@ interface DayPlanViewProps {
   plan: DayPlan;
   /** For Home: finished groups collapse, and an as-needed use takes one tap. */
   isCompact: boolean;
+  /** The card's position, if the content above it can change its height. */
+  cardTop?: number;
 }
 
-export function DayPlanView({ profile, plan, isCompact }: DayPlanViewProps): ReactElement {
+export function DayPlanView({ profile, plan, isCompact, cardTop }: DayPlanViewProps): ReactElement {
   const { t } = useTranslation('medication');
   const now = useNow();
   const { isStacked } = useTheme();
@@ -53,7 +55,7 @@ export function DayPlanView({ profile, plan, isCompact }: DayPlanViewProps): Rea
   // Everything that moves or uncovers a button. A status moves others only in a stacked layout.
   const layoutKey = JSON.stringify([
     [useIsFocused(), useIsOffline(), changingDose === null, expandedTime],
-    [plan.date, plan.previousPendingCount],
+    [cardTop, plan.date, plan.previousPendingCount],
     plan.groups.map((group) => [group.time, isFinished(group), getTiming(group)]),
     plan.groups.map(({ doses }) => doses.map((dose) => [dose.name, isStacked && dose.status])),
     plan.asNeededItems.map(({ medication, uses }) => [medication.id, uses.length]),
@@ -65,7 +67,7 @@ export function DayPlanView({ profile, plan, isCompact }: DayPlanViewProps): Rea
         {isToday && <YesterdayNotice profile={profile} plan={plan} />}
         {isToday && <FinishedDayNotice plan={plan} />}
         {plan.groups.length === 0 && (
-          <Text color="muted" className={`py-2.5 ${isCompact ? '' : 'text-center'}`}>
+          <Text color="muted" className="py-2.5">
             {t(isToday ? 'today.noDoses' : 'day.noDoses')}
           </Text>
         )}

@@ -27,6 +27,7 @@ interface DoseRowProps {
   actions: DoseActions;
 }
 
+/** No check mark on these buttons: it would read as a dose that is already taken. */
 function StatusButtons({ dose, isAlone, isOverdue, actions }: DoseRowProps): ReactElement {
   const { t } = useTranslation('medication');
   const { getActionLabel } = useDoseText();
@@ -35,7 +36,6 @@ function StatusButtons({ dose, isAlone, isOverdue, actions }: DoseRowProps): Rea
     <EqualColumns>
       <Button
         variant={isAlone ? 'primary' : secondaryVariant}
-        icon={Check}
         label={t('dose.actions.taken')}
         accessibilityLabel={getActionLabel(dose, 'taken')}
         onPress={() => actions.setStatus([dose], 'taken')}
@@ -61,7 +61,7 @@ function RecordedStatus({ dose, actions }: DoseRowProps): ReactElement {
       role="button"
       aria-label={getChangeLabel(dose)}
       onPress={() => actions.openChangeDialog(dose)}
-      className={`min-h-[52px] flex-row flex-wrap items-center justify-between gap-x-gap rounded-control px-4 py-2 active:opacity-70 ${isTaken ? 'bg-successTint' : 'bg-background'}`}
+      className={`min-h-[52px] flex-row flex-wrap content-center items-center justify-between gap-x-gap rounded-control px-4 py-2 active:opacity-70 ${isTaken ? 'bg-successTint' : 'bg-background'}`}
     >
       <View className="shrink flex-row items-center gap-2">
         <Icon icon={isTaken ? Check : Minus} color={color} />
@@ -79,9 +79,13 @@ function RecordedStatus({ dose, actions }: DoseRowProps): ReactElement {
 export function DoseRow(props: DoseRowProps): ReactElement {
   const { dose, isAlone, isOverdue } = props;
   return (
-    <View className="gap-2">
+    <View className="gap-1.5">
       <DoseTitle time={isAlone ? dose.time : undefined} title={dose.name} isOverdue={isOverdue}>
-        {dose.doseText !== '' && <Text color="muted">{dose.doseText}</Text>}
+        {dose.doseText !== '' && (
+          <Text color="muted" className="max-w-full">
+            {dose.doseText}
+          </Text>
+        )}
       </DoseTitle>
       <TapGuard layoutKey={dose.status}>
         {dose.status === 'pending' ? <StatusButtons {...props} /> : <RecordedStatus {...props} />}

@@ -9,25 +9,25 @@ interface DoseTitleProps {
   time?: LocalTime;
   title: string;
   isOverdue?: boolean;
-  /** The amount or a badge: at the right, or on its own line when text is large. */
+  /** The amount or a badge: at the right, or under a long title. */
   children?: ReactNode;
 }
 
 export function DoseTitle({ time, title, isOverdue, children }: DoseTitleProps): ReactElement {
   const { isStacked } = useTheme();
   return (
-    <View className={isStacked ? 'items-start gap-1' : 'flex-row items-center gap-gap'}>
+    <View className={isStacked ? 'gap-1' : 'flex-row gap-gap'}>
       {time && (
-        <Text weight="bold" color={isOverdue ? 'warning' : 'accent'}>
+        <Text weight="bold" color={isOverdue ? 'warning' : 'accent'} className="pt-0.5">
           {time}
         </Text>
       )}
-      <Text weight="medium" className={isStacked ? 'max-w-full' : 'flex-1'}>
-        {title}
-      </Text>
-      {children ? (
-        <View className={isStacked ? 'max-w-full' : 'max-w-[50%]'}>{children}</View>
-      ) : null}
+      <View className="shrink grow flex-row flex-wrap items-center justify-between gap-x-gap gap-y-0.5">
+        <Text weight="medium" className="max-w-full py-0.5">
+          {title}
+        </Text>
+        {children}
+      </View>
     </View>
   );
 }

@@ -18,6 +18,7 @@ import { useRecordSyncState } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import { applyEdit, type ChangeStart } from '../../lib/medication/scheduleChanges';
 import type { ScreenProps } from '../../navigation/stack';
+import { useTheme } from '../../themes/ThemeProvider';
 import { DrugFields } from './DrugFields';
 import { MedicationActions } from './MedicationActions';
 import { createInitialValues, medicationSchema, toMedicationFields } from './medicationSchema';
@@ -27,6 +28,7 @@ export function MedicationFormScreen({ route }: ScreenProps<'MedicationForm'>): 
   const { t } = useTranslation(['medication', 'common']);
   const { profile, medication } = route.params;
   const today = useToday();
+  const { isStacked } = useTheme();
   const [id] = useState(() => medication?.id ?? createUuid());
   const [initialValues] = useState(() => createInitialValues(route.params, today));
   const [prescription, setPrescription] = useState<Prescription | null>(null);
@@ -49,13 +51,21 @@ export function MedicationFormScreen({ route }: ScreenProps<'MedicationForm'>): 
   const changeStart: ChangeStart | null = medication
     ? applyEdit(medication, toMedicationFields(form.values), todayDoses, today).changeStart
     : null;
+  const changeNotice = changeStart && (
+    <Banner icon={CalendarClock} tone="accent" message={t(`form.changeNotice.${changeStart}`)} />
+  );
 
   return (
     <Screen
       title={t(medication ? 'form.editTitle' : 'form.addTitle')}
       dismissal="close"
       profileName={profile.name}
-      footer={<Button isLarge label={t('common:actions.save')} onPress={form.submit} />}
+      footer={
+        <>
+          {!isStacked && changeNotice}
+          <Button isLarge label={t('common:actions.save')} onPress={form.submit} />
+        </>
+      }
     >
       <DrugFields
         form={form}
@@ -65,13 +75,7 @@ export function MedicationFormScreen({ route }: ScreenProps<'MedicationForm'>): 
         onPrescriptionChange={setPrescription}
       />
       <ScheduleFields form={form} usage={prescription?.usage ?? null} />
-      {changeStart && (
-        <Banner
-          icon={CalendarClock}
-          tone="accent"
-          message={t(`form.changeNotice.${changeStart}`)}
-        />
-      )}
+      {isStacked && changeNotice}
       <RowCard>
         <DateRow
           label={t('form.startDate')}

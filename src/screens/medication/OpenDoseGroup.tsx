@@ -1,6 +1,5 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -59,7 +58,6 @@ export function OpenDoseGroup({ group, timing, actions }: OpenDoseGroupProps): R
       )}
       {!isAlone && pendingDoses.length > 0 && (
         <Button
-          icon={CheckCheck}
           label={takeAllText}
           accessibilityLabel={t('dose.groupLabel', { action: takeAllText, time })}
           onPress={() => actions.setStatus(pendingDoses, 'taken')}

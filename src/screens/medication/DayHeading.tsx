@@ -9,8 +9,8 @@ import { useIsOffline } from '../../hooks/useSyncStatus';
 import { listPlanDoses, type DayPlan } from '../../lib/medication/dayPlan';
 import { SyncBadge } from '../sync/SyncBadge';
 
-/** The number of taken doses and, while offline, the pending mark of the newest log. */
-export function DayProgress({ plan }: { plan: DayPlan }): ReactElement {
+/** The title, the number of taken doses and, while offline, the newest log's pending mark. */
+export function DayHeading({ title, plan }: { title: string; plan: DayPlan }): ReactElement {
   const { t } = useTranslation('medication');
   // Online, the mark would flash after each tap, and could move the buttons under it.
   const isOffline = useIsOffline();
@@ -21,7 +21,10 @@ export function DayProgress({ plan }: { plan: DayPlan }): ReactElement {
     .sort((left, right) => compareTimestamps(left.updatedAt, right.updatedAt))
     .pop();
   return (
-    <View className="min-h-8 shrink flex-row flex-wrap items-center gap-x-gap">
+    <View className="min-h-10 flex-row flex-wrap content-center items-center gap-x-gap pt-2">
+      <Text role="heading" variant="heading" className="shrink grow">
+        {title}
+      </Text>
       {isOffline && newestLog && <SyncBadge resource="dose-logs" id={newestLog.id} />}
       {scheduled > 0 && (
         <Text color="muted" accessibilityLabel={t('today.progress', { taken, scheduled })}>

@@ -1,0 +1,88 @@
+import type { Locator, Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+import { createTimestamp } from '../../dev/demo/history';
+import type { DoseStatus, Medication } from '../../server/src/domain/records';
+import { createDoseLog, createMedication } from '../factories';
+import type { Translate } from '../translator';
+import type { Account } from './accounts';
+import { TODAY } from './environment';
+
+interface Ui {
+  page: Page;
+  t: Translate;
+}
+
+export const MEDICATION_NAME = 'アムロジピン';
+
+/** Daily at 08:00 and 20:00 from today, unless `overrides` says otherwise. */
+export async function seedMedication(
+  { api, profileId }: Account,
+  overrides: Partial<Medication> = {},
+): Promise<Medication> {
+  const defaults = { name: MEDICATION_NAME, doseText: '1錠', startDate: TODAY };
+  const medication = createMedication({ id: randomUUID(), profileId, ...defaults, ...overrides });
+  await api.putRecords('medications', [medication]);
+  return medication;
+}
+
+export async function seedDoseLog(
+  { api }: Account,
+  { id: medicationId, profileId }: Medication,
+  date: string,
+  time: string,
+  status: DoseStatus = 'taken',
+): Promise<void> {
+  const scheduledAt = createTimestamp(date, time);
+  await api.putRecords('dose-logs', [
+    createDoseLog({ medicationId, profileId, scheduledAt, loggedAt: scheduledAt, status }),
+  ]);
+}
+
+export function getButton(page: Page, name: string): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getDoseButton(
+  { page, t }: Ui,
+  status: DoseStatus,
+  time: string,
+  name = MEDICATION_NAME,
+): Locator {
+  const action = t(`medication:dose.actions.${status}`);
+  return getButton(page, t('medication:dose.label', { action, name, time }));
+}
+
+/** The control of a dose that is recorded with `status`. */
+export function getRecordedDose(
+  { page, t }: Ui,
+  status: DoseStatus,
+  time: string,
+  name = MEDICATION_NAME,
+): Locator {
+  const statusText = t(`medication:dose.statuses.${status}`);
+  return getButton(page, t('medication:dose.changeLabel', { status: statusText, name, time }));
+}
+
+export async function openMedicationList({ page, t }: Ui): Promise<void> {
+  await page.getByRole('tab', { name: t('tabs.Records') }).click();
+  await page.getByRole('tab', { name: t('recordSegments.medication') }).click();
+}
+
+export async function openNewMedicationForm(ui: Ui): Promise<void> {
+  await openMedicationList(ui);
+  await getButton(ui.page, ui.t('addRecord.medication')).first().click();
+}
+
+export async function openMedicationForm(ui: Ui, name = MEDICATION_NAME): Promise<void> {
+  await openMedicationList(ui);
+  await ui.page
+    .getByRole('button', { name: new RegExp(`^${name}`) })
+    .last()
+    .click();
+}
+
+export async function openReminderSettings(ui: Ui): Promise<void> {
+  await openMedicationList(ui);
+  await ui.page.getByRole('button', { name: ui.t('medication:reminders.title') }).click();
+}

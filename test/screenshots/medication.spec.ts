@@ -1,0 +1,262 @@
+import { addDays } from '../../server/src/domain/dates';
+import { createTimestamp, defineScenarios, expect, TODAY } from '../harness';
+import {
+  getButton,
+  getDoseButton,
+  getRecordedDose,
+  openMedicationForm,
+  openMedicationList,
+  openNewMedicationForm,
+  openReminderSettings,
+  seedDoseLog,
+  seedMedication,
+} from '../harness/medication';
+
+const YESTERDAY = addDays(TODAY, -1);
+const LONG_NAME =
+  'フルチカゾンフランカルボン酸エステル・ビランテロールトリフェニル酢酸塩吸入用エリプタ 100μg 30吸入用';
+const SEVEN_DRUGS = [
+  { name: 'アムロジピン錠 5mg', times: ['08:00'] },
+  { name: 'エルデカルシトールカプセル 0.5μg', doseText: '1カプセル', times: ['08:00'] },
+  { name: 'ランソプラゾールOD錠 15mg', times: ['08:00'] },
+  { name: 'リクシアナ錠 30mg', times: ['08:00'] },
+  { name: '酸化マグネシウム錠 330mg', times: ['08:00', '12:00', '19:00'] },
+  { name: 'メトホルミン錠 250mg', doseText: '2錠', times: ['08:00', '19:00'] },
+  { name: 'デエビゴ錠 2.5mg', times: ['22:00'] },
+];
+
+async function showText({ page, t }, key, values = {}) {
+  const text = page.getByText(t(key, values)).filter({ visible: true }).first();
+  await expect(text).toBeVisible();
+  return text;
+}
+
+async function showTodayCard(context) {
+  const title = await showText(context, 'medication:today.title');
+  // scrollIntoView would scroll the page around the app too.
+  await title.evaluate((element) => {
+    let scroller = element;
+    while (getComputedStyle(scroller).overflowY !== 'auto') scroller = scroller.parentElement;
+    const offset = element.getBoundingClientRect().top - scroller.getBoundingClientRect().top;
+    scroller.scrollTop += offset - 20;
+  });
+}
+
+/** Launches at `time` with the doses up to `takenUntil` taken. */
+async function launchWithDrugs(context, drugs, time, takenUntil = '') {
+  const account = await context.createAccount();
+  for (const drug of drugs) {
+    const medication = await seedMedication(account, drug);
+    for (const doseTime of medication.times.filter((other) => other <= takenUntil)) {
+      await seedDoseLog(account, medication, TODAY, doseTime);
+    }
+  }
+  await context.phone.setTime(createTimestamp(TODAY, time));
+  await context.phone.launchApp(account);
+}
+
+async function openSwitcher({ page, t }) {
+  await getButton(page, t('profiles:switcher.open', { name: '太郎' })).click();
+}
+
+async function launchAsHana(context) {
+  await context.phone.launchApp(await context.createDemoAccount());
+  await openSwitcher(context);
+  await context.page.getByText('花', { exact: true }).last().click();
+  await expect(context.page.getByText(context.t('profiles:switcher.title'))).toBeHidden();
+}
+
+async function openPrescriptions(context) {
+  await launchAsHana(context);
+  await openNewMedicationForm(context);
+  await getButton(context.page, context.t('medication:prescription.choose')).click();
+  await showText(context, 'medication:prescription.listed');
+}
+
+const homeScenario = (name, isFilled, ...launchArguments) => ({
+  name,
+  isFilled,
+  async setUp(context) {
+    await launchWithDrugs(context, ...launchArguments);
+    await showTodayCard(context);
+  },
+});
+
+const reminderScenario = (name, notificationState, key) => ({
+  name,
+  isFilled: name === 'reminders-denied',
+  async setUp(context) {
+    await context.phone.updateNotifications(notificationState);
+    await context.phone.launchApp(await context.createDemoAccount());
+    await openReminderSettings(context);
+    await showText(context, key);
+  },
+});
+
+defineScenarios('medication', [
+  homeScenario('home-one-drug', true, [{}], '09:41', '08:00'),
+  homeScenario('home-seven-drugs-due', false, SEVEN_DRUGS, '08:05'),
+  homeScenario('home-seven-drugs-overdue', true, SEVEN_DRUGS, '19:45', '12:00'),
+  homeScenario('home-finished', true, SEVEN_DRUGS, '22:10', '22:00'),
+  homeScenario(
+    'home-yesterday-unmarked',
+    true,
+    [{ startDate: YESTERDAY, times: ['23:30'] }],
+    '00:10',
+  ),
+  homeScenario('home-nothing-scheduled', false, [{ weekdays: [1] }], '12:30'),
+  homeScenario(
+    'home-long-text',
+    true,
+    [{ name: LONG_NAME, doseText: '1吸入（吸入のあとは必ずうがいをする）' }],
+    '12:30',
+    '08:00',
+  ),
+  {
+    name: 'home-as-needed',
+    isFilled: true,
+    async setUp(context) {
+      const name = 'アセトアミノフェン錠 200mg';
+      await launchWithDrugs(
+        context,
+        [{ times: ['08:00'] }, { name, asNeeded: true, times: [] }],
+        '14:20',
+        '08:00',
+      );
+      await getButton(context.page, context.t('medication:asNeeded.logLabel', { name })).click();
+      await showText(context, 'medication:asNeeded.remove');
+      await showTodayCard(context);
+    },
+  },
+  {
+    name: 'home-offline',
+    async setUp(context) {
+      await launchWithDrugs(context, SEVEN_DRUGS.slice(0, 3), '08:05');
+      await showTodayCard(context);
+      await context.phone.setAirplaneMode(true);
+      await getDoseButton(context, 'taken', '08:00', SEVEN_DRUGS[0].name).click();
+      await getDoseButton(context, 'skipped', '08:00', SEVEN_DRUGS[1].name).click();
+      await showText(context, 'sync.pending');
+      await showTodayCard(context);
+    },
+  },
+  {
+    name: 'change-dialog',
+    isFilled: true,
+    async setUp(context) {
+      await launchWithDrugs(context, [{}], '09:41', '08:00');
+      await getRecordedDose(context, 'taken', '08:00').click();
+      await showText(context, 'medication:dose.actions.pending');
+    },
+  },
+  {
+    name: 'switcher',
+    async setUp(context) {
+      await context.phone.launchApp(await context.createDemoAccount());
+      await openSwitcher(context);
+      const period = context.t('medication:periods.noon');
+      await showText(context, 'medication:summary.unrecorded', { period });
+    },
+  },
+  {
+    name: 'list-empty',
+    async setUp(context) {
+      await launchWithDrugs(context, [], '12:30');
+      await openMedicationList(context);
+      await showText(context, 'medication:empty.listMessage');
+    },
+  },
+  {
+    name: 'list',
+    isFilled: true,
+    async setUp(context) {
+      await context.phone.launchApp(await context.createDemoAccount());
+      await openMedicationList(context);
+      await getButton(context.page, context.t('medication:calendar.previous')).click();
+      await (await showText(context, 'medication:list.ended', { total: 1 })).click();
+    },
+  },
+  {
+    name: 'list-long-text',
+    async setUp(context) {
+      const drugs = [
+        { name: LONG_NAME, times: ['06:00', '09:00', '12:00', '15:00', '18:00', '21:00'] },
+        { name: 'メトトレキサート', weekdays: [1, 2], startDate: addDays(TODAY, -4) },
+        { name: 'ロキソプロフェン', asNeeded: true, times: [], endDate: addDays(TODAY, 5) },
+        { name: 'プレドニゾロン', startDate: addDays(TODAY, 3) },
+      ];
+      await context.phone.updateNotifications({ permission: 'denied' });
+      await launchWithDrugs(context, drugs, '12:30');
+      await openMedicationList(context);
+      await showText(context, 'medication:reminders.statuses.blocked');
+    },
+  },
+  {
+    name: 'day',
+    isFilled: true,
+    async setUp(context) {
+      const account = await context.createAccount();
+      const startDate = YESTERDAY;
+      const first = await seedMedication(account, { startDate });
+      const second = await seedMedication(account, { ...SEVEN_DRUGS[3], startDate });
+      await seedMedication(account, {
+        name: 'ロキソプロフェン',
+        asNeeded: true,
+        times: [],
+        startDate,
+      });
+      await seedDoseLog(account, first, YESTERDAY, '08:00');
+      await seedDoseLog(account, second, YESTERDAY, '08:00', 'skipped');
+      await context.phone.launchApp(account);
+      await (await showText(context, 'medication:today.yesterday', { count: 1 })).click();
+      await showText(context, 'medication:day.title');
+    },
+  },
+  {
+    name: 'form-errors',
+    async setUp(context) {
+      const { page, t } = context;
+      await launchWithDrugs(context, [], '12:30');
+      await openNewMedicationForm(context);
+      await page.getByRole('radio', { name: t('medication:form.frequencies.weekly') }).click();
+      await getButton(page, t('actions.save')).click();
+      await showText(context, 'issues.timesRequired');
+    },
+  },
+  {
+    name: 'form-edit',
+    isFilled: true,
+    async setUp(context) {
+      await launchWithDrugs(context, [{}], '12:30', '08:00');
+      await openMedicationForm(context);
+      await context.page.getByLabel(context.t('medication:form.doseText')).fill('2錠');
+      await showText(context, 'medication:form.changeNotice.tomorrow');
+    },
+  },
+  {
+    name: 'form-delete',
+    async setUp(context) {
+      await launchWithDrugs(context, [{}], '12:30');
+      await openMedicationForm(context);
+      await getButton(context.page, context.t('actions.delete')).click();
+      await showText(context, 'medication:delete.message');
+    },
+  },
+  { name: 'form-prescriptions', isFilled: true, setUp: openPrescriptions },
+  {
+    name: 'form-from-prescription',
+    isFilled: true,
+    async setUp(context) {
+      await openPrescriptions(context);
+      await context.page.getByRole('dialog').getByText('酸化マグネシウム錠').click();
+      await showText(context, 'medication:prescription.doseNotCopied', { dose: '1日3錠' });
+    },
+  },
+  reminderScenario('reminders', {}, 'medication:reminders.example'),
+  reminderScenario('reminders-denied', { promptAnswer: 'denied' }, 'medication:reminders.denied'),
+  reminderScenario(
+    'reminders-inexact',
+    { allowsExactAlarms: false },
+    'medication:reminders.inexact',
+  ),
+]);
