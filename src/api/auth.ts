@@ -1,27 +1,20 @@
 import type { AxiosInstance } from 'axios';
 
-export interface Tokens {
-  accessToken: string;
-  refreshToken: string;
-}
+import type { operations } from './schema';
+import type { ApiSchemas } from './types';
 
-export interface CodeRequest {
-  email: string;
-  language: 'ja' | 'en';
-}
+export type Tokens = ApiSchemas['TokenPair'];
+export type CodeRequest = ApiSchemas['CodeRequest'];
+export type CodeVerification = ApiSchemas['CodeVerification'];
 
-export interface CodeVerification {
-  email: string;
-  code: string;
-  consentVersion?: string;
-}
+type MailSender = operations['getMailSender']['responses'][200]['content']['application/json'];
 
 export async function requestCode(client: AxiosInstance, body: CodeRequest): Promise<void> {
   await client.post('/auth/request-code', body);
 }
 
 export async function getMailSender(client: AxiosInstance): Promise<string> {
-  return (await client.get<{ address: string }>('/auth/mail-sender')).data.address;
+  return (await client.get<MailSender>('/auth/mail-sender')).data.address;
 }
 
 export async function verifyCode(client: AxiosInstance, body: CodeVerification): Promise<Tokens> {

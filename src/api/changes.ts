@@ -1,6 +1,8 @@
 import type { AxiosInstance } from 'axios';
 
-import type { ChangePage } from '../lib/storage/syncStore';
+import type { ApiSchemas } from './types';
+
+type ChangePage = ApiSchemas['ChangePage'];
 
 // A page is stored in one transaction, during which the user's own saves wait.
 const PAGE_SIZE = 500;

@@ -1,27 +1,21 @@
 import type { AxiosInstance } from 'axios';
 
-import type {
-  Profile,
-  RecordByResource,
-  Resource,
-  Timestamp,
-} from '../../server/src/domain/records';
+import type { Resource, Timestamp } from '../../server/src/domain/records';
+import type { paths } from './schema';
+import type { ApiSchemas } from './types';
 
 export const MAX_BATCH_SIZE = 500;
 
-export interface BatchResult {
-  id: string;
-  status: number;
-  errors?: unknown;
-}
+type BatchItem =
+  paths[`/${Resource}`]['put']['requestBody']['content']['application/json']['items'][number];
 
-/** Returns one result per record, in the same order. */
-export async function putRecords<R extends Resource>(
+/** Returns one result per item, in the same order. */
+export async function putRecords(
   client: AxiosInstance,
-  resource: R,
-  items: RecordByResource[R][],
-): Promise<BatchResult[]> {
-  return (await client.put<{ results: BatchResult[] }>(`/${resource}`, { items })).data.results;
+  resource: Resource,
+  items: BatchItem[],
+): Promise<ApiSchemas['BatchResult']['results']> {
+  return (await client.put<ApiSchemas['BatchResult']>(`/${resource}`, { items })).data.results;
 }
 
 export async function deleteRecord(
@@ -36,8 +30,8 @@ export async function deleteRecord(
 /** Writes at the server's time. Returns the stored profile, or `null` if it is deleted. */
 export async function putProfile(
   client: AxiosInstance,
-  profile: Omit<Profile, 'updatedAt'>,
-): Promise<Profile | null> {
-  const body = { ...profile, updatedAt: undefined };
-  return (await client.put<Profile | null>(`/profiles/${profile.id}`, body)).data;
+  profile: ApiSchemas['ProfileInput'] & { id: string },
+): Promise<ApiSchemas['Profile'] | null> {
+  const body = { ...profile, updatedAt: null };
+  return (await client.put<ApiSchemas['Profile'] | null>(`/profiles/${profile.id}`, body)).data;
 }

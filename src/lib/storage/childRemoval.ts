@@ -2,8 +2,12 @@ import type { Resource } from '../../../server/src/domain/records';
 import type { WriteContext } from './database';
 import { listIndexedDates } from './dateIndex';
 import { updateDerivedData } from './derivedData';
-import { getDoseLogDay, getMedicationLogIndex, PENDING_ERASURES } from './partitions';
-import { listParentIds } from './recordLocations';
+import {
+  getDoseLogDay,
+  getMedicationLogIndex,
+  getProfileKeyPrefix,
+  PENDING_ERASURES,
+} from './partitions';
 import type { Transaction } from './transaction';
 import { isParentResource } from './tombstones';
 
@@ -36,13 +40,13 @@ export async function removeChildren(
   profileIds: string[],
 ): Promise<void> {
   if (!isParentResource(resource)) return;
-  for (const entry of queue.listEntries()) {
-    const record = entry.record ?? entry.serverRecord;
-    if (record && listParentIds(record).includes(id)) queue.removeEntry(entry);
-  }
+  for (const entry of queue.listChildEntries(id)) queue.removeEntry(entry);
   if (resource === 'profiles') {
     // A profile has too many keys for one write, so the database erases them after the commit.
-    await transaction.update(PENDING_ERASURES, (ids) => [...ids, id]);
+    await transaction.update(PENDING_ERASURES, (prefixes) => [
+      ...prefixes,
+      getProfileKeyPrefix(id),
+    ]);
     return;
   }
   for (const profileId of profileIds) await removeDoseLogs(transaction, profileId, id);

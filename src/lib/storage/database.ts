@@ -1,7 +1,7 @@
 import type { KeyValueStorage, Unsubscribe } from '../../platform/services';
 import { StoreError } from './errors';
 import { createMutex } from './mutex';
-import { getProfileKeyPrefix, PENDING_ERASURES } from './partitions';
+import { PENDING_ERASURES } from './partitions';
 import { removeKeysWithPrefix } from './storedValues';
 import { Transaction } from './transaction';
 import type { StoreChange } from './types';
@@ -97,8 +97,8 @@ export class Database {
   private async eraseRemovedProfiles(): Promise<void> {
     try {
       const transaction = this.createTransaction();
-      for (const profileId of await transaction.read(PENDING_ERASURES)) {
-        await removeKeysWithPrefix(this.storage, this.keyPrefix + getProfileKeyPrefix(profileId));
+      for (const prefix of await transaction.read(PENDING_ERASURES)) {
+        await removeKeysWithPrefix(this.storage, this.keyPrefix + prefix);
       }
       await transaction.update(PENDING_ERASURES, () => []);
       await transaction.commit();

@@ -137,18 +137,3 @@ export async function deleteRecords<R extends Resource>(
   }
   await updateDerivedData(context.transaction, resource, edits);
 }
-
-/** Drops a queued write and restores the server's version, or no record if it has none. */
-export async function discardEntry<R extends Resource>(
-  context: WriteContext,
-  entry: QueueEntry<R>,
-): Promise<void> {
-  const { transaction, queue } = context;
-  const { resource, id, record, serverRecord } = entry;
-  queue.removeEntry(entry);
-  if (serverRecord) await setTombstone(transaction, resource, id, null);
-  const partitions = record ? [getRecordPartition(resource, record)] : [];
-  const edits = await replaceRecord(transaction, resource, id, serverRecord, partitions);
-  if (record && !serverRecord) await removeChildren(context, resource, id, [getProfileId(record)]);
-  await updateDerivedData(transaction, resource, edits);
-}

@@ -56,7 +56,7 @@ export const PROFILES: Partition<Profile> = {
   change: { topic: 'profiles', profileId: null },
 };
 
-/** The ids of removed profiles whose keys are still in the storage. */
+/** The key prefixes of removed profiles, until their keys are erased. */
 export const PENDING_ERASURES: Partition<string> = {
   key: 'pending-erasures',
   itemSchema: z.string(),
@@ -120,11 +120,14 @@ export function getMonthTotals(profileId: string): Partition<z.infer<typeof mont
   return createProfilePartition(profileId, 'points', 'totals', monthTotalSchema);
 }
 
+export function getDocumentKeyPrefix(profileId: string | null): string {
+  return `${profileId === null ? '' : getProfileKeyPrefix(profileId)}documents/`;
+}
+
 /** A document is a partition with at most one item. */
 export function getDocumentPartition<T>({ name, profileId, schema }: DocumentKey<T>): Partition<T> {
-  const keyPrefix = profileId === null ? '' : getProfileKeyPrefix(profileId);
   return {
-    key: `${keyPrefix}documents/${name}`,
+    key: getDocumentKeyPrefix(profileId) + name,
     itemSchema: schema,
     change: { topic: 'documents', profileId, documentName: name },
   };

@@ -1,6 +1,5 @@
 import type { WriteContext } from './database';
-import { discardEntry } from './localWrites';
-import { listParentIds } from './recordLocations';
+import { discardEntry } from './discard';
 import { isParentResource } from './tombstones';
 import type { Rejection } from './types';
 import type { QueueEntry, WriteQueue } from './writeQueue';
@@ -12,11 +11,9 @@ export interface PushResult extends Rejection {
 
 /** Makes the writes that waited for the server to have `parentId` pending again. */
 export function unblockChildren(queue: WriteQueue, parentId: string): void {
-  for (const entry of queue.listEntries()) {
-    const isBlocked = entry.state.status === 'blocked';
-    if (isBlocked && entry.record && listParentIds(entry.record).includes(parentId)) {
+  for (const entry of queue.listChildEntries(parentId)) {
+    if (entry.state.status === 'blocked')
       queue.setEntry({ ...entry, state: { status: 'pending' } });
-    }
   }
 }
 
@@ -27,11 +24,14 @@ export async function applyPushResults(
   const { queue } = context;
   for (const { entry: sentEntry, httpStatus, issues } of results) {
     const entry = queue.getEntry(sentEntry.resource, sentEntry.id);
-    // The record was edited while the request was in flight; that version has no answer yet.
-    if (entry?.editedAt !== sentEntry.editedAt) continue;
-    if (httpStatus < 300) {
+    if (!entry) continue;
+    const isAccepted = httpStatus < 300;
+    if (isAccepted && isParentResource(entry.resource)) unblockChildren(queue, entry.id);
+    if (entry.editedAt !== sentEntry.editedAt) {
+      // The record was edited while the request was in flight; that version has no answer yet.
+      if (isAccepted) queue.setEntry({ ...entry, serverRecord: sentEntry.record });
+    } else if (isAccepted) {
       queue.removeEntry(entry);
-      if (isParentResource(entry.resource)) unblockChildren(queue, entry.id);
     } else if (entry.record === null) {
       // A refused deletion has no record to mark, so the record returns.
       await discardEntry(context, entry);

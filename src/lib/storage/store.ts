@@ -2,8 +2,9 @@ import type { RecordByResource, Resource } from '../../../server/src/domain/reco
 import type { Clock, Unsubscribe } from '../../platform/services';
 import { splitIntoBatches } from './collections';
 import type { Database } from './database';
+import { discardEntry } from './discard';
 import { StoreError } from './errors';
-import { deleteRecords, discardEntry, saveRecords, type RecordSave } from './localWrites';
+import { deleteRecords, saveRecords, type RecordSave } from './localWrites';
 import { getDocumentPartition } from './partitions';
 import { createStoreReader, type StoreReader } from './storeReader';
 import { readDeletedParentIds } from './tombstones';

@@ -166,6 +166,16 @@ describe('a rejected record', () => {
     expect(await store.listMeals(PROFILE_ID, JUNE)).toEqual([]);
   });
 
+  it('takes its unsent children with it when it is discarded', async () => {
+    const { store, syncStore } = createTestStore();
+    await store.saveRecord('profiles', createFamilyProfile(), null);
+    await answerQueue(syncStore, 422);
+    await store.saveRecord('meals', createMeal({ profileId: FAMILY_PROFILE_ID }), null);
+    await store.discardRejected('profiles', FAMILY_PROFILE_ID);
+    expect(await store.listMeals(FAMILY_PROFILE_ID, JUNE)).toEqual([]);
+    expect(await syncStore.loadQueue()).toEqual([]);
+  });
+
   it('becomes pending when it is saved again unchanged', async () => {
     const { store, rejected } = await createStoreWithRejectedEdit(createMeal());
     await store.saveRecord('meals', rejected, rejected);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { ISSUE_CODES } from '../../../server/src/domain/issues';
 import type { RecordByResource, Resource, Timestamp } from '../../../server/src/domain/records';
+import { listParentIds } from './recordLocations';
 import { RECORD_SCHEMAS, RESOURCES } from './recordSchemas';
 import type { Partition, Transaction } from './transaction';
 import type { Rejection } from './types';
@@ -89,6 +90,14 @@ export class WriteQueue {
 
   listEntries(): QueueEntry[] {
     return [...this.entries.values()];
+  }
+
+  /** The entries of the records that belong to the profile or medication `parentId`. */
+  listChildEntries(parentId: string): QueueEntry[] {
+    return this.listEntries().filter((entry) => {
+      const record = entry.record ?? entry.serverRecord;
+      return record !== null && listParentIds(record).includes(parentId);
+    });
   }
 
   getEntry<R extends Resource>(resource: R, id: string): QueueEntry<R> | null {
