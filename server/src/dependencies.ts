@@ -1,3 +1,4 @@
+import type { AccessTokenVerifier } from './auth/accessTokens.ts';
 import type { Keys } from './auth/keys.ts';
 import type { Config } from './config.ts';
 import type { Database } from './db/database.ts';
@@ -10,4 +11,5 @@ export interface Dependencies {
   keys: Keys;
   logger: Logger;
   mailer: Mailer;
+  verifyAccessToken: AccessTokenVerifier;
 }

@@ -1,48 +1,53 @@
-import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
-import { isIPv6, type AddressInfo } from 'node:net';
 import { createApp } from './app.ts';
+import { createAccessTokenVerifier } from './auth/accessTokens.ts';
 import { createKeys } from './auth/keys.ts';
+import { startCleanup } from './cleanup.ts';
 import type { Config } from './config.ts';
-import { createDatabase } from './db/database.ts';
+import { API_POOL_OPTIONS, createDatabase } from './db/database.ts';
+import { DatabaseUnavailableError } from './db/errors.ts';
+import { assertMigrated } from './db/migrationStatus.ts';
 import type { Dependencies } from './dependencies.ts';
+import { listen } from './http/listener.ts';
 import type { Logger } from './logger.ts';
 import { createMailer } from './mailer.ts';
-import { OperatorError } from './operatorError.ts';
 
 export interface RunningServer {
   url: string;
   dependencies: Dependencies;
-  /** Stops accepting connections, completes the requests in progress, and closes the pool. */
+  /** Completes the requests in progress, then closes the pool. */
   close(): Promise<void>;
 }
 
-async function listen(server: Server, { host, port }: Config): Promise<string> {
+/** An unreachable database does not prevent the start: routes respond with 503 until it returns. */
+async function checkDatabase({ database, logger }: Dependencies): Promise<void> {
   try {
-    await once(server.listen(port, host), 'listening');
+    await assertMigrated(database);
   } catch (error) {
-    const { code } = error as NodeJS.ErrnoException;
-    throw new OperatorError(
-      `Cannot listen on ${host}:${port} (${code}). Stop the process that uses the port, or change PORT or HOST.`,
-    );
+    if (!(error instanceof DatabaseUnavailableError)) throw error;
+    logger.warn(error.message);
   }
-  const address = server.address() as AddressInfo;
-  return `http://${isIPv6(host) ? `[${host}]` : host}:${address.port}`;
 }
 
 export async function startServer(config: Config, logger: Logger): Promise<RunningServer> {
-  const database = createDatabase(config.databaseUrl);
+  const database = createDatabase(config.databaseUrl, API_POOL_OPTIONS);
   const keys = await createKeys(config.jwtSecret);
   const mailer = createMailer(config.smtpUrl, config.mailFrom);
-  const dependencies = { config, database, keys, logger, mailer };
-  const server = createServer(createApp(dependencies));
-  const url = await listen(server, config);
-  return {
-    url,
-    dependencies,
-    async close() {
-      await once(server.close(), 'close');
-      await database.close();
-    },
-  };
+  const verifyAccessToken = createAccessTokenVerifier(keys);
+  const dependencies = { config, database, keys, logger, mailer, verifyAccessToken };
+  try {
+    await checkDatabase(dependencies);
+    const listener = await listen(createApp(dependencies), config.host, config.port);
+    const stopCleanup = startCleanup(database, logger);
+    return {
+      url: listener.url,
+      dependencies,
+      async close() {
+        await Promise.all([listener.close(), stopCleanup()]);
+        await database.close();
+      },
+    };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
 }

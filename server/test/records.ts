@@ -1,4 +1,5 @@
 import type { Response, Test } from 'supertest';
+import type { ChangePage } from '../src/changes/schema.ts';
 import type { FieldError } from '../src/http/fieldErrors.ts';
 import type { PointEvent } from '../src/points/schema.ts';
 import type { ApiClient } from './apiClient.ts';
@@ -56,4 +57,15 @@ export async function listAwards(account: TestAccount): Promise<string[]> {
 /** The errors of a 422 as `field code` strings; none for any other status. */
 export function listFieldErrors({ status, body }: Response): string[] {
   return status === 422 ? body.errors.map(({ field, code }: FieldError) => `${field} ${code}`) : [];
+}
+
+/** Pulls the change feed from `cursor` to its end. */
+export async function pullChanges(
+  client: ApiClient,
+  { cursor, limit }: { cursor?: string; limit?: number } = {},
+): Promise<ChangePage> {
+  const { body } = await client.get('/changes', { cursor, limit }).expect(200);
+  if (!body.hasMore) return body;
+  const rest = await pullChanges(client, { cursor: body.cursor, limit });
+  return { ...rest, changes: [...body.changes, ...rest.changes] };
 }

@@ -46,7 +46,14 @@ export async function createEmptyDatabase(): Promise<TemporaryDatabase> {
   await runAdminStatement(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
   return {
     url: getDatabaseUrl(name),
-    drop: () => runAdminStatement(`DROP DATABASE ${name} WITH (FORCE)`),
+    async drop() {
+      // Not WITH (FORCE): that fails on an autovacuum worker unless the role is a superuser.
+      await runAdminStatement(
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+         WHERE datname = '${name}' AND usename = current_user`,
+      );
+      await runAdminStatement(`DROP DATABASE ${name}`);
+    },
   };
 }
 

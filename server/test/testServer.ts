@@ -1,10 +1,11 @@
-import { afterAll, beforeAll } from 'vitest';
+import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { loadConfig } from '../src/config.ts';
 import type { Database } from '../src/db/database.ts';
 import type { Dependencies } from '../src/dependencies.ts';
 import { createLogger } from '../src/logger.ts';
 import { startServer } from '../src/server.ts';
 import { createApiClient, type ApiClient } from './apiClient.ts';
+import { TEST_ENVIRONMENT } from './environment.ts';
 import { startSmtpSink, type SmtpSink } from './smtpSink.ts';
 import { createTemporaryDatabase } from './temporaryDatabase.ts';
 import { createTestAccount, type TestAccount } from './testAccount.ts';
@@ -20,12 +21,6 @@ export interface TestServer extends ApiClient {
   createAccount(): Promise<TestAccount>;
   close(): Promise<void>;
 }
-
-export const TEST_ENVIRONMENT = {
-  JWT_SECRET: 'a-secret-that-only-the-tests-use',
-  MAIL_FROM: 'Ayumi <ayumi@example.com>',
-  PORT: '0',
-};
 
 /** Starts the real server on `databaseUrl`, with its own SMTP sink. */
 export async function startTestServer(
@@ -72,4 +67,13 @@ export function useTestServer(environment: NodeJS.ProcessEnv = {}): TestServer {
     for (const cleanup of cleanups) await cleanup();
   });
   return server;
+}
+
+/** Gives each test of the calling file a fresh account. The result is filled in `beforeEach`. */
+export function useTestAccount(server: TestServer): TestAccount {
+  const account = {} as TestAccount;
+  beforeEach(async () => {
+    Object.assign(account, await server.createAccount());
+  });
+  return account;
 }

@@ -1,6 +1,6 @@
 import type { Dependencies } from '../dependencies.ts';
 import { createRateLimitError, HttpError } from '../http/httpError.ts';
-import { verifyAccessToken, type Session } from './accessTokens.ts';
+import type { Session } from './accessTokens.ts';
 import { countSessionRequest } from './sessionRepository.ts';
 
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
@@ -11,11 +11,11 @@ export function createSessionEndedError(): HttpError {
 
 /** Returns the live session of an `Authorization` header, or throws a 401 or a 429. */
 export async function authenticate(
-  { config, database, keys }: Dependencies,
+  { config, database, verifyAccessToken }: Dependencies,
   authorization = '',
 ): Promise<Session> {
   const token = BEARER_PATTERN.exec(authorization)?.[1];
-  const session = token === undefined ? null : await verifyAccessToken(keys, token);
+  const session = token === undefined ? null : await verifyAccessToken(token);
   if (!session) throw new HttpError(401, 'The access token is missing, invalid or expired');
   const counter = await countSessionRequest(database, session);
   if (!counter) throw createSessionEndedError();

@@ -1,4 +1,5 @@
 import type { Queryable } from '../db/database.ts';
+import type { Transaction } from '../db/transaction.ts';
 import type { CheckResult } from '../domain/records.ts';
 import { createPage, type Page } from '../http/pagination.ts';
 import type { StoredRow } from '../records/resourceDefinition.ts';
@@ -54,12 +55,12 @@ export function findCheckRows(
   );
 }
 
-export async function upsertCheckRows(
-  transaction: Queryable,
+export function upsertCheckRows(
+  transaction: Transaction,
   accountId: string,
   rows: StoredRow<CheckResult>[],
-): Promise<void> {
-  await transaction.query(
+): void {
+  transaction.enqueue(
     `INSERT INTO checks (account_id, id, profile_id, kind, answers, score, band,
        taken_at, taken_instant, local_date, updated_at, dates, change_sequence)
      SELECT $1, id, "profileId", kind, answers, score, band,
@@ -76,10 +77,10 @@ export async function upsertCheckRows(
   );
 }
 
-export async function deleteCheckRow(
-  transaction: Queryable,
+export function deleteCheckRow(
+  transaction: Transaction,
   accountId: string,
   { id }: CheckResult,
-): Promise<void> {
-  await transaction.query('DELETE FROM checks WHERE account_id = $1 AND id = $2', [accountId, id]);
+): void {
+  transaction.enqueue('DELETE FROM checks WHERE account_id = $1 AND id = $2', [accountId, id]);
 }

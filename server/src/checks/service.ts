@@ -49,6 +49,6 @@ export const checkResource: ResourceDefinition<CheckInput, CheckResult> = {
     );
     const dates = listUnique([...changedChecks, ...checks].map(getDate));
     const awards = calculateCheckAwards(checks);
-    await replaceAwards(transaction, accountId, { profileId, dates, reasons: REASONS }, awards);
+    replaceAwards(transaction, accountId, { profileId, dates, reasons: REASONS }, awards);
   },
 };

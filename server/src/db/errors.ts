@@ -2,9 +2,9 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 import { OperatorError } from '../operatorError.ts';
 
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention, system
-// error; and a read-only transaction (a demoted primary) or an idle-in-transaction timeout.
-const UNAVAILABLE_STATE_PATTERN = /^(08|53|57|58|25006|25P03)/;
+// SQLSTATE classes: connection exception, deadlock, insufficient resources, operator intervention,
+// system error; and a read-only transaction (a demoted primary) or an idle-in-transaction timeout.
+const UNAVAILABLE_STATE_PATTERN = /^(08|40|53|57|58|25006|25P03)/;
 
 function getFix(cause: unknown): string {
   switch (cause instanceof pg.DatabaseError ? cause.code : undefined) {

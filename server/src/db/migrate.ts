@@ -1,8 +1,6 @@
-import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import { withDatabase } from './database.ts';
-
-const MIGRATION_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+import { MIGRATION_DIRECTORY } from './migrationStatus.ts';
 
 /** Applies the pending migrations in one transaction and returns their names. */
 export async function migrateDatabase(databaseUrl: string): Promise<string[]> {

@@ -60,40 +60,38 @@ export function calculateMealAwards(
 
 type CompletedCheck = Pick<CheckResult, 'id' | 'kind' | 'takenAt'>;
 
-/** The first date from `date` on which a check of `kind` earns points after `awardedChecks`. */
-function findEligibleDate(
-  awardedChecks: readonly CompletedCheck[],
-  kind: CheckKind,
-  date: LocalDate,
-): LocalDate {
-  const awardedDates = awardedChecks.map((check) => getLocalDate(check.takenAt));
-  const lastOfKind = awardedChecks.filter((check) => check.kind === kind).pop();
-  const intervalEnd = lastOfKind
-    ? addDays(getLocalDate(lastOfKind.takenAt), CHECK_AWARD_INTERVAL_DAYS)
-    : date;
+interface CheckAwardHistory {
+  awardsByDate: Map<LocalDate, Award>;
+  lastDateByKind: Map<CheckKind, LocalDate>;
+}
+
+/** The first date from `date` on which a check of `kind` earns points after `history`. */
+function findEligibleDate(history: CheckAwardHistory, kind: CheckKind, date: LocalDate): LocalDate {
+  const lastDate = history.lastDateByKind.get(kind);
+  const intervalEnd = lastDate ? addDays(lastDate, CHECK_AWARD_INTERVAL_DAYS) : date;
   let eligibleDate = intervalEnd > date ? intervalEnd : date;
-  while (awardedDates.includes(eligibleDate)) eligibleDate = addDays(eligibleDate, 1);
+  while (history.awardsByDate.has(eligibleDate)) eligibleDate = addDays(eligibleDate, 1);
   return eligibleDate;
 }
 
-function selectAwardedChecks(checks: readonly CompletedCheck[]): CompletedCheck[] {
+function createCheckAwardHistory(checks: readonly CompletedCheck[]): CheckAwardHistory {
   const sortedChecks = [...checks].sort(
     (left, right) =>
       compareTimestamps(left.takenAt, right.takenAt) || (left.id < right.id ? -1 : 1),
   );
-  const awardedChecks: CompletedCheck[] = [];
-  for (const check of sortedChecks) {
-    const date = getLocalDate(check.takenAt);
-    if (findEligibleDate(awardedChecks, check.kind, date) === date) awardedChecks.push(check);
+  const history: CheckAwardHistory = { awardsByDate: new Map(), lastDateByKind: new Map() };
+  for (const { id, kind, takenAt } of sortedChecks) {
+    const date = getLocalDate(takenAt);
+    if (findEligibleDate(history, kind, date) !== date) continue;
+    history.awardsByDate.set(date, createAward(date, 'checkDone', id));
+    history.lastDateByKind.set(kind, date);
   }
-  return awardedChecks;
+  return history;
 }
 
 /** `checks` are all checks of one profile, because each award depends on the earlier ones. */
 export function calculateCheckAwards(checks: readonly CompletedCheck[]): Award[] {
-  return selectAwardedChecks(checks).map((check) =>
-    createAward(getLocalDate(check.takenAt), 'checkDone', check.id),
-  );
+  return Array.from(createCheckAwardHistory(checks).awardsByDate.values());
 }
 
 /** The first date from `today` on which a new check of `kind` earns points. */
@@ -102,5 +100,5 @@ export function getNextCheckAwardDate(
   kind: CheckKind,
   today: LocalDate,
 ): LocalDate {
-  return findEligibleDate(selectAwardedChecks(checks), kind, today);
+  return findEligibleDate(createCheckAwardHistory(checks), kind, today);
 }

@@ -1,5 +1,5 @@
 import { groupBy } from '../collections.ts';
-import type { Queryable } from '../db/database.ts';
+import type { Transaction } from '../db/transaction.ts';
 import { getLocalDate } from '../domain/dates.ts';
 import { listDoses } from '../domain/doses.ts';
 import { calculateDoseAwards } from '../domain/points.ts';
@@ -12,7 +12,7 @@ const REASONS: PointReason[] = ['medAllTaken'];
 
 /** Recalculates `medAllTaken` on `dates`, after a change of either a log or a schedule. */
 export async function updateDoseAwards(
-  transaction: Queryable,
+  transaction: Transaction,
   accountId: string,
   profileId: string,
   dates: LocalDate[],
@@ -25,5 +25,5 @@ export async function updateDoseAwards(
   const awards = [...logsByDate].flatMap(([date, dayLogs]) =>
     calculateDoseAwards(date, listDoses(medications, dayLogs, date)),
   );
-  await replaceAwards(transaction, accountId, { profileId, dates, reasons: REASONS }, awards);
+  replaceAwards(transaction, accountId, { profileId, dates, reasons: REASONS }, awards);
 }

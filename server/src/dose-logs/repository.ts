@@ -1,4 +1,5 @@
 import type { Queryable } from '../db/database.ts';
+import type { Transaction } from '../db/transaction.ts';
 import type { DoseLog, LocalDate } from '../domain/records.ts';
 import type { StoredRow } from '../records/resourceDefinition.ts';
 
@@ -65,12 +66,12 @@ export function findDoseLogRows(
   );
 }
 
-export async function upsertDoseLogRows(
-  transaction: Queryable,
+export function upsertDoseLogRows(
+  transaction: Transaction,
   accountId: string,
   rows: StoredRow<DoseLog>[],
-): Promise<void> {
-  await transaction.query(
+): void {
+  transaction.enqueue(
     `INSERT INTO dose_logs (account_id, id, profile_id, medication_id, scheduled_at, local_date,
        status, logged_at, updated_at, dates, change_sequence)
      SELECT $1, id, "profileId", "medicationId", "scheduledAt", left("scheduledAt", 10)::date,
@@ -86,13 +87,10 @@ export async function upsertDoseLogRows(
   );
 }
 
-export async function deleteDoseLogRow(
-  transaction: Queryable,
+export function deleteDoseLogRow(
+  transaction: Transaction,
   accountId: string,
   { id }: DoseLog,
-): Promise<void> {
-  await transaction.query('DELETE FROM dose_logs WHERE account_id = $1 AND id = $2', [
-    accountId,
-    id,
-  ]);
+): void {
+  transaction.enqueue('DELETE FROM dose_logs WHERE account_id = $1 AND id = $2', [accountId, id]);
 }

@@ -1,4 +1,5 @@
 import type { Queryable } from '../db/database.ts';
+import type { Transaction } from '../db/transaction.ts';
 import type { LocalDate, Meal } from '../domain/records.ts';
 import { createPage, type Page } from '../http/pagination.ts';
 import type { StoredRow } from '../records/resourceDefinition.ts';
@@ -49,12 +50,12 @@ export function findMealRows(
   );
 }
 
-export async function upsertMealRows(
-  transaction: Queryable,
+export function upsertMealRows(
+  transaction: Transaction,
   accountId: string,
   rows: StoredRow<Meal>[],
-): Promise<void> {
-  await transaction.query(
+): void {
+  transaction.enqueue(
     `INSERT INTO meals (account_id, id, profile_id, meal_type, eaten_at, eaten_instant, local_date,
        description, water_ml, updated_at, dates, change_sequence)
      SELECT $1, id, "profileId", "mealType", "eatenAt", "eatenAt"::timestamptz, left("eatenAt", 10)::date,
@@ -72,10 +73,6 @@ export async function upsertMealRows(
   );
 }
 
-export async function deleteMealRow(
-  transaction: Queryable,
-  accountId: string,
-  { id }: Meal,
-): Promise<void> {
-  await transaction.query('DELETE FROM meals WHERE account_id = $1 AND id = $2', [accountId, id]);
+export function deleteMealRow(transaction: Transaction, accountId: string, { id }: Meal): void {
+  transaction.enqueue('DELETE FROM meals WHERE account_id = $1 AND id = $2', [accountId, id]);
 }

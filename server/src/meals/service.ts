@@ -40,6 +40,6 @@ export const mealResource: ResourceDefinition<MealInput, Meal> = {
     const awards = [...groupBy(meals, getDate)].flatMap(([date, dayMeals]) =>
       calculateMealAwards(date, dayMeals),
     );
-    await replaceAwards(transaction, accountId, { profileId, dates, reasons: REASONS }, awards);
+    replaceAwards(transaction, accountId, { profileId, dates, reasons: REASONS }, awards);
   },
 };

@@ -1,5 +1,6 @@
 import { NIL } from 'uuid';
 import type { Queryable } from '../db/database.ts';
+import type { Transaction } from '../db/transaction.ts';
 import type { Medication } from '../domain/records.ts';
 import { createPage, type Page } from '../http/pagination.ts';
 import type { StoredRow } from '../records/resourceDefinition.ts';
@@ -60,12 +61,12 @@ export function findMedicationRows(
   );
 }
 
-export async function upsertMedicationRows(
-  transaction: Queryable,
+export function upsertMedicationRows(
+  transaction: Transaction,
   accountId: string,
   rows: StoredRow<Medication>[],
-): Promise<void> {
-  await transaction.query(
+): void {
+  transaction.enqueue(
     `INSERT INTO medications (account_id, id, profile_id, name, dose_text, times, weekdays,
        as_needed, start_date, end_date, past_schedules, updated_at, change_sequence)
      SELECT $1, id, "profileId", name, "doseText", times, weekdays,
@@ -85,13 +86,10 @@ export async function upsertMedicationRows(
 }
 
 /** The foreign key deletes the medication's dose logs. */
-export async function deleteMedicationRow(
-  transaction: Queryable,
+export function deleteMedicationRow(
+  transaction: Transaction,
   accountId: string,
   { id }: Medication,
-): Promise<void> {
-  await transaction.query('DELETE FROM medications WHERE account_id = $1 AND id = $2', [
-    accountId,
-    id,
-  ]);
+): void {
+  transaction.enqueue('DELETE FROM medications WHERE account_id = $1 AND id = $2', [accountId, id]);
 }

@@ -1,5 +1,6 @@
 import { v5 as createUuidV5 } from 'uuid';
 import type { Queryable } from '../db/database.ts';
+import type { Transaction } from '../db/transaction.ts';
 import { MAX_DATE, MIN_DATE } from '../domain/dates.ts';
 import { getPointEventIdName, ID_NAMESPACE } from '../domain/ids.ts';
 import type { Award } from '../domain/points.ts';
@@ -59,18 +60,18 @@ export async function hasPointEvent(
 }
 
 /** Makes `awards` the profile's only events of `reasons` on `dates`. */
-export async function replaceAwards(
-  transaction: Queryable,
+export function replaceAwards(
+  transaction: Transaction,
   accountId: string,
   scope: { profileId: string; dates: LocalDate[]; reasons: PointReason[] },
   awards: Award[],
-): Promise<void> {
+): void {
   const { profileId, dates, reasons } = scope;
   const events = awards.map((award) => ({
     id: createUuidV5(getPointEventIdName(profileId, award.date, award.reason), ID_NAMESPACE),
     ...award,
   }));
-  await transaction.query(
+  transaction.enqueue(
     `WITH award AS (
        SELECT * FROM json_to_recordset($5)
          AS input (id uuid, date date, reason text, points integer, "sourceRef" uuid)

@@ -1,4 +1,5 @@
 import type { Queryable } from '../db/database.ts';
+import type { Transaction } from '../db/transaction.ts';
 import { createPage, type Page } from '../http/pagination.ts';
 import type { StoredRow } from '../records/resourceDefinition.ts';
 import type { AccountProfile, ProfileQuery } from './schema.ts';
@@ -69,12 +70,12 @@ export function findProfileRows(
   );
 }
 
-export async function upsertProfileRows(
-  transaction: Queryable,
+export function upsertProfileRows(
+  transaction: Transaction,
   accountId: string,
   rows: StoredRow<AccountProfile>[],
-): Promise<void> {
-  await transaction.query(
+): void {
+  transaction.enqueue(
     `INSERT INTO profiles (account_id, id, is_self, name, birth_date, sex, relation,
        clinical_link_code, health_store_linked, created_at, updated_at, change_sequence)
      SELECT $1, id, "isSelf", name, "birthDate", sex, relation,
@@ -93,13 +94,6 @@ export async function upsertProfileRows(
 }
 
 /** The foreign keys delete the profile's records and points. */
-export async function deleteProfileRow(
-  transaction: Queryable,
-  accountId: string,
-  id: string,
-): Promise<void> {
-  await transaction.query('DELETE FROM profiles WHERE account_id = $1 AND id = $2', [
-    accountId,
-    id,
-  ]);
+export function deleteProfileRow(transaction: Transaction, accountId: string, id: string): void {
+  transaction.enqueue('DELETE FROM profiles WHERE account_id = $1 AND id = $2', [accountId, id]);
 }

@@ -41,12 +41,10 @@ export const profileResource: ResourceDefinition<ProfileInput, AccountProfile> =
   findRows: findProfileRows,
   upsertRows: upsertProfileRows,
 
-  async deleteRecord(transaction, accountId, { id, isSelf }) {
+  deleteRecord(transaction, accountId, { id, isSelf }) {
     if (isSelf) throw new HttpError(409, 'The self profile cannot be deleted');
-    await Promise.all([
-      deleteProfileRow(transaction, accountId, id),
-      deleteProfileTombstones(transaction, accountId, id),
-    ]);
+    deleteProfileRow(transaction, accountId, id);
+    deleteProfileTombstones(transaction, accountId, id);
   },
 
   async loadWriteRules(transaction, accountId) {

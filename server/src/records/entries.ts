@@ -1,12 +1,20 @@
 import { groupBy } from '../collections.ts';
 import type { Queryable } from '../db/database.ts';
+import type { Transaction } from '../db/transaction.ts';
 import type { Timestamp } from '../domain/records.ts';
-import { deleteTombstones, findTombstones, upsertTombstones } from './repository.ts';
+import {
+  deleteTombstones,
+  findTombstones,
+  upsertTombstones,
+  type Tombstone,
+} from './repository.ts';
 import type {
   EntrySource,
   FeedColumns,
+  RecordChange,
   RecordInput,
   ResourceDefinition,
+  StoredRow,
   SyncedRecord,
 } from './resourceDefinition.ts';
 
@@ -46,71 +54,31 @@ export async function loadEntries<R extends SyncedRecord>(
   return entries;
 }
 
-function storeEntries<R extends SyncedRecord>(
-  transaction: Queryable,
-  definition: ResourceDefinition<RecordInput, R>,
-  accountId: string,
-  stored: Entries<R>,
-  entries: Entry<R>[],
-): Promise<void>[] {
-  const statements: Promise<void>[] = [];
-  const rows = [];
-  const tombstones = [];
-  const restoredIds = [];
-  for (const { id, record, profileId, editedAt, dates, changeSequence } of entries) {
-    const storedRecord = stored.get(id)?.record;
-    if (record) {
-      rows.push({ dates, changeSequence, ...record });
-      if (storedRecord === null) restoredIds.push(id);
-    } else {
-      tombstones.push({ id, profileId, deletedAt: editedAt, dates, changeSequence });
-      if (storedRecord) {
-        statements.push(definition.deleteRecord(transaction, accountId, storedRecord));
-      }
-    }
-  }
-  if (rows.length > 0) statements.push(definition.upsertRows(transaction, accountId, rows));
-  if (restoredIds.length > 0) {
-    statements.push(deleteTombstones(transaction, accountId, definition.name, restoredIds));
-  }
-  if (tombstones.length > 0) {
-    statements.push(upsertTombstones(transaction, accountId, definition.name, tombstones));
-  }
-  return statements;
-}
-
-function updatePoints<R extends SyncedRecord>(
-  transaction: Queryable,
-  definition: ResourceDefinition<RecordInput, R>,
-  accountId: string,
-  stored: Entries<R>,
-  entries: Entry<R>[],
-): (Promise<void> | undefined)[] {
-  const changes = entries
-    .map(({ id, profileId, record }) => ({
-      profileId,
-      before: stored.get(id)?.record ?? null,
-      after: record,
-    }))
-    .filter(({ before, after }) => before !== after);
-  return [...groupBy(changes, (change) => change.profileId)].map(([profileId, profileChanges]) =>
-    profileId === null
-      ? undefined
-      : definition.updatePoints?.(transaction, accountId, profileId, profileChanges),
-  );
-}
-
 /** Replaces the `stored` state of each id with its new entry, and recalculates the points. */
 export async function saveEntries<R extends SyncedRecord>(
-  transaction: Queryable,
+  transaction: Transaction,
   definition: ResourceDefinition<RecordInput, R>,
   accountId: string,
   stored: Entries<R>,
   entries: Entry<R>[],
 ): Promise<void> {
-  // Statements run in the order issued, so the points are calculated from the new rows.
-  await Promise.all([
-    ...storeEntries(transaction, definition, accountId, stored, entries),
-    ...updatePoints(transaction, definition, accountId, stored, entries),
-  ]);
+  const rows: StoredRow<R>[] = [];
+  const tombstones: Tombstone[] = [];
+  const restoredIds: string[] = [];
+  const changes: (RecordChange<R> & { profileId: string })[] = [];
+  for (const { id, record, profileId, editedAt, dates, changeSequence } of entries) {
+    const before = stored.get(id)?.record ?? null;
+    if (record) rows.push({ dates, changeSequence, ...record });
+    else tombstones.push({ id, profileId, deletedAt: editedAt, dates, changeSequence });
+    if (record && !before && stored.has(id)) restoredIds.push(id);
+    if (!record && before) definition.deleteRecord(transaction, accountId, before);
+    if (record !== before && profileId) changes.push({ profileId, before, after: record });
+  }
+  const { name } = definition;
+  if (rows.length > 0) definition.upsertRows(transaction, accountId, rows);
+  if (tombstones.length > 0) upsertTombstones(transaction, accountId, name, tombstones);
+  if (restoredIds.length > 0) deleteTombstones(transaction, accountId, name, restoredIds);
+  for (const [profileId, profileChanges] of groupBy(changes, (change) => change.profileId)) {
+    await definition.updatePoints?.(transaction, accountId, profileId, profileChanges);
+  }
 }

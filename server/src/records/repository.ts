@@ -1,4 +1,5 @@
 import type { Queryable } from '../db/database.ts';
+import type { Transaction } from '../db/transaction.ts';
 import type { Resource, Timestamp } from '../domain/records.ts';
 import type { FeedColumns } from './resourceDefinition.ts';
 
@@ -40,13 +41,13 @@ export function findTombstones(
   );
 }
 
-export async function upsertTombstones(
-  transaction: Queryable,
+export function upsertTombstones(
+  transaction: Transaction,
   accountId: string,
   resource: Resource,
   tombstones: Tombstone[],
-): Promise<void> {
-  await transaction.query(
+): void {
+  transaction.enqueue(
     `INSERT INTO tombstones (account_id, resource, id, profile_id, deleted_at, dates, change_sequence)
      SELECT $1, $2, id, "profileId", "deletedAt", dates, "changeSequence"
      FROM json_to_recordset($3) AS input (
@@ -58,24 +59,24 @@ export async function upsertTombstones(
   );
 }
 
-export async function deleteTombstones(
-  transaction: Queryable,
+export function deleteTombstones(
+  transaction: Transaction,
   accountId: string,
   resource: Resource,
   ids: string[],
-): Promise<void> {
-  await transaction.query(
+): void {
+  transaction.enqueue(
     'DELETE FROM tombstones WHERE account_id = $1 AND resource = $2 AND id = ANY($3)',
     [accountId, resource, ids],
   );
 }
 
-export async function deleteProfileTombstones(
-  transaction: Queryable,
+export function deleteProfileTombstones(
+  transaction: Transaction,
   accountId: string,
   profileId: string,
-): Promise<void> {
-  await transaction.query('DELETE FROM tombstones WHERE account_id = $1 AND profile_id = $2', [
+): void {
+  transaction.enqueue('DELETE FROM tombstones WHERE account_id = $1 AND profile_id = $2', [
     accountId,
     profileId,
   ]);

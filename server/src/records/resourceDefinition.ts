@@ -1,4 +1,5 @@
 import type { Queryable } from '../db/database.ts';
+import type { Transaction } from '../db/transaction.ts';
 import type { LocalDate, Resource, Timestamp } from '../domain/records.ts';
 
 export interface RecordInput {
@@ -51,8 +52,8 @@ export interface ResourceDefinition<
   /** True if a deletion wins over every write, whatever the edit times. */
   isDeletionFinal: boolean;
   getDate?(record: R): LocalDate;
-  upsertRows(transaction: Queryable, accountId: string, rows: StoredRow<R>[]): Promise<void>;
-  deleteRecord(transaction: Queryable, accountId: string, record: R): Promise<void>;
+  upsertRows(transaction: Transaction, accountId: string, rows: StoredRow<R>[]): void;
+  deleteRecord(transaction: Transaction, accountId: string, record: R): void;
   /** Reads everything that `inputs` refer to, once per batch. */
   loadWriteRules(
     transaction: Queryable,
@@ -60,7 +61,7 @@ export interface ResourceDefinition<
     inputs: Input[],
   ): Promise<WriteRules<Input, R>>;
   updatePoints?(
-    transaction: Queryable,
+    transaction: Transaction,
     accountId: string,
     profileId: string,
     changes: RecordChange<R>[],

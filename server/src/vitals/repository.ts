@@ -1,4 +1,5 @@
 import type { Queryable } from '../db/database.ts';
+import type { Transaction } from '../db/transaction.ts';
 import type { LocalDate, Vital } from '../domain/records.ts';
 import type { StepRecord } from '../domain/vitals.ts';
 import { createPage, type Page } from '../http/pagination.ts';
@@ -72,12 +73,12 @@ export function findVitalRows(
   );
 }
 
-export async function upsertVitalRows(
-  transaction: Queryable,
+export function upsertVitalRows(
+  transaction: Transaction,
   accountId: string,
   rows: StoredRow<Vital>[],
-): Promise<void> {
-  await transaction.query(
+): void {
+  transaction.enqueue(
     `INSERT INTO vitals (account_id, id, profile_id, type, value1, value2, unit,
        measured_at, measured_instant, local_date,
        source, external_id, note, updated_at, dates, change_sequence)
@@ -97,10 +98,6 @@ export async function upsertVitalRows(
   );
 }
 
-export async function deleteVitalRow(
-  transaction: Queryable,
-  accountId: string,
-  { id }: Vital,
-): Promise<void> {
-  await transaction.query('DELETE FROM vitals WHERE account_id = $1 AND id = $2', [accountId, id]);
+export function deleteVitalRow(transaction: Transaction, accountId: string, { id }: Vital): void {
+  transaction.enqueue('DELETE FROM vitals WHERE account_id = $1 AND id = $2', [accountId, id]);
 }

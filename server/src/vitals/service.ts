@@ -95,6 +95,6 @@ export const vitalResource: ResourceDefinition<VitalInput, Vital> = {
     const awards = [...groupBy(vitals, getDate)].flatMap(([date, dayVitals]) =>
       calculateVitalAwards(date, dayVitals),
     );
-    await replaceAwards(transaction, accountId, { profileId, dates, reasons: REASONS }, awards);
+    replaceAwards(transaction, accountId, { profileId, dates, reasons: REASONS }, awards);
   },
 };

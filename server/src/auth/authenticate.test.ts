@@ -1,0 +1,59 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { createApiClient } from '../../test/apiClient.ts';
+import { advanceClock } from '../../test/clock.ts';
+import { startTestServer, useTestAccount, useTestServer } from '../../test/testServer.ts';
+
+const ENVIRONMENT = { RATE_LIMIT_PER_MINUTE: '2' };
+
+const server = useTestServer(ENVIRONMENT);
+const account = useTestAccount(server);
+
+async function useUpLimit() {
+  await account.get('/profiles').expect(200);
+  await account.get('/profiles').expect(200);
+}
+
+async function connectToSecondServer() {
+  const secondServer = await startTestServer(server.databaseUrl, ENVIRONMENT);
+  onTestFinished(secondServer.close);
+  return createApiClient(secondServer.url, account.accessToken);
+}
+
+test('a request above the limit is a 429 with Retry-After', async () => {
+  await useUpLimit();
+
+  const response = await account.get('/profiles').expect(429);
+
+  expect(Number(response.headers['retry-after'])).toBeLessThanOrEqual(60);
+});
+
+test('the limit resets after a minute', async () => {
+  await useUpLimit();
+
+  advanceClock({ minutes: 1 });
+
+  expect((await account.get('/profiles')).status).toBe(200);
+});
+
+test('the limit does not affect another account', async () => {
+  await useUpLimit();
+
+  expect((await (await server.createAccount()).get('/profiles')).status).toBe(200);
+});
+
+test('the limit holds across servers', async () => {
+  const client = await connectToSecondServer();
+
+  await useUpLimit();
+
+  expect((await client.get('/profiles')).status).toBe(429);
+});
+
+test('a sign-out takes effect at once on another server', async () => {
+  const client = await connectToSecondServer();
+  await client.get('/profiles').expect(200);
+
+  await account.post('/auth/sign-out').expect(204);
+
+  expect((await client.get('/profiles')).status).toBe(401);
+});

@@ -1,0 +1,69 @@
+import { expect, test } from 'vitest';
+import { createEmail } from '../../test/signIn.ts';
+import { useTestServer } from '../../test/testServer.ts';
+import { DatabaseUnavailableError } from './errors.ts';
+
+const server = useTestServer();
+
+const INSERT = 'INSERT INTO accounts (email) VALUES ($1)';
+
+async function hasAccount(email) {
+  const rows = await server.database.query('SELECT FROM accounts WHERE email = $1', [email]);
+  return rows.length > 0;
+}
+
+test('an enqueued statement is committed', async () => {
+  const email = createEmail();
+
+  await server.database.transaction(async (transaction) => transaction.enqueue(INSERT, [email]));
+
+  expect(await hasAccount(email)).toBe(true);
+});
+
+test('a rejection rolls back', async () => {
+  const email = createEmail();
+
+  const result = server.database.transaction(async (transaction) => {
+    await transaction.query(INSERT, [email]);
+    throw new Error('Refused');
+  });
+
+  await expect(result).rejects.toThrow('Refused');
+  expect(await hasAccount(email)).toBe(false);
+});
+
+test('the failure of the last enqueued statement rejects and rolls back', async () => {
+  const email = createEmail();
+
+  const result = server.database.transaction(async (transaction) => {
+    transaction.enqueue(INSERT, [email]);
+    transaction.enqueue(INSERT, [email]);
+  });
+
+  await expect(result).rejects.toThrow('duplicate key');
+  expect(await hasAccount(email)).toBe(false);
+});
+
+test('the first failure is reported, not those that it causes', async () => {
+  const result = server.database.transaction(async (transaction) => {
+    transaction.enqueue('SELECT 1 / 0');
+    await transaction.query('SELECT 1');
+  });
+
+  await expect(result).rejects.toThrow('division by zero');
+});
+
+test('a statement after the end of the transaction is refused', async () => {
+  const ended = await server.database.transaction(async (transaction) => transaction);
+
+  await expect(ended.query('SELECT 1')).rejects.toThrow('has ended');
+});
+
+test('a terminated connection rejects as unavailable, and the pool recovers', async () => {
+  const result = server.database.transaction((transaction) =>
+    transaction.query('SELECT pg_terminate_backend(pg_backend_pid())'),
+  );
+
+  await expect(result).rejects.toThrow(DatabaseUnavailableError);
+  expect(await hasAccount(createEmail())).toBe(false);
+});
