@@ -17,6 +17,8 @@ const SECTION_KINDS = [
 const COLUMN_ROLES = ['title', 'text', 'value', 'unit', 'status', 'detail', 'count'] as const;
 
 const MAX_COLUMN_COUNT = 7;
+/** Embedding glyphs blocks the event loop. Japanese has 2,136 kanji in general use. */
+const MAX_DISTINCT_CHARACTER_COUNT = 3_000;
 
 /** Checks the length first, so that the elements of an oversize array are never validated. */
 function createListSchema<T extends z.ZodType>(
@@ -115,6 +117,10 @@ export const visitSummarySchema = z
     details: createListSchema(z.object({ label: labelSchema, value: labelSchema }), 4),
     sections: createListSchema(sectionSchema, SECTION_KINDS.length),
     footnote: labelSchema,
+  })
+  .refine((summary) => new Set(JSON.stringify(summary)).size <= MAX_DISTINCT_CHARACTER_COUNT, {
+    params: { code: 'tooLong', max: MAX_DISTINCT_CHARACTER_COUNT },
+    when: ({ issues }) => issues.length === 0,
   })
   .meta({ id: 'VisitSummary' });
 

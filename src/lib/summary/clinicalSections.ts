@@ -26,7 +26,7 @@ export function createTestSection(data: ClinicalData, context: SummaryContext): 
   function describePrevious(result: TestResult, previous: TestResult | undefined): string {
     if (!previous) return '';
     const value = hasSameUnit(result, previous) ? previous.value : formatValueWithUnit(previous);
-    return `${value} (${formatter.formatDate(previous.testDate, 'axisMonth')})`;
+    return `${value} (${formatter.formatDate(previous.testDate, 'full')})`;
   }
 
   function createRow(result: TestResult, previous: TestResult | undefined): RowDraft {

@@ -1,5 +1,5 @@
 import { addDays } from '../../../server/src/domain/dates';
-import { getScheduleOn } from '../../../server/src/domain/doses';
+import { getScheduleOn, isActiveOn } from '../../../server/src/domain/doses';
 import type { LocalDate, Medication, Schedule } from '../../../server/src/domain/records';
 import type { DateRange } from '../storage/types';
 
@@ -11,28 +11,30 @@ export interface MedicationChange {
   after: Schedule | null;
 }
 
+/** Stopping in mid-day leaves a last day with only the doses that were logged by then. */
+function isRemainder(after: Schedule, before: Schedule): boolean {
+  return (
+    after.doseText === before.doseText && after.times.every((time) => before.times.includes(time))
+  );
+}
+
 function listChanges(medication: Medication): MedicationChange[] {
   const { name, startDate, endDate, pastSchedules } = medication;
-  // Stopping in mid-day leaves a schedule of that day's logged doses, which is not a change.
-  const revisions = pastSchedules.filter(({ until }) => endDate === null || until < endDate);
-  const revised = { ...medication, pastSchedules: revisions };
+  const firstSchedule = getScheduleOn(medication, startDate);
   const changes: MedicationChange[] = [
-    {
-      kind: 'started',
-      date: startDate,
-      name,
-      before: null,
-      after: getScheduleOn(revised, startDate),
-    },
+    { kind: 'started', date: startDate, name, before: null, after: firstSchedule },
   ];
-  for (const before of revisions.filter(({ until }) => until >= startDate)) {
+  for (const before of pastSchedules) {
     const date = addDays(before.until, 1);
-    changes.push({ kind: 'changed', date, name, before, after: getScheduleOn(revised, date) });
+    const after = getScheduleOn(medication, date);
+    const isInEffect = date > startDate && isActiveOn(medication, date);
+    if (isInEffect && !(date === endDate && isRemainder(after, before))) {
+      changes.push({ kind: 'changed', date, name, before, after });
+    }
   }
-  if (endDate !== null) {
-    changes.push({ kind: 'ended', date: endDate, name, before: medication, after: null });
-  }
-  return changes;
+  if (endDate === null) return changes;
+  const lastSchedule = changes.at(-1)?.after ?? firstSchedule;
+  return [...changes, { kind: 'ended', date: endDate, name, before: lastSchedule, after: null }];
 }
 
 /** Newest first. It includes a schedule that was edited on the last day and applies from the next. */

@@ -10,7 +10,6 @@ import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatRange } from '../../lib/clinical/referenceRange';
 import { formatValueWithUnit, listChartedResults } from '../../lib/clinical/testHistory';
-import { TONES } from '../../themes/tones';
 import { FLAG_STYLES } from './testFlags';
 
 /** A longer span is labelled by month. */
@@ -29,7 +28,7 @@ export function TestChart({ results }: { results: TestResult[] }): ReactElement 
   const points = chartedResults.map(({ result, number }) => ({
     x: countDaysBetween(first.testDate, result.testDate),
     y: number,
-    color: TONES[FLAG_STYLES[result.flag ?? 'unknown'].tone].foreground,
+    color: FLAG_STYLES[result.flag ?? 'unknown'].markerColor,
   }));
   const bounds = [last.refLow, last.refHigh].filter((bound) => bound !== null);
   const yScale = createScale([...points.map(({ y }) => y), ...bounds]);
@@ -43,7 +42,6 @@ export function TestChart({ results }: { results: TestResult[] }): ReactElement 
       <LineChart
         summary={t('history.chartSummary', {
           item: last.item,
-          count: points.length,
           firstDate: formatDate(first.testDate, 'full'),
           firstValue: formatValueWithUnit(first),
           lastDate: formatDate(last.testDate, 'full'),

@@ -22,6 +22,7 @@ function LatestResult({ result }: { result: TestResult }): ReactElement {
   const { t } = useTranslation('clinical');
   const { formatDate } = useFormatter();
   const flag = result.flag ?? 'unknown';
+  const { tone, icon } = FLAG_STYLES[flag];
   return (
     <View>
       <Text role="heading" variant="heading">
@@ -32,7 +33,7 @@ function LatestResult({ result }: { result: TestResult }): ReactElement {
       </Text>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 pt-1">
         <TestValue result={result} variant="valueLarge" />
-        <Badge label={t(`flags.${flag}`)} {...FLAG_STYLES[flag]} />
+        <Badge label={t(`flags.${flag}`)} tone={tone} icon={icon} />
       </View>
     </View>
   );

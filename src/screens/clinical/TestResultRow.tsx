@@ -31,6 +31,7 @@ export function TestResultRow({
   const { isStacked } = useTheme();
   const flag = result.flag ?? 'unknown';
   const flagLabel = t(`flags.${flag}`);
+  const { tone, icon, markerColor } = FLAG_STYLES[flag];
   const range = formatRange(result, t);
   const reference = range && t('tests.reference', { range });
   const position = calculateRangePosition(result);
@@ -43,23 +44,25 @@ export function TestResultRow({
         <Text weight="medium" className={isStacked ? 'w-full' : 'max-w-full'}>
           {title}
         </Text>
-        <TestValue result={result} variant="title" />
+        <View
+          className={`max-w-full flex-row flex-wrap items-center gap-x-2 ${isStacked ? '' : 'ml-auto'}`}
+        >
+          {hasBadge && <Badge label={flagLabel} tone={tone} icon={icon} />}
+          <TestValue result={result} variant="title" />
+        </View>
       </View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <View className="max-w-full flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          {hasBadge && <Badge label={flagLabel} {...FLAG_STYLES[flag]} />}
-          {reference !== null && (
-            <Text variant="caption" color="muted" className="max-w-full">
-              {reference}
-            </Text>
+      {reference !== null && (
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Text variant="caption" color="muted" className="max-w-full">
+            {reference}
+          </Text>
+          {position && (
+            <View className={isStacked ? 'w-full' : 'w-1/2'}>
+              <RangeBar position={position} markerColor={markerColor} />
+            </View>
           )}
         </View>
-        {position && (
-          <View className={isStacked ? 'w-full' : 'w-[34%]'}>
-            <RangeBar position={position} tone={FLAG_STYLES[flag].tone} />
-          </View>
-        )}
-      </View>
+      )}
       {subtitle ? (
         <Text variant="caption" color="muted">
           {subtitle}

@@ -3,11 +3,19 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 
 import type { TestFlag } from '../../../server/src/domain/clinical';
 import type { IconComponent } from '../../components/Icon';
+import type { ColorToken } from '../../themes/palettes';
 import type { Tone } from '../../themes/tones';
 
-export const FLAG_STYLES: Record<TestFlag | 'unknown', { tone: Tone; icon?: IconComponent }> = {
-  H: { tone: 'danger', icon: ArrowUp },
-  L: { tone: 'warning', icon: ArrowDown },
-  N: { tone: 'success' },
-  unknown: { tone: 'neutral' },
+interface FlagStyle {
+  tone: Tone;
+  icon?: IconComponent;
+  markerColor: ColorToken;
+}
+
+// Low is not the accent color, which the user can set to green or red.
+export const FLAG_STYLES: Record<TestFlag | 'unknown', FlagStyle> = {
+  H: { tone: 'danger', icon: ArrowUp, markerColor: 'danger' },
+  L: { tone: 'warning', icon: ArrowDown, markerColor: 'warningFill' },
+  N: { tone: 'success', markerColor: 'success' },
+  unknown: { tone: 'neutral', markerColor: 'muted' },
 };

@@ -21,7 +21,7 @@ const LINE_HEIGHT_RATIO = 1.45;
 
 const CONTROL_PATTERN = /[\p{Cc}\p{Zl}\p{Zp}]+/gu;
 const INVISIBLE_PATTERN = /\p{Cf}|(?<=\p{M}{2})\p{M}+/gu;
-const LONG_WORD_PATTERN = /[^ \p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]{80}/gu;
+const LONG_WORD_PATTERN = /[^ ]{200}(?=[^ ])/gu;
 
 /** pdfkit takes quadratic time to wrap a long word, above all one with zero-width characters. */
 function prepareText(text: string): string {
