@@ -12,9 +12,13 @@ export function GrantSteps(): ReactElement {
   const { t } = useTranslation('health');
   const { kind } = useServices().healthStore;
   return (
-    <View role="list" className="gap-2 rounded-control bg-surface p-3">
+    <View role="list" className="rounded-control bg-surface px-3 py-0.5">
       {STEPS.map((step, index) => (
-        <View key={step} role="listitem" className="flex-row items-center gap-gap">
+        <View
+          key={step}
+          role="listitem"
+          className={`flex-row items-center gap-gap border-border py-2 ${index > 0 ? 'border-t' : ''}`}
+        >
           <View className="size-7 items-center justify-center rounded-full bg-accentTint">
             <Text variant="caption" weight="bold" color="accent" maxScale={1.25}>
               {index + 1}

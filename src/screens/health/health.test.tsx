@@ -8,11 +8,11 @@ async function pressButton(user, name) {
 
 async function renderConnectedApp(state = {}) {
   const app = await renderApp({
-    prepare: ({ services }) => services.healthStore.updateState(state),
+    prepare: ({ services }) => services.healthStore.updateState({ todaySteps: 3_200, ...state }),
   });
   await pressButton(app.user, /^Not connected/);
   await pressButton(app.user, 'Continue');
-  await pressButton(app.user, 'Yes, it is');
+  await pressButton(app.user, 'Yes, it does');
   return app;
 }
 
