@@ -41,7 +41,7 @@ function printIssuedCode({ patient, code }: IssuedCode): void {
 }
 
 function printProgress(rowCount: number): void {
-  if (rowCount > 0 && rowCount % PROGRESS_INTERVAL_ROWS === 0) {
+  if (rowCount % PROGRESS_INTERVAL_ROWS === 0) {
     console.error(`Read ${rowCount.toLocaleString('en')} rows`);
   }
 }

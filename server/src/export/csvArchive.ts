@@ -2,10 +2,12 @@ import { PassThrough, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { stringify, type Options } from 'csv-stringify/sync';
 import { ZipFile } from 'yazl';
+import { createBatches } from '../batches.ts';
 import { createCsvFiles, type CsvFiles } from './csvFiles.ts';
-import { joinChunks } from './joinChunks.ts';
 import { CSV_FILE_NAMES, type CsvFileName, type Labels } from './labels.ts';
 import type { ProfileRecords } from './profileRecords.ts';
+
+const ROWS_PER_WRITE = 250;
 
 const EXCEL_OPTIONS: Options = {
   record_delimiter: 'windows',
@@ -17,7 +19,9 @@ const EXCEL_OPTIONS: Options = {
 async function* formatCsv(header: string[], rows: CsvFiles[CsvFileName]): AsyncGenerator<string> {
   // Without the BOM, Japanese Excel reads the file as Shift_JIS.
   yield stringify([header], { ...EXCEL_OPTIONS, bom: true });
-  for await (const row of rows) yield stringify([row], EXCEL_OPTIONS);
+  for await (const batch of createBatches(rows, ROWS_PER_WRITE)) {
+    yield stringify(batch, EXCEL_OPTIONS);
+  }
 }
 
 async function addFiles(
@@ -30,7 +34,7 @@ async function addFiles(
     // yazl ignores the errors of its inputs, so each one is fed through a pipeline that reports them.
     const entry = new PassThrough();
     archive.addReadStream(entry, `${name}.csv`);
-    await pipeline(formatCsv(labels.headers[name], files[name]), joinChunks, entry, { signal });
+    await pipeline(formatCsv(labels.headers[name], files[name]), entry, { signal });
   }
   archive.end();
 }

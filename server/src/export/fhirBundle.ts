@@ -1,6 +1,7 @@
 import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { Bundle, BundleEntry, FhirResource, Patient } from 'fhir/r4.d.ts';
+import { createBatches } from '../batches.ts';
 import type { Profile, Sex } from '../domain/records.ts';
 import { toFhirString, toFullUrl } from './fhirElements.ts';
 import { createMedicationAdministration, createMedicationStatement } from './fhirMedications.ts';
@@ -9,9 +10,10 @@ import {
   createMealObservation,
   createVitalObservation,
 } from './fhirObservations.ts';
-import { joinChunks } from './joinChunks.ts';
 import type { Labels } from './labels.ts';
 import type { ProfileRecords } from './profileRecords.ts';
+
+const ENTRIES_PER_WRITE = 50;
 
 const GENDERS: Record<Sex, Patient['gender']> = {
   m: 'male',
@@ -57,8 +59,9 @@ async function* formatBundle(records: ProfileRecords, labels: Labels): AsyncGene
   };
   const openBundle = JSON.stringify(bundle).slice(0, -1);
   yield `${openBundle},"entry":[\n${formatEntry(createPatient(records.profile))}`;
-  for await (const resource of createResources(records, labels, now)) {
-    yield `,\n${formatEntry(resource)}`;
+  const resources = createResources(records, labels, now);
+  for await (const batch of createBatches(resources, ENTRIES_PER_WRITE)) {
+    yield `,\n${batch.map(formatEntry).join(',\n')}`;
   }
   yield '\n]}\n';
 }
@@ -70,5 +73,5 @@ export function writeFhirBundle(
   output: Writable,
   signal: AbortSignal,
 ): Promise<void> {
-  return pipeline(formatBundle(records, labels), joinChunks, output, { signal });
+  return pipeline(formatBundle(records, labels), output, { signal });
 }

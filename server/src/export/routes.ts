@@ -5,6 +5,7 @@ import { idSchema } from '../http/schemas.ts';
 import { withExportSlot } from './exportSlots.ts';
 import { exportProfile } from './service.ts';
 
+// Node.js allows a pending write one extra period, so a stalled download ends within twice this.
 const STALL_TIMEOUT_MS = 60_000;
 
 const FILE_TYPES = {

@@ -1,3 +1,4 @@
+import { createBatches } from '../../batches.ts';
 import type { Database, Queryable } from '../../db/database.ts';
 import { CLINICAL_KINDS } from '../../domain/clinical.ts';
 import { OperatorError } from '../../operatorError.ts';
@@ -14,7 +15,7 @@ import {
 } from './mergeRepository.ts';
 import { openSource } from './openSource.ts';
 import { createPatientLookup } from './patientLookup.ts';
-import type { Source, SourceOmissions, SourceRow } from './sourceRows.ts';
+import type { Source, SourceOmissions } from './sourceRows.ts';
 
 const BATCH_ROW_COUNT = 2_000;
 
@@ -35,16 +36,6 @@ export interface ImportReport extends SourceOmissions {
   counts: MergeCounts & { skipped: number };
 }
 
-async function* createBatches(rows: Source['rows']): AsyncGenerator<SourceRow[]> {
-  let batch: SourceRow[] = [];
-  for await (const row of rows) {
-    if (batch.push(row) < BATCH_ROW_COUNT) continue;
-    yield batch;
-    batch = [];
-  }
-  yield batch;
-}
-
 async function getDefaultPatient(database: Queryable, code?: string): Promise<Patient | undefined> {
   if (code === undefined) return undefined;
   const patient = await getPatientByCode(database, code);
@@ -62,7 +53,7 @@ async function stageRows(
   const patientById = new Map(defaultPatient && [[defaultPatient.id, defaultPatient]]);
   for (const table of Object.values(RECORD_TABLES)) await createStagingTable(transaction, table);
   let rowCount = 0;
-  for await (const batch of createBatches(source.rows)) {
+  for await (const batch of createBatches(source.rows, BATCH_ROW_COUNT)) {
     const getPatient = await createPatientLookup(transaction, batch, defaultPatient);
     for (const kind of CLINICAL_KINDS) {
       const rows = batch
