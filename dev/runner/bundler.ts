@@ -10,7 +10,7 @@ import { OUTPUT_DIRECTORY, PROJECT_DIRECTORY } from './paths';
 
 type MetroConfig = ReturnType<typeof getDefaultConfig>;
 
-const APP_ENTRY = 'dev/preview/index';
+export const APP_ENTRY = 'dev/preview/index';
 const PANEL_ENTRY = 'dev/preview/panel/index';
 
 function createMetroConfig(): MetroConfig {
@@ -45,10 +45,13 @@ async function compileStylesheet(): Promise<string> {
   return css;
 }
 
+export function getBundleUrl(entry: string, isProduction = false): string {
+  return `/${entry}.bundle?platform=web&dev=${!isProduction}&minify=${isProduction}`;
+}
+
 /** Serves app.js, app.css and panel.js, each rebuilt from the current source on request. */
 export async function startBundler(): Promise<Router> {
   const { middleware } = await createConnectMiddleware(createMetroConfig(), { watch: true });
-  const getBundleUrl = (entry: string): string => `/${entry}.bundle?platform=web&dev=true`;
   return Router()
     .get('/app.js', (_request, response) => response.redirect(getBundleUrl(APP_ENTRY)))
     .get('/panel.js', (_request, response) => response.redirect(getBundleUrl(PANEL_ENTRY)))

@@ -57,12 +57,12 @@ export async function startPreviewServer(options: PreviewServerOptions): Promise
   };
 }
 
-/** Resolves with the bundle `fileName` of a running preview, or rejects with Metro's message. */
-export async function fetchBundle(previewUrl: string, fileName: string): Promise<string> {
-  const response = await fetch(new URL(fileName, previewUrl));
+/** Resolves with the bundle at `bundlePath` of a running preview, or rejects with Metro's message. */
+export async function fetchBundle(previewUrl: string, bundlePath: string): Promise<string> {
+  const response = await fetch(new URL(bundlePath, previewUrl));
   const body = await response.text();
   if (response.ok) return body;
   const isMetroError = response.headers.get('content-type')?.includes('json');
   const reason = isMetroError ? (JSON.parse(body) as { message: string }).message : body;
-  throw new Error(`Bundling ${fileName} failed: ${reason}`);
+  throw new Error(`Bundling ${bundlePath} failed: ${reason}`);
 }

@@ -5,6 +5,7 @@ import { HANA_PATIENT, SPARE_PATIENT } from '../../dev/demo/patients';
 import { seedPatient } from '../../dev/demo/seedClinical';
 import type { Backend } from '../../dev/runner/backend';
 import { startPreviewServer } from '../../dev/runner/previewServer';
+import type { Environment } from '../../dev/runner/serverProcess';
 import { startTestBackend } from '../startTestBackend';
 import { createTranslator, type Translate } from '../translator';
 import { createAccount, createDemoAccount, type Account, type DemoAccount } from './accounts';
@@ -16,6 +17,7 @@ const START_TIMEOUT_MS = 180_000;
 const FAILED_REQUEST_PATTERN = /^Failed to load resource/;
 
 export interface WorkerFixtures {
+  serverEnvironment: Environment;
   backend: Backend;
   previewUrl: string;
   /** Seeds on first use. A worker's demo accounts share the code, so a test must not revoke it. */
@@ -49,9 +51,10 @@ async function startPhone(page: Page, backend: Backend, settings: PhoneSettings)
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
+  serverEnvironment: [{}, { option: true, scope: 'worker' }],
   backend: [
-    async ({}, use) => {
-      const backend = await startTestBackend();
+    async ({ serverEnvironment }, use) => {
+      const backend = await startTestBackend(serverEnvironment);
       await use(backend);
       await backend.stop();
     },

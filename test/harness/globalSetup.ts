@@ -1,15 +1,17 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { buildProductionBundle } from '../../dev/runner/bundler';
+import { APP_ENTRY, buildProductionBundle, getBundleUrl } from '../../dev/runner/bundler';
 import { checkDatabaseServer } from '../../dev/runner/database';
 import { fetchBundle } from '../../dev/runner/previewServer';
 import { checkServerPackages } from '../../dev/runner/serverProcess';
 import { BUNDLE_DIRECTORY } from './environment';
 
 async function copyBundle(previewUrl: string): Promise<void> {
-  for (const fileName of ['app.js', 'app.css']) {
-    await writeFile(path.join(BUNDLE_DIRECTORY, fileName), await fetchBundle(previewUrl, fileName));
+  const isProduction = process.env.PREVIEW_BUNDLE !== 'development';
+  const urlsByFileName = { 'app.js': getBundleUrl(APP_ENTRY, isProduction), 'app.css': '/app.css' };
+  for (const [fileName, url] of Object.entries(urlsByFileName)) {
+    await writeFile(path.join(BUNDLE_DIRECTORY, fileName), await fetchBundle(previewUrl, url));
   }
 }
 
