@@ -37,7 +37,10 @@ export async function startTestServer(
       ...environment,
     }),
     createLogger('info', { write: (line) => logLines.push(line) }),
-  );
+  ).catch(async (error: unknown) => {
+    await smtp.close();
+    throw error;
+  });
   return {
     ...createApiClient(url),
     url,

@@ -1,15 +1,19 @@
 import { z } from 'zod';
-import { validateAnswers } from '../domain/checks.ts';
+import { CHECK_DEFINITIONS, validateAnswers } from '../domain/checks.ts';
 import { isInFuture } from '../domain/dates.ts';
 import { CHECK_BANDS, CHECK_KINDS, type CheckResult } from '../domain/records.ts';
 import { addFieldIssues } from '../http/fieldErrors.ts';
-import { idSchema, timestampSchema } from '../http/schemas.ts';
+import { idSchema, timestampSchema, truncateOversize } from '../http/schemas.ts';
 import { inputVersionShape, versionShape } from '../records/schema.ts';
+
+const MAX_ANSWER_COUNT = Math.max(
+  ...CHECK_KINDS.map((kind) => CHECK_DEFINITIONS[kind].items.length),
+);
 
 const checkShape = {
   profileId: idSchema,
   kind: z.enum(CHECK_KINDS),
-  answers: z.array(z.number()),
+  answers: truncateOversize(z.array(z.number()), MAX_ANSWER_COUNT),
   takenAt: timestampSchema,
 };
 

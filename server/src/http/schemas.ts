@@ -29,3 +29,18 @@ export const limitSchema = z.coerce
 export function optionalAsNull<T extends z.ZodType>(schema: T): z.ZodDefault<z.ZodNullable<T>> {
   return schema.nullable().default(null);
 }
+
+/**
+ * Drops the elements after the first excess one before `schema` validates them, so that an oversize
+ * array is refused quickly. `schema` or a later rule must refuse more than `maxLength` elements.
+ */
+export function truncateOversize<T>(schema: z.ZodType<T[]>, maxLength: number): z.ZodType<T[]> {
+  return z.preprocess(
+    (input) => (Array.isArray(input) ? input.slice(0, maxLength + 1) : input),
+    schema,
+  );
+}
+
+export function createListSchema<T>(element: z.ZodType<T>, maxLength: number): z.ZodType<T[]> {
+  return truncateOversize(z.array(element).max(maxLength), maxLength);
+}

@@ -1,22 +1,24 @@
 import { z } from 'zod';
-import { validateMedication, validateSchedule } from '../domain/medications.ts';
+import { MAX_TIME_COUNT, validateMedication, validateSchedule } from '../domain/medications.ts';
 import type { Medication, PastSchedule } from '../domain/records.ts';
 import { addFieldIssues } from '../http/fieldErrors.ts';
 import { createCursorSchema } from '../http/pagination.ts';
 import {
+  createListSchema,
   idSchema,
   limitSchema,
   localDateSchema,
   localTimeSchema,
   optionalAsNull,
   textSchema,
+  truncateOversize,
 } from '../http/schemas.ts';
 import { inputVersionShape, versionShape } from '../records/schema.ts';
 
 const MAX_PAST_SCHEDULE_COUNT = 500;
 
-const timesSchema = z.array(localTimeSchema);
-const weekdaysSchema = z.array(z.int().min(1).max(7)).max(7);
+const timesSchema = truncateOversize(z.array(localTimeSchema), MAX_TIME_COUNT);
+const weekdaysSchema = createListSchema(z.int().min(1).max(7), 7);
 
 const scheduleInputShape = {
   times: timesSchema.nullish().transform((times) => times ?? []),
@@ -34,14 +36,12 @@ function isAscending(schedules: PastSchedule[]): boolean {
   return schedules.every(({ until }, index) => until >= (schedules[index - 1]?.until ?? until));
 }
 
-const pastSchedulesInputSchema = z
-  .array(
-    z
-      .object({ until: localDateSchema, ...scheduleInputShape })
-      .superRefine((schedule, context) => addFieldIssues(context, validateSchedule(schedule))),
-  )
-  .max(MAX_PAST_SCHEDULE_COUNT)
-  .refine(isAscending);
+const pastSchedulesInputSchema = createListSchema(
+  z
+    .object({ until: localDateSchema, ...scheduleInputShape })
+    .superRefine((schedule, context) => addFieldIssues(context, validateSchedule(schedule))),
+  MAX_PAST_SCHEDULE_COUNT,
+).refine(isAscending);
 
 export const medicationInputSchema = z
   .object({
