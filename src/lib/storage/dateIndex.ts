@@ -6,21 +6,34 @@ import type { Partition, Transaction } from './transaction';
 
 export const indexedMonthSchema = z.object({ month: z.string(), days: z.array(z.number()) });
 
+type IndexedMonth = z.infer<typeof indexedMonthSchema>;
+
 /** The dates on which a collection has items, as days of the month per `YYYY-MM`, ascending. */
-export type DateIndex = Partition<z.infer<typeof indexedMonthSchema>>;
+export type DateIndex = Partition<IndexedMonth>;
 
 export function getMonth(date: LocalDate): string {
   return date.slice(0, 7);
+}
+
+function expandMonths(months: readonly IndexedMonth[]): LocalDate[] {
+  return months.flatMap(({ month, days }) =>
+    days.map((day) => `${month}-${String(day).padStart(2, '0')}`),
+  );
 }
 
 export async function listIndexedDates(
   transaction: Transaction,
   index: DateIndex,
 ): Promise<LocalDate[]> {
-  const months = await transaction.read(index);
-  return months.flatMap(({ month, days }) =>
-    days.map((day) => `${month}-${String(day).padStart(2, '0')}`),
-  );
+  return expandMonths(await transaction.read(index));
+}
+
+export async function listLatestDates(
+  transaction: Transaction,
+  index: DateIndex,
+  dateCount: number,
+): Promise<LocalDate[]> {
+  return expandMonths((await transaction.read(index)).slice(-dateCount)).slice(-dateCount);
 }
 
 export async function updateDateIndex(

@@ -14,7 +14,7 @@ import type {
 } from '../../../server/src/domain/records';
 import { compareStrings, removeDuplicates } from './collections';
 import type { Database } from './database';
-import { getMonth, listIndexedDates } from './dateIndex';
+import { getMonth, listIndexedDates, listLatestDates } from './dateIndex';
 import { readPage } from './paging';
 import {
   getAwardIndex,
@@ -147,9 +147,9 @@ export function createStoreReader(database: Database): StoreReader {
 
     getLatestVital: (profileId, type) =>
       database.read(async (transaction) => {
-        const dates = await listIndexedDates(transaction, getVitalIndex(profileId, type));
         // After a flight to the east across the date line, the latest record has the earlier date.
-        return (await readVitals(transaction, profileId, type, dates.slice(-2))).pop() ?? null;
+        const dates = await listLatestDates(transaction, getVitalIndex(profileId, type), 2);
+        return (await readVitals(transaction, profileId, type, dates)).pop() ?? null;
       }),
 
     listMedications: (profileId) =>

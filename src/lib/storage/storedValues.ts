@@ -4,7 +4,7 @@ import { splitIntoBatches } from './collections';
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, so a chunk stays under 500 KB.
 const MAX_CHUNK_LENGTH = 160_000;
 // SQLite before 3.32, which Android 11 and earlier have, binds at most 999 variables.
-const MAX_KEYS_PER_CALL = 500;
+const MAX_KEYS_PER_REMOVAL = 500;
 const CHUNK_HEADER_PATTERN = /^chunks:(\d{1,4})$/;
 
 /** A text of any length. A long one is a `chunks:N` header plus N entries under `chunkKeys`. */
@@ -43,29 +43,18 @@ export function encodeValue(key: string, text: string): Record<string, string> {
   return entries;
 }
 
-async function readEntries(
-  storage: KeyValueStorage,
-  keys: string[],
-): Promise<Record<string, string | null>> {
-  const entries: Record<string, string | null> = {};
-  for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_CALL)) {
-    Object.assign(entries, await storage.getMany(batch));
-  }
-  return entries;
-}
-
 export async function readValues(
   storage: KeyValueStorage,
   keys: string[],
 ): Promise<Map<string, StoredValue>> {
-  const entries = await readEntries(storage, keys);
+  const entries = await storage.getMany(keys);
   const values = new Map<string, StoredValue>();
   for (const key of keys) {
     const text = entries[key] ?? null;
     const header = CHUNK_HEADER_PATTERN.exec(text ?? '');
     if (header) {
       const chunkKeys = listChunkKeys(key, Number(header[1]));
-      const chunks = await readEntries(storage, chunkKeys);
+      const chunks = await storage.getMany(chunkKeys);
       values.set(key, { text: chunkKeys.map((chunkKey) => chunks[chunkKey]).join(''), chunkKeys });
     } else {
       values.set(key, { text, chunkKeys: [] });
@@ -75,7 +64,7 @@ export async function readValues(
 }
 
 export async function removeKeys(storage: KeyValueStorage, keys: string[]): Promise<void> {
-  for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_CALL)) await storage.removeMany(batch);
+  for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_REMOVAL)) await storage.removeMany(batch);
 }
 
 export async function removeKeysWithPrefix(

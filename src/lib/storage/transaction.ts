@@ -1,13 +1,15 @@
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '../../platform/services';
-import { removeDuplicates } from './collections';
+import { removeDuplicates, splitIntoBatches } from './collections';
 import { StoreError } from './errors';
 import { parseJson } from './parseJson';
 import { encodeValue, readValues, removeKeys, type StoredValue } from './storedValues';
 import type { StoreChange } from './types';
 
 const FORMAT_VERSION = 1;
+// Parsing blocks rendering, which can run between two batches.
+const PREFETCH_BATCH_SIZE = 100;
 
 const envelopeSchema = z.object({
   version: z.literal(FORMAT_VERSION),
@@ -48,18 +50,13 @@ export class Transaction {
     this.keyPrefix = keyPrefix;
   }
 
-  /** Loads `partitions` in one storage call, instead of one call per `read`. */
+  /** Loads `partitions` in batches, instead of one storage call per `read`. */
   async prefetch(partitions: readonly Partition<unknown>[]): Promise<void> {
     const missing = removeDuplicates(
       partitions.filter(({ key }) => !this.loaded.has(key)),
       ({ key }) => key,
     );
-    const keys = missing.map(({ key }) => this.keyPrefix + key);
-    const values = await readValues(this.storage, keys);
-    for (const { key, itemSchema } of missing) {
-      const stored = values.get(this.keyPrefix + key) ?? { text: null, chunkKeys: [] };
-      this.loaded.set(key, { stored, items: parseItems(stored.text, itemSchema) });
-    }
+    for (const batch of splitIntoBatches(missing, PREFETCH_BATCH_SIZE)) await this.load(batch);
   }
 
   async read<T>(partition: Partition<T>): Promise<readonly T[]> {
@@ -100,6 +97,15 @@ export class Transaction {
     // A removal cannot join the atomic write. If it fails, the keys are only unused.
     await removeKeys(this.storage, obsoleteKeys).catch(() => undefined);
     return removeDuplicates(changes, (change) => JSON.stringify(change));
+  }
+
+  private async load(partitions: Partition<unknown>[]): Promise<void> {
+    const keys = partitions.map(({ key }) => this.keyPrefix + key);
+    const values = await readValues(this.storage, keys);
+    for (const { key, itemSchema } of partitions) {
+      const stored = values.get(this.keyPrefix + key) ?? { text: null, chunkKeys: [] };
+      this.loaded.set(key, { stored, items: parseItems(stored.text, itemSchema) });
+    }
   }
 
   private async writeEntries(entries: Record<string, string>): Promise<void> {

@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
+
+import { isInFuture } from '../../server/src/domain/dates';
+import type { Resource } from '../../server/src/domain/records';
+import { listParentIds } from '../../src/lib/storage/recordLocations';
+import { RECORD_SCHEMAS } from '../../src/lib/storage/recordSchemas';
+import { isParentResource } from '../../src/lib/storage/tombstones';
+import type { AnyRecord } from './drafts';
+import type { Change } from './snapshots';
+
+interface Write {
+  deviceIndex: number;
+  resource: Resource;
+  /** The saved record, or the one that was deleted. */
+  record: AnyRecord;
+  isDeletion: boolean;
+  editedAt: string;
+}
+
+interface RecordedWrite extends Write {
+  /** The real time of the write, if the server replaces `editedAt` with its time of arrival. */
+  clampedFromMs: number | null;
+  /** The user has withdrawn it before it was certain to be sent. */
+  isWithdrawn: boolean;
+}
+
+function isSourceOf(write: RecordedWrite, change: Change, storedAt: string): boolean {
+  if (write.clampedFromMs === null && write.editedAt !== storedAt) return false;
+  if (change.record === null || write.isDeletion) return change.record === null && write.isDeletion;
+  const stored = RECORD_SCHEMAS[change.resource].parse(change.record);
+  return isDeepStrictEqual({ ...write.record, updatedAt: storedAt }, stored);
+}
+
+/** Every valid write that a store has confirmed to its caller. It knows no queue and no feed. */
+export class WriteHistory {
+  private readonly writes: RecordedWrite[] = [];
+
+  addWrite(write: Write): void {
+    const nowMs = Date.now();
+    const clampedFromMs = isInFuture(write.editedAt, nowMs) ? nowMs : null;
+    this.writes.push({ ...write, clampedFromMs, isWithdrawn: false });
+  }
+
+  /** Excuses a device's writes of the record `id` and of its children. */
+  withdrawWrites(deviceIndex: number, id: string): void {
+    for (const write of this.writes) {
+      const isMatch = [write.record.id, ...listParentIds(write.record)].includes(id);
+      if (isMatch && write.deviceIndex === deviceIndex) write.isWithdrawn = true;
+    }
+  }
+
+  listVersions(resource: Resource): AnyRecord[] {
+    return this.writes.filter((write) => write.resource === resource).map(({ record }) => record);
+  }
+
+  /** Each write is on the server, or is beaten by a later write or by a final deletion. */
+  assertNothingLost(changes: Change[]): void {
+    const changesById = new Map(changes.map((change) => [change.id, change]));
+    for (const write of this.writes.filter(({ isWithdrawn }) => !isWithdrawn)) {
+      const change = changesById.get(write.record.id);
+      const details = JSON.stringify({ write, change });
+      if (listParentIds(write.record).some((id) => !changesById.get(id)?.record)) {
+        assert.ok(!change?.record, `A record has outlived its parent: ${details}`);
+      } else if (isParentResource(write.resource) && (write.isDeletion || change?.deletedAt)) {
+        assert.equal(change?.record, null, `A final deletion was undone: ${details}`);
+      } else {
+        const storedMs = Date.parse(change?.record?.updatedAt ?? change?.deletedAt ?? '');
+        const writtenMs = write.clampedFromMs ?? Date.parse(write.editedAt);
+        assert.ok(storedMs >= writtenMs, `A write was lost: ${details}`);
+      }
+    }
+  }
+
+  /** Each version on the server is one that a device wrote. */
+  assertNothingInvented(changes: Change[]): void {
+    for (const change of changes) {
+      const storedAt = change.record?.updatedAt ?? change.deletedAt ?? '';
+      const hasSource = this.writes.some(
+        (write) => write.record.id === change.id && isSourceOf(write, change, storedAt),
+      );
+      assert.ok(hasSource, `No device wrote this version: ${JSON.stringify(change)}`);
+    }
+  }
+}
