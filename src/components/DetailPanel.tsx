@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useTheme } from '../themes/ThemeProvider';
 import { Text } from './Text';
 
 interface DetailPanelProps {
@@ -10,6 +11,7 @@ interface DetailPanelProps {
 
 /** A tinted card of labelled values. A value that does not fit moves under its label. */
 export function DetailPanel({ title, details }: DetailPanelProps): ReactElement {
+  const { isStacked } = useTheme();
   return (
     <View className="gap-2 rounded-card bg-accentTint p-4">
       {title !== undefined && (
@@ -22,7 +24,7 @@ export function DetailPanel({ title, details }: DetailPanelProps): ReactElement 
           <Text color="muted" className="max-w-full">
             {label}
           </Text>
-          <Text weight="medium" className="max-w-full">
+          <Text weight="medium" className={`max-w-full ${isStacked ? 'w-full' : 'ml-auto'}`}>
             {value}
           </Text>
         </View>

@@ -1,6 +1,8 @@
 import { parseTestValue, type TestResult } from '../../../server/src/domain/clinical';
 import { normalizeName } from './grouping';
 
+const MAX_SHORT_VALUE_LENGTH = 10;
+
 export function listItemResults(tests: readonly TestResult[], item: string): TestResult[] {
   const name = normalizeName(item);
   return tests.filter((result) => normalizeName(result.item) === name);
@@ -33,4 +35,9 @@ export function listChartedResults(results: readonly TestResult[]): ChartedResul
 
 export function formatValueWithUnit({ value, unit }: TestResult): string {
   return unit === null ? value : `${value} ${unit}`;
+}
+
+/** True for a value that is a sentence, such as a pathology finding. */
+export function isNarrative({ value }: TestResult): boolean {
+  return value.length > MAX_SHORT_VALUE_LENGTH;
 }

@@ -10,11 +10,13 @@ const MIN_TICK_STEP = 1;
 
 interface ChartDraft extends Pick<SummaryChart, 'description' | 'reference'> {
   range: DateRange;
+  /** Values that the vertical axis includes besides those of the series and the reference. */
+  axisValues?: number[];
   series: { label: string; days: { date: LocalDate; value: number }[] }[];
 }
 
 export function createChart(draft: ChartDraft, { formatDate }: Formatter): SummaryChart {
-  const { description, reference, range, series } = draft;
+  const { description, reference, range, series, axisValues = [] } = draft;
   const dayCount = countDaysBetween(range.from, range.to);
   const values = series.flatMap(({ days }) => days.map(({ value }) => value));
   return {
@@ -23,7 +25,8 @@ export function createChart(draft: ChartDraft, { formatDate }: Formatter): Summa
     xLabels: X_LABEL_FRACTIONS.map((fraction) =>
       formatDate(addDays(range.from, Math.round(fraction * dayCount)), 'axis'),
     ),
-    yTicks: createScale([...values, ...(reference?.values ?? [])], MIN_TICK_STEP).ticks,
+    yTicks: createScale([...values, ...axisValues, ...(reference?.values ?? [])], MIN_TICK_STEP)
+      .ticks,
     series: series.map(({ label, days }) => ({
       label,
       points: days.map(({ date, value }) => ({

@@ -4,7 +4,7 @@ import type { ClinicalData } from '../clinical/cache';
 import { describeDeputy, listWishTopics } from '../clinical/careWishes';
 import { listRevisions } from '../clinical/grouping';
 import { formatRange } from '../clinical/referenceRange';
-import { formatValueWithUnit, hasSameUnit } from '../clinical/testHistory';
+import { formatValueWithUnit, hasSameUnit, isNarrative } from '../clinical/testHistory';
 import { createSection, type RowDraft } from './section';
 import type { SummaryContext, SummarySection } from './types';
 
@@ -24,9 +24,9 @@ export function createTestSection(data: ClinicalData, context: SummaryContext): 
   const translateClinical = i18n.getFixedT(language, 'clinical');
 
   function describePrevious(result: TestResult, previous: TestResult | undefined): string {
-    if (!previous) return '';
+    if (!previous || isNarrative(previous)) return '';
     const value = hasSameUnit(result, previous) ? previous.value : formatValueWithUnit(previous);
-    return `${value} (${formatter.formatDate(previous.testDate, 'full')})`;
+    return `${value} (${formatter.formatDate(previous.testDate, 'axisMonth')})`;
   }
 
   function createRow(result: TestResult, previous: TestResult | undefined): RowDraft {
@@ -35,13 +35,14 @@ export function createTestSection(data: ClinicalData, context: SummaryContext): 
     return {
       cells: [
         result.item,
-        { text: result.value, emphasis },
+        { text: isNarrative(result) ? t('below') : result.value, emphasis },
         result.unit ?? '',
         { text: translateClinical(`flags.${flag}`), emphasis },
         formatRange(result, translateClinical) ?? '',
         formatter.formatDate(result.testDate, 'full'),
         describePrevious(result, previous),
       ],
+      note: isNarrative(result) ? result.value : null,
     };
   }
 
@@ -55,13 +56,13 @@ export function createTestSection(data: ClinicalData, context: SummaryContext): 
       kind: 'tests',
       title: t('title'),
       columns: [
-        { label: t('item'), role: 'title', width: 20 },
-        { label: t('value'), role: 'value', width: 9 },
-        { label: t('unit'), role: 'unit', width: 16 },
+        { label: t('item'), role: 'title', width: 22 },
+        { label: t('value'), role: 'value', width: 10 },
+        { label: t('unit'), role: 'unit', width: 15 },
         { label: t('flag'), role: 'status', width: 11 },
-        { label: t('range'), role: 'detail', width: 13 },
-        { label: t('date'), role: 'detail', width: 17 },
-        { label: t('previous'), role: 'detail', width: 17 },
+        { label: t('range'), role: 'detail', width: 14 },
+        { label: t('date'), role: 'detail', width: 16 },
+        { label: t('previous'), role: 'detail', width: 16 },
       ],
       rows,
       notes: [rows.length > 0 ? describeSource(data, context) : t('empty')],
@@ -100,11 +101,11 @@ export function createPrescriptionSection(
       kind: 'prescriptions',
       title: t('title'),
       columns: [
-        { label: t('drug'), role: 'title', width: 28 },
-        { label: t('usage'), role: 'text', width: 27 },
-        { label: t('days'), role: 'status', width: 9.5 },
-        { label: t('date'), role: 'detail', width: 17 },
-        { label: t('institution'), role: 'detail', width: 21.5 },
+        { label: t('drug'), role: 'title', width: 29 },
+        { label: t('usage'), role: 'text', width: 32 },
+        { label: t('days'), role: 'status', width: 10 },
+        { label: t('date'), role: 'detail', width: 16 },
+        { label: t('institution'), role: 'detail', width: 21 },
       ],
       rows,
       notes:
@@ -122,6 +123,12 @@ export function createWishSection(data: ClinicalData, context: SummaryContext): 
   const t = i18n.getFixedT(language, 'summary', 'careWishes');
   const translateClinical = i18n.getFixedT(language, 'clinical');
   const deputy = describeDeputy(data.careWishes, translateClinical, formatter);
+  const wishRows = listWishTopics(data.careWishes)
+    .flatMap(({ current }) => current)
+    .map(({ topic, choice, recordedOn, freeText }) => ({
+      cells: [topic, choice, formatter.formatDate(recordedOn, 'full')],
+      note: freeText,
+    }));
   return createSection(
     {
       kind: 'careWishes',
@@ -131,13 +138,8 @@ export function createWishSection(data: ClinicalData, context: SummaryContext): 
         { label: t('choice'), role: 'text', width: 50 },
         { label: t('date'), role: 'detail', width: 20 },
       ],
-      rows: listWishTopics(data.careWishes)
-        .flatMap(({ current }) => current)
-        .map(({ topic, choice, recordedOn, freeText }) => ({
-          cells: [topic, choice, formatter.formatDate(recordedOn, 'full')],
-          note: freeText,
-        })),
-      notes: [t('deputy', { deputy }), describeSource(data, context)],
+      rows: [{ cells: [translateClinical('wishes.deputy'), deputy, ''] }, ...wishRows],
+      notes: [describeSource(data, context)],
     },
     context,
   );

@@ -67,7 +67,7 @@ describe('weight', () => {
       { type: 'weight', value1: 50, measuredAt: '2026-06-05T07:00:00+09:00' },
       { type: 'weight', value1: 48.5 },
     );
-    expect(figures[2]).toEqual(['−1.5', '−3.0% in 10 days']);
+    expect(figures[2]).toEqual(['-1.5', '-3.0% in 10 days']);
   });
 
   it('gives no change for a single day', async () => {

@@ -6,6 +6,9 @@ import type { SummaryRecords } from './records';
 import { createSection } from './section';
 import type { SummaryContext, SummaryFigure, SummarySection } from './types';
 
+/** Keeps daily fluctuation from looking like a steep change. */
+const AXIS_MARGIN_KG = 1;
+
 function formatWeight({ value1 }: VitalDaySummary): string {
   return value1.toFixed(1);
 }
@@ -13,7 +16,7 @@ function formatWeight({ value1 }: VitalDaySummary): string {
 function formatChange(change: number): string {
   const magnitude = Math.abs(change).toFixed(1);
   if (Number(magnitude) === 0) return `±${magnitude}`;
-  return `${change > 0 ? '+' : '−'}${magnitude}`;
+  return `${change > 0 ? '+' : '-'}${magnitude}`;
 }
 
 export function createWeightSection(
@@ -54,6 +57,7 @@ export function createWeightSection(
       range,
       series: [{ label: `${heading.title} (${VITAL_UNITS.weight})`, days }],
       reference: null,
+      axisValues: [latest.value1 - AXIS_MARGIN_KG, latest.value1 + AXIS_MARGIN_KG],
     },
     formatter,
   );

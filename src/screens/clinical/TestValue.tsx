@@ -3,17 +3,16 @@ import { View } from 'react-native';
 
 import type { TestResult } from '../../../server/src/domain/clinical';
 import { Text } from '../../components/Text';
-
-/** A longer value is a sentence, such as a pathology finding. */
-const MAX_SHORT_VALUE_LENGTH = 10;
+import { isNarrative } from '../../lib/clinical/testHistory';
 
 interface TestValueProps {
   result: TestResult;
   variant: 'title' | 'valueLarge';
 }
 
-export function TestValue({ result: { value, unit }, variant }: TestValueProps): ReactElement {
-  const isShort = value.length <= MAX_SHORT_VALUE_LENGTH;
+export function TestValue({ result, variant }: TestValueProps): ReactElement {
+  const { value, unit } = result;
+  const isShort = !isNarrative(result);
   return (
     <View className="shrink flex-row flex-wrap items-baseline gap-x-1">
       <Text

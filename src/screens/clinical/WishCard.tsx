@@ -36,9 +36,9 @@ export function WishCard({ topic }: { topic: Revisions<CareWish> }): ReactElemen
       ))}
       {renderDate(newest)}
       {topic.earlier.map((wish) => (
-        <View key={wish.id} className="gap-1.5">
+        <View key={wish.id} className="gap-1.5 pt-1">
           <Divider />
-          <View className="flex-row flex-wrap items-center gap-x-2 pt-1">
+          <View className="flex-row flex-wrap items-center gap-x-2 pt-1.5">
             <Badge icon={History} label={t('wishes.earlier')} />
             {renderDate(wish)}
           </View>

@@ -1,13 +1,12 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Text } from '../../components/Text';
 import type { SummaryCell, SummaryColumn, SummaryRow } from '../../lib/summary/types';
+import { useTheme } from '../../themes/ThemeProvider';
 
 const EMPHASIS_TONES = { high: 'danger', low: 'warning', caution: 'warning' } as const;
-/** A longer value is a sentence, such as a pathology finding. */
-const MAX_SHORT_VALUE_LENGTH = 10;
 
 interface TableRowProps {
   columns: SummaryColumn[];
@@ -16,12 +15,14 @@ interface TableRowProps {
 
 /** A row of the document's table, folded into lines by the role of each column. */
 export function TableRow({ columns, row }: TableRowProps): ReactElement {
+  const { isStacked } = useTheme();
   const listCells = (...roles: SummaryColumn['role'][]): (SummaryColumn & SummaryCell)[] =>
     columns.flatMap((column, index) => {
       const cell = row.cells[index];
       return cell?.text && roles.includes(column.role) ? [{ ...column, ...cell }] : [];
     });
   const details = listCells('detail', 'count');
+  const isValueAlone = listCells('unit', 'status').length === 0;
 
   return (
     <View accessible className="gap-1 border-t border-border pt-3">
@@ -31,17 +32,20 @@ export function TableRow({ columns, row }: TableRowProps): ReactElement {
             {text}
           </Text>
         ))}
-        <View className="max-w-full flex-row flex-wrap items-center gap-x-1">
+        <View
+          className={`max-w-full flex-row flex-wrap items-center gap-x-1.5 ${isStacked ? '' : 'ml-auto'}`}
+        >
           {listCells('value').map(({ label, text }) => (
-            <Text
-              key={label}
-              variant={text.length > MAX_SHORT_VALUE_LENGTH ? 'body' : 'heading'}
-              weight="bold"
-              accessibilityLabel={`${label} ${text}`}
-              className="max-w-full"
-            >
-              {text}
-            </Text>
+            <Fragment key={label}>
+              {isValueAlone && (
+                <Text variant="caption" color="muted">
+                  {label}
+                </Text>
+              )}
+              <Text variant="heading" weight="bold" className="max-w-full">
+                {text}
+              </Text>
+            </Fragment>
           ))}
           {listCells('unit').map(({ label, text }) => (
             <Text key={label} variant="caption" color="muted" className="max-w-full">

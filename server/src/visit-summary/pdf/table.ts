@@ -12,16 +12,16 @@ const MAX_CELL_HEIGHT = 620;
 const MAX_UNBROKEN_NOTE_HEIGHT = 60;
 const NOTE_INDENT = 14;
 const NOTE_WIDTH = CONTENT_WIDTH - NOTE_INDENT - PADDING_X;
-const NOTE_STYLE: TextStyle = { size: 9, color: COLORS.muted };
+const NOTE_STYLE: TextStyle = { size: 9 };
 const HEADER_STYLE: TextStyle = { size: 8, font: 'bold', color: COLORS.muted };
 const ROLE_STYLES: Record<SummaryColumn['role'], TextStyle> = {
-  title: { size: 9.5, font: 'bold' },
-  text: { size: 9.5 },
-  value: { size: 9.5, font: 'bold', align: 'right' },
-  unit: { size: 9.5, color: COLORS.muted },
-  status: { size: 9.5 },
-  detail: { size: 9.5 },
-  count: { size: 9.5, align: 'right' },
+  title: { size: 9, font: 'bold' },
+  text: { size: 9 },
+  value: { size: 9, font: 'bold', align: 'right' },
+  unit: { size: 9, color: COLORS.muted },
+  status: { size: 9 },
+  detail: { size: 9 },
+  count: { size: 9, align: 'right' },
 };
 
 interface ColumnBox extends SummaryColumn {
