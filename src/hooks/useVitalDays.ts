@@ -1,10 +1,10 @@
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { VitalType } from '../../server/src/domain/records';
-import type { DateRange, Draft, VitalDaySummary } from '../lib/storage/types';
+import type { DateRange, VitalDaySummary } from '../lib/storage/types';
 import { listVitalDays, readVitalOverview, type VitalOverview } from '../lib/vitals/vitalDays';
 import { VITAL_DISPLAY_ORDER } from '../lib/vitals/vitalTypes';
-import { useStoreMutation, useStoreQuery } from './useStoreQuery';
+import { useStoreQuery } from './useStoreQuery';
 
 export function useVitalDays(
   profileId: string,
@@ -33,9 +33,4 @@ export function useVitalOverviews(
         VITAL_DISPLAY_ORDER.map((type) => readVitalOverview(store, profileId, type, range)),
       ),
   });
-}
-
-/** Adds several vitals in one write, such as a blood pressure and its pulse. */
-export function useAddVitals(): UseMutationResult<number, Error, Draft<'vitals'>[]> {
-  return useStoreMutation((store, drafts) => store.saveRecords('vitals', drafts));
 }

@@ -1,8 +1,12 @@
-import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import type {
+  UseInfiniteQueryResult,
+  UseMutationResult,
+  UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { Vital, VitalType } from '../../server/src/domain/records';
-import type { DateRange, VitalDaySummary } from '../lib/storage/types';
-import { useStorePages, useStoreQuery } from './useStoreQuery';
+import type { DateRange, Draft } from '../lib/storage/types';
+import { useStoreMutation, useStorePages, useStoreQuery } from './useStoreQuery';
 
 export function useVitals(
   profileId: string,
@@ -14,19 +18,6 @@ export function useVitals(
     profileId,
     topics: ['vitals'],
     read: (store) => store.listVitals(profileId, type, range),
-  });
-}
-
-export function useVitalSummaries(
-  profileId: string,
-  type: VitalType,
-  range: DateRange,
-): UseQueryResult<VitalDaySummary[]> {
-  return useStoreQuery({
-    key: ['vitalSummaries', type, range],
-    profileId,
-    topics: ['vitals'],
-    read: (store) => store.listVitalSummaries(profileId, type, range),
   });
 }
 
@@ -46,4 +37,9 @@ export function useVitalPages(profileId: string, type: VitalType): UseInfiniteQu
     topics: ['vitals'],
     readPage: (store, cursor) => store.getVitalPage(profileId, type, cursor),
   });
+}
+
+/** Adds several vitals in one write, such as a blood pressure and its pulse. */
+export function useAddVitals(): UseMutationResult<number, Error, Draft<'vitals'>[]> {
+  return useStoreMutation((store, drafts) => store.saveRecords('vitals', drafts));
 }

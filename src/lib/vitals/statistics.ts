@@ -36,3 +36,8 @@ export function calculateStatistics(
     highest: Math.max(...days.map((day) => (isTotal ? day.value1 : day.max))),
   };
 }
+
+/** The total of a period, for a type whose days are totals. */
+export function sumDayValues(days: readonly VitalDaySummary[]): number {
+  return days.reduce((sum, day) => sum + day.value1, 0);
+}

@@ -16,6 +16,9 @@ import { listMealSlots } from '../../lib/meals/mealSlots';
 import { SyncBadge } from '../sync/SyncBadge';
 import { MEAL_ICONS } from './mealIcons';
 
+/** The form shows the whole text. */
+const MAX_DESCRIPTION_LINES = 4;
+
 function MealRow({ meal, onPress }: { meal: Meal; onPress(): void }): ReactElement {
   const { t } = useTranslation('meals');
   const { formatTime, formatNumber } = useFormatter();
@@ -27,7 +30,9 @@ function MealRow({ meal, onPress }: { meal: Meal; onPress(): void }): ReactEleme
       title={t(`types.${meal.mealType}`)}
       onPress={onPress}
     >
-      <Text className="max-w-full">{meal.description}</Text>
+      <Text numberOfLines={MAX_DESCRIPTION_LINES} className="max-w-full">
+        {meal.description}
+      </Text>
       <Text variant="caption" color="muted">
         {meal.waterMl ? t('day.timeAndWater', { time, volume: formatNumber(meal.waterMl) }) : time}
       </Text>

@@ -8,20 +8,25 @@ import { ShortcutCard } from '../../components/ShortcutCard';
 import { ValueText } from '../../components/ValueText';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useVitalDays } from '../../hooks/useVitalDays';
+import type { DateRange } from '../../lib/storage/types';
 import { VITAL_ICONS } from '../vitals/vitalIcons';
 
 interface DayWaterCardProps {
   profile: Profile;
   date: LocalDate;
+  /** Contains `date`. It is read whole, so that choosing another of its days shows no skeleton. */
+  range: DateRange;
 }
 
 /** The water of the day's meals plus its water records. */
-export function DayWaterCard({ profile, date }: DayWaterCardProps): ReactElement {
+export function DayWaterCard({ profile, date, range }: DayWaterCardProps): ReactElement {
   const { t } = useTranslation(['meals', 'vitals']);
   const navigation = useNavigation();
   const { formatNumber } = useFormatter();
-  const query = useVitalDays(profile.id, 'water', { from: date, to: date });
+  const query = useVitalDays(profile.id, 'water', range);
   if (!query.data) return <QueryFallback queries={[query]} />;
+
+  const totalMl = query.data.find((day) => day.date === date)?.value1 ?? 0;
   return (
     <ShortcutCard
       {...VITAL_ICONS.water}
@@ -30,10 +35,7 @@ export function DayWaterCard({ profile, date }: DayWaterCardProps): ReactElement
       addLabel={t('vitals:addType.water')}
       onAdd={() => navigation.navigate('VitalForm', { profile, type: 'water', date })}
     >
-      <ValueText
-        value={formatNumber(query.data[0]?.value1 ?? 0, 0)}
-        unit={t('vitals:units.water')}
-      />
+      <ValueText value={formatNumber(totalMl, 0)} unit={t('vitals:units.water')} />
     </ShortcutCard>
   );
 }

@@ -54,7 +54,7 @@ export function MealList({ profile }: { profile: Profile }): ReactElement {
       ) : (
         <QueryFallback queries={[query]} />
       )}
-      <DayWaterCard profile={profile} date={date} />
+      <DayWaterCard profile={profile} date={date} range={range} />
     </TabScroll>
   );
 }

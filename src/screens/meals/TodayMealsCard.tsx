@@ -3,7 +3,7 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Meal, Profile } from '../../../server/src/domain/records';
+import { MEAL_TYPES, type Meal, type Profile } from '../../../server/src/domain/records';
 import { QueryFallback } from '../../components/QueryFallback';
 import { ShortcutCard } from '../../components/ShortcutCard';
 import { Text } from '../../components/Text';
@@ -19,7 +19,8 @@ export function TodayMealsCard({ profile }: { profile: Profile }): ReactElement 
   if (!query.data) return <QueryFallback queries={[query]} />;
 
   function describeMeals(meals: Meal[]): string {
-    const names = [...new Set(meals.map((meal) => t(`types.${meal.mealType}`)))];
+    const loggedTypes = MEAL_TYPES.filter((type) => meals.some((meal) => meal.mealType === type));
+    const names = loggedTypes.map((type) => t(`types.${type}`));
     return names.length > 0 ? names.join(t('home.separator')) : t('home:notRecorded');
   }
 

@@ -13,6 +13,7 @@ import { useVitalDays } from '../../hooks/useVitalDays';
 import { formatNumber } from '../../i18n/formatter';
 import { getMonthStart } from '../../lib/periods';
 import type { Streaks } from '../../lib/points/streaks';
+import { sumDayValues } from '../../lib/vitals/statistics';
 import { VITAL_ICONS } from '../vitals/vitalIcons';
 import { MilestoneCard } from './MilestoneCard';
 
@@ -45,7 +46,7 @@ export function Achievements({ profileId, total, streaks }: AchievementsProps): 
           <StatisticTile
             icon={VITAL_ICONS.steps.icon}
             label={t('achievements.steps')}
-            value={formatNumber(stepDays.data.reduce((sum, day) => sum + day.value1, 0))}
+            value={formatNumber(sumDayValues(stepDays.data))}
             unit={t('vitals:units.steps')}
           />
           <StatisticTile

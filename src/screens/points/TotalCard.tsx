@@ -20,7 +20,7 @@ export function TotalCard({ total, streakLength }: TotalCardProps): ReactElement
   const { screenGradient } = useTheme();
   return (
     <View className="overflow-hidden rounded-card">
-      <GradientFill colors={screenGradient} end={{ x: 1, y: 0.6 }} />
+      <GradientFill colors={screenGradient.slice(0, 2).reverse()} end={{ x: 1, y: 0.6 }} />
       <View className="flex-row flex-wrap items-center justify-between gap-gap p-4">
         <View accessible className="max-w-full">
           <Text>{t('total')}</Text>

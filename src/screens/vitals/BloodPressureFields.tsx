@@ -7,14 +7,22 @@ import { EqualColumns } from '../../components/AdaptiveRow';
 import { FieldError, TextField } from '../../components/TextField';
 import type { Form } from '../../hooks/useForm';
 import { isNumberComplete, type VitalFormValues } from '../../lib/vitals/vitalForm';
+import { LastReading } from './LastReading';
 
 interface BloodPressureFieldsProps {
   form: Form<VitalFormValues>;
-  /** A new record opens the keypad, advances the focus and takes a pulse. */
+  profileId: string;
+  /** A new record shows the last reading and takes a pulse. */
   isNew: boolean;
+  autoFocus: boolean;
 }
 
-export function BloodPressureFields({ form, isNew }: BloodPressureFieldsProps): ReactElement {
+export function BloodPressureFields({
+  form,
+  profileId,
+  isNew,
+  autoFocus,
+}: BloodPressureFieldsProps): ReactElement {
   const { t } = useTranslation(['vitals', 'common']);
   const diastolicRef = useRef<TextInput>(null);
   const pulseRef = useRef<TextInput>(null);
@@ -46,7 +54,7 @@ export function BloodPressureFields({ form, isNew }: BloodPressureFieldsProps): 
       <EqualColumns>
         <TextField
           {...fieldProps}
-          autoFocus={isNew}
+          autoFocus={autoFocus}
           label={t('form.systolic')}
           value={value1.bpSys_bpDia ?? ''}
           isInvalid={Boolean(systolicError)}
@@ -65,6 +73,7 @@ export function BloodPressureFields({ form, isNew }: BloodPressureFieldsProps): 
         message={isOrderError ? systolicError : nameError(t('chart.systolic'), systolicError)}
       />
       <FieldError message={nameError(t('chart.diastolic'), diastolicError)} />
+      {isNew && <LastReading profileId={profileId} type="bpSys_bpDia" />}
       {isNew && (
         <TextField
           ref={pulseRef}

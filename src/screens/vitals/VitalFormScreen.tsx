@@ -1,32 +1,36 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { VitalType } from '../../../server/src/domain/records';
 import { Button } from '../../components/Button';
 import { Card, Divider, RowCard } from '../../components/Card';
-import { ChipGroup } from '../../components/Chip';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { TimestampRows } from '../../components/TimestampRows';
-import { VITAL_DISPLAY_ORDER } from '../../lib/vitals/vitalTypes';
 import type { ScreenProps } from '../../navigation/stack';
 import { BloodPressureFields } from './BloodPressureFields';
-import { LastReading } from './LastReading';
 import { useVitalForm } from './useVitalForm';
-import { useVitalText } from './useVitalText';
 import { VitalAdviceDialog } from './VitalAdviceDialog';
+import { VitalTypePicker } from './VitalTypePicker';
 import { VitalValueField } from './VitalValueField';
 
 export function VitalFormScreen({ route }: ScreenProps<'VitalForm'>): ReactElement {
   const { profile, type: fixedType, vital } = route.params;
   const { t } = useTranslation(['vitals', 'common']);
-  const { getName } = useVitalText();
   const { form, advice, dismissAdvice, deleteVital } = useVitalForm(route.params);
   const { type, measuredAt, note } = form.values;
+  // The keypad could cover the type picker, so it opens only once the type is settled.
+  const [isTypeChosen, setIsTypeChosen] = useState(fixedType !== undefined);
   const isNew = !vital;
   const addTitle = fixedType ? t(`addType.${fixedType}`) : t('form.addTitle');
   const ValueFields = type === 'bpSys_bpDia' ? BloodPressureFields : VitalValueField;
+
+  function selectType(newType: VitalType): void {
+    form.setValue('type', newType);
+    setIsTypeChosen(true);
+  }
 
   return (
     <Screen
@@ -35,17 +39,15 @@ export function VitalFormScreen({ route }: ScreenProps<'VitalForm'>): ReactEleme
       profileName={profile.name}
       footer={<Button isLarge label={t('common:actions.save')} onPress={form.submit} />}
     >
-      {isNew && !fixedType && (
-        <ChipGroup
-          label={t('form.typeLabel')}
-          options={VITAL_DISPLAY_ORDER.map((value) => ({ value, label: getName(value) }))}
-          value={type}
-          onChange={(value) => form.setValue('type', value)}
-        />
-      )}
+      {isNew && !fixedType && <VitalTypePicker value={type} onChange={selectType} />}
       <Card className="gap-gap">
-        <ValueFields form={form} isNew={isNew} />
-        {isNew && <LastReading profileId={profile.id} type={type} />}
+        <ValueFields
+          key={isTypeChosen ? type : 'unchosen'}
+          autoFocus={isTypeChosen}
+          form={form}
+          profileId={profile.id}
+          isNew={isNew}
+        />
       </Card>
       <RowCard>
         <TimestampRows

@@ -4,10 +4,14 @@ import { View } from 'react-native';
 import { getLocalDate, getLocalTime } from '../../../server/src/domain/dates';
 import type { Vital } from '../../../server/src/domain/records';
 import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
 import { ValueText } from '../../components/ValueText';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useVitalText } from './useVitalText';
 import { VitalBadges } from './VitalBadges';
+
+/** The form shows the whole note. */
+const MAX_NOTE_LINES = 2;
 
 interface VitalRowProps {
   vital: Vital;
@@ -21,12 +25,17 @@ export function VitalRow({ vital, onEdit }: VitalRowProps): ReactElement {
   return (
     <ListRow
       title={formatDay(getLocalDate(vital.measuredAt))}
-      subtitle={[formatTime(getLocalTime(vital.measuredAt)), vital.note].filter(Boolean).join('  ')}
+      subtitle={formatTime(getLocalTime(vital.measuredAt))}
       trailing={
         <ValueText variant="title" value={formatValues(vital)} unit={getUnit(vital.type)} />
       }
       onPress={vital.source === 'manual' ? onEdit : undefined}
     >
+      {vital.note ? (
+        <Text variant="caption" numberOfLines={MAX_NOTE_LINES} className="max-w-full">
+          {vital.note}
+        </Text>
+      ) : null}
       <View className="max-w-full flex-row flex-wrap gap-1">
         <VitalBadges vital={vital} />
       </View>

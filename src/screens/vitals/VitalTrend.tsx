@@ -1,16 +1,18 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { VitalType } from '../../../server/src/domain/records';
 import { EqualColumns } from '../../components/AdaptiveRow';
+import { IconTile } from '../../components/IconTile';
 import { QueryFallback } from '../../components/QueryFallback';
 import { StatisticTile } from '../../components/StatisticTile';
 import { Text } from '../../components/Text';
 import { ValueText } from '../../components/ValueText';
 import { useVitalDays } from '../../hooks/useVitalDays';
 import type { DateRange } from '../../lib/storage/types';
-import { calculateStatistics } from '../../lib/vitals/statistics';
+import { calculateStatistics, sumDayValues } from '../../lib/vitals/statistics';
 import { isDailyTotal } from '../../lib/vitals/vitalTypes';
 import { BloodPressureMeans } from './BloodPressureMeans';
 import { useVitalText } from './useVitalText';
@@ -30,16 +32,21 @@ export function VitalTrend({ profileId, type, range }: VitalTrendProps): ReactEl
   const query = useVitalDays(profileId, type, range);
   const statistics = calculateStatistics(type, query.data ?? []);
 
-  if (!query.data || !statistics) {
+  if (!query.data) {
+    // About as tall as the trend, so that the list below does not jump while a range loads.
     return (
       <View className="min-h-[360px] justify-center">
-        {query.data ? (
-          <Text color="muted" className="text-center">
-            {t('detail.noRecordsInPeriod')}
-          </Text>
-        ) : (
-          <QueryFallback queries={[query]} />
-        )}
+        <QueryFallback queries={[query]} />
+      </View>
+    );
+  }
+  if (!statistics) {
+    return (
+      <View className="items-center gap-gap py-10">
+        <IconTile icon={ChartLine} tone="neutral" isLarge />
+        <Text color="muted" className="text-center">
+          {t('detail.noRecordsInPeriod')}
+        </Text>
       </View>
     );
   }
@@ -67,8 +74,8 @@ export function VitalTrend({ profileId, type, range }: VitalTrendProps): ReactEl
             unit={unit}
           />
           <StatisticTile
-            label={t(isTotal ? 'detail.lowestDay' : 'detail.lowest')}
-            value={formatValue(statistics.lowest)}
+            label={t(isTotal ? 'detail.periodTotal' : 'detail.lowest')}
+            value={formatValue(isTotal ? sumDayValues(query.data) : statistics.lowest)}
             unit={unit}
           />
         </EqualColumns>

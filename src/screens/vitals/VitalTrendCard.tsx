@@ -19,11 +19,17 @@ interface VitalTrendCardProps {
 
 /** The trend of a period that the user chooses. */
 export function VitalTrendCard({ profileId, type }: VitalTrendCardProps): ReactElement {
-  const { t } = useTranslation('vitals');
-  const { formatDateRange } = useFormatter();
+  const { t } = useTranslation(['vitals', 'common']);
+  const { formatDate, formatDateRange } = useFormatter();
   const [period, setPeriod] = useState<Period>('month');
   const [pageIndex, setPageIndex] = useState(0);
   const range = getPeriodRange(period, useToday(), pageIndex);
+  const title =
+    period === 'year'
+      ? [range.from, range.to]
+          .map((date) => formatDate(date, 'month'))
+          .join(t('common:dates.rangeSeparator'))
+      : formatDateRange(range.from, range.to);
   const notes = [
     period === 'year' && t('detail.monthlyNote'),
     type === 'bpSys_bpDia' && t('detail.bloodPressureNote', BLOOD_PRESSURE_REFERENCE),
@@ -46,7 +52,7 @@ export function VitalTrendCard({ profileId, type }: VitalTrendCardProps): ReactE
       />
       <Card>
         <PeriodPager
-          title={formatDateRange(range.from, range.to)}
+          title={title}
           previous={{ label: t('detail.previous'), onPress: () => setPageIndex(pageIndex + 1) }}
           next={{
             label: t('detail.next'),

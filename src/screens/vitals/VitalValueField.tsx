@@ -5,16 +5,24 @@ import { TextField } from '../../components/TextField';
 import type { Form } from '../../hooks/useForm';
 import type { VitalFormValues } from '../../lib/vitals/vitalForm';
 import { getFractionDigits } from '../../lib/vitals/vitalTypes';
+import { LastReading } from './LastReading';
 import { useVitalText } from './useVitalText';
 import { WaterPresets } from './WaterPresets';
 
 interface VitalValueFieldProps {
   form: Form<VitalFormValues>;
+  profileId: string;
   isNew: boolean;
+  autoFocus: boolean;
 }
 
 /** The field of every type that has a single value. */
-export function VitalValueField({ form, isNew }: VitalValueFieldProps): ReactElement {
+export function VitalValueField({
+  form,
+  profileId,
+  isNew,
+  autoFocus,
+}: VitalValueFieldProps): ReactElement {
   const { t } = useTranslation('vitals');
   const { getName, getUnit } = useVitalText();
   const { type, value1 } = form.values;
@@ -25,9 +33,8 @@ export function VitalValueField({ form, isNew }: VitalValueFieldProps): ReactEle
   return (
     <>
       <TextField
-        key={type}
         isLarge
-        autoFocus={isNew}
+        autoFocus={autoFocus}
         keyboardType={getFractionDigits(type) > 0 ? 'decimal-pad' : 'number-pad'}
         label={getName(type)}
         unit={getUnit(type)}
@@ -37,6 +44,7 @@ export function VitalValueField({ form, isNew }: VitalValueFieldProps): ReactEle
         onChangeText={setText}
       />
       {type === 'water' && <WaterPresets value={text} onSelect={setText} />}
+      {isNew && <LastReading profileId={profileId} type={type} />}
     </>
   );
 }

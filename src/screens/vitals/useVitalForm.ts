@@ -9,7 +9,7 @@ import { useForm, type Form } from '../../hooks/useForm';
 import { useSaveRecord } from '../../hooks/useRecordMutations';
 import { useServices } from '../../hooks/useServices';
 import { useRecordSyncState } from '../../hooks/useSyncStatus';
-import { useAddVitals } from '../../hooks/useVitalDays';
+import { useAddVitals } from '../../hooks/useVitals';
 import { getVitalAdvice, type VitalAdvice } from '../../lib/vitals/advice';
 import {
   createVitalDrafts,
