@@ -30,5 +30,6 @@ export default defineConfig({
       grep: /@screenshot/,
       use: { deviceScaleFactor: 2 },
     },
+    { name: 'bench', testDir: 'test/bench', timeout: 3_600_000 },
   ],
 });
