@@ -2,7 +2,7 @@ import { checkConvergence } from './convergence';
 import { startSyncBackend, type SyncBackend } from './syncBackend';
 
 const SEED = 20_270_110;
-const SEQUENCE_COUNT = 40;
+const SEQUENCE_COUNT = 100;
 const TIMEOUT_MS = 300_000;
 
 let backend: SyncBackend;
