@@ -8,7 +8,7 @@ const FONTS = [
   { name: 'BIZ UDPGothic', file: 'src/assets/fonts/BIZUDPGothic-OFL.txt' },
   { name: 'Rubik', file: 'src/assets/fonts/Rubik-OFL.txt' },
 ];
-const COPYRIGHT_LINE_PATTERN = /^\s*(Copyright\s+(\(c\)|©|\d{4}|[A-Z]).*)$/gm;
+const COPYRIGHT_LINE_PATTERN = /^\s*(Copyright\s+(\([cC]\)|©|\d{4}).*)$/gm;
 
 interface Manifest {
   version: string;
@@ -59,7 +59,7 @@ function formatLicenseBody(text: string): string {
   return text
     .replace(COPYRIGHT_LINE_PATTERN, '')
     .split(/\n\s*\n/)
-    .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
+    .map((paragraph) => paragraph.replace(/(\s|[-=]{4,})+/g, ' ').trim())
     .filter((paragraph) => paragraph !== '' && !/^[#(\s]*(The )?MIT License/i.test(paragraph))
     .join('\n\n');
 }

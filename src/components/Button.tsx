@@ -16,6 +16,9 @@ const VARIANTS = {
   plain: { background: 'bg-transparent', foreground: 'accent' },
 } satisfies Record<string, { background: string; foreground: ColorToken }>;
 
+/** Gray instead of translucent, so that the label stays readable. */
+const DISABLED_COLORS = { background: 'bg-border', foreground: 'muted' } as const;
+
 export type ButtonVariant = keyof typeof VARIANTS;
 
 export interface ButtonProps {
@@ -45,9 +48,8 @@ export function Button({
   className = '',
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { background, foreground } = VARIANTS[variant];
+  const { background, foreground } = isDisabled ? DISABLED_COLORS : VARIANTS[variant];
   const height = isLarge ? 'min-h-14' : 'min-h-[52px]';
-  const opacity = isDisabled ? 'opacity-50' : '';
   return (
     <Pressable
       role="button"
@@ -55,7 +57,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      className={`flex-row items-center justify-center gap-2 rounded-control px-4 py-2 active:opacity-70 ${height} ${background} ${opacity} ${className}`}
+      className={`flex-row items-center justify-center gap-2 rounded-control px-4 py-2 active:opacity-70 ${height} ${background} ${className}`}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {!isBusy && icon && <Icon icon={icon} color={foreground} />}

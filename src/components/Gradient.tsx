@@ -15,12 +15,14 @@ interface GradientFillProps {
   colors: readonly string[];
   /** From 0 to 1, one per color; evenly spaced by default. */
   offsets?: readonly number[];
+  /** One per color; opaque by default. */
+  opacities?: readonly number[];
   /** The end of the gradient line as fractions of the size. It starts at the top left. */
   end: { x: number; y: number };
 }
 
 /** Fills its parent, behind the siblings that follow it. */
-export function GradientFill({ colors, offsets, end }: GradientFillProps): ReactElement {
+export function GradientFill({ colors, offsets, opacities, end }: GradientFillProps): ReactElement {
   const id = useSvgId();
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0">
@@ -32,6 +34,7 @@ export function GradientFill({ colors, offsets, end }: GradientFillProps): React
                 key={index}
                 offset={offsets?.[index] ?? index / (colors.length - 1)}
                 stopColor={color}
+                stopOpacity={opacities?.[index] ?? 1}
               />
             ))}
           </LinearGradient>

@@ -26,7 +26,7 @@ export function PeriodPager({ title, previous, next, children }: PeriodPagerProp
     <View className="-mx-2 -mt-2 flex-row items-center">
       <IconButton icon={ChevronLeft} variant="plain" {...previous} />
       <View className="flex-1 flex-row flex-wrap items-center justify-center gap-x-2.5">
-        <Text role="heading" weight="medium" className="text-center">
+        <Text role="heading" weight="medium" maxScale={1.25} className="text-center">
           {title}
         </Text>
         {children}

@@ -44,7 +44,12 @@ export function Text({
   };
   return (
     // textScale already includes the system's setting.
-    <NativeText allowFontScaling={false} style={[textStyle, style]} {...props}>
+    <NativeText
+      allowFontScaling={false}
+      lineBreakStrategyIOS="standard"
+      style={[textStyle, style]}
+      {...props}
+    >
       {children}
     </NativeText>
   );

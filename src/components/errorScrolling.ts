@@ -2,7 +2,7 @@ import { createContext, useCallback, useRef, type RefObject } from 'react';
 import type { ScrollView, View } from 'react-native';
 
 /** Leaves room above an error for its field and label. */
-const SCROLL_MARGIN = 200;
+const SCROLL_MARGIN = 260;
 
 type ScrollToError = (errorView: View) => void;
 

@@ -23,7 +23,7 @@ const textPairs = [
     ['text', 'muted', 'accent', 'secondary', 'success', 'warning', 'danger'],
     ['surface', 'background'],
   ),
-  ...combine(['text', 'muted'], tints),
+  ...combine(['text', 'muted'], [...tints, 'border']),
   ...Object.values(TONES).map((tone) => [tone.foreground, tone.background]),
   ...combine(['onAccent'], ['accent', 'secondary', 'success', 'warning', 'danger', 'muted']),
 ];

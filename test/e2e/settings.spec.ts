@@ -38,11 +38,12 @@ test('sign-out leaves nothing of the account on the device', async ({
   await confirmDialog(page, t('settings:signOut.title'));
   await expect(getButton(page, t('auth:welcome.start'))).toBeVisible();
 
-  expect({
-    keys: Object.keys(await phone.readStorage()).sort(),
-    secret: await phone.readKeychain(),
-    notifications: await phone.listScheduledNotifications(),
-  }).toEqual({ keys: ['preferences'], secret: null, notifications: [] });
+  const readRemains = async () => [
+    ...Object.keys(await phone.readStorage()),
+    await phone.readKeychain(),
+    ...(await phone.listScheduledNotifications()),
+  ];
+  await expect.poll(readRemains).toEqual(['preferences', null]);
 });
 
 test('sign-out warns about unsent records', async ({ page, phone, account, t }) => {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Award from 'lucide-react-native/icons/award';
-import Clock from 'lucide-react-native/icons/clock';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -45,20 +44,21 @@ export function CheckCard({ profile, kind, results }: CheckCardProps): ReactElem
     <Card className="gap-gap">
       <View className="flex-row items-center gap-3">
         {!isStacked && <IconTile icon={KIND_ICONS[kind]} />}
-        <Text role="heading" variant="heading" className="flex-1">
-          {t(`kinds.${kind}.name`)}
-        </Text>
+        <View className="flex-1">
+          <Text role="heading" variant="heading">
+            {t(`kinds.${kind}.name`)}
+          </Text>
+          <Text variant="caption" color="muted">
+            {t('list.duration', {
+              questionCount,
+              minutes: Math.round(questionCount / QUESTIONS_PER_MINUTE),
+            })}
+          </Text>
+        </View>
       </View>
       <Text color="muted">{t(`kinds.${kind}.purpose`)}</Text>
       <View className="flex-row flex-wrap gap-1.5">
         <Badge icon={UserRound} label={t(`kinds.${kind}.audience`)} />
-        <Badge
-          icon={Clock}
-          label={t('list.duration', {
-            questionCount,
-            minutes: Math.round(questionCount / QUESTIONS_PER_MINUTE),
-          })}
-        />
         {awardDate === today ? (
           <Badge icon={Award} tone="accent" label={t('list.earnsNow', { points })} />
         ) : (

@@ -11,13 +11,32 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScreenGradient } from '../../components/Gradient';
+import { GradientFill, ScreenGradient } from '../../components/Gradient';
 import { useSession } from '../../hooks/useSession';
 import { getTabBarOverlap } from '../../navigation/TabBar';
 import { useTheme } from '../../themes/ThemeProvider';
 import { TabHeader } from './TabHeader';
 
 const SCREEN_MARGIN = 14;
+
+/** Fades the content out behind the tab bar, so that none shows around the home bar. */
+function BottomFade(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const color = useTheme().screenGradient.at(-1) ?? 'transparent';
+  return (
+    <View
+      className="pointer-events-none absolute inset-x-0 bottom-0"
+      style={{ height: getTabBarOverlap(bottom) }}
+    >
+      <GradientFill
+        colors={[color, color]}
+        offsets={[0, 0.5]}
+        opacities={[0, 1]}
+        end={{ x: 0, y: 1 }}
+      />
+    </View>
+  );
+}
 
 /** The gradient and the profile header of a tab. Its content is a `TabScroll` or a `TabList`. */
 export function TabScreen({ children }: { children: ReactNode }): ReactElement {
@@ -29,6 +48,7 @@ export function TabScreen({ children }: { children: ReactNode }): ReactElement {
         <TabHeader />
         {children}
       </View>
+      <BottomFade />
     </View>
   );
 }

@@ -6,26 +6,25 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import { Banner } from '../../components/Banner';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useSyncSelector } from '../../hooks/useSyncStatus';
 
 export function SyncBanner(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isOffline, rejectedRecords } = useSyncStatus();
+  const isOffline = useSyncSelector((status) => status.isOffline);
+  const rejectedCount = useSyncSelector((status) => status.rejectedRecords.length);
 
   if (isOffline) return <Banner icon={WifiOff} message={t('sync.offline')} />;
-  if (rejectedRecords.length === 0) return null;
+  if (rejectedCount === 0) return null;
+  const message = t('sync.rejectedBanner', { count: rejectedCount });
   return (
     <Pressable
       role="button"
+      aria-label={message}
       onPress={() => navigation.navigate('SyncStatus')}
       className="active:opacity-70"
     >
-      <Banner
-        icon={TriangleAlert}
-        tone="danger"
-        message={t('sync.rejectedBanner', { count: rejectedRecords.length })}
-      />
+      <Banner icon={TriangleAlert} tone="danger" message={message} />
     </Pressable>
   );
 }
