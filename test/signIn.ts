@@ -6,7 +6,7 @@ import { SIGN_IN_CODE, TEST_EMAIL } from './api/inMemoryApi';
 export async function signIn(services: SessionServices, email = TEST_EMAIL): Promise<void> {
   const manager = createSessionManager(services);
   await manager.start();
-  await manager.verifyCode({ email, code: SIGN_IN_CODE });
+  await manager.verifyCode({ email, code: SIGN_IN_CODE, consentVersion: null });
   const state = manager.getState();
   if (state.status === 'signedIn') await state.session.sync.syncNow();
   await manager.stop();
