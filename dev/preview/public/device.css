@@ -11,7 +11,10 @@ body {
   -webkit-font-smoothing: antialiased;
 }
 #root {
+  position: relative;
   display: flex;
+  /* Unlike `hidden`, this cannot be scrolled to reveal a parked toast or sheet. */
+  overflow: clip;
 }
 * {
   scrollbar-width: none;
