@@ -79,7 +79,7 @@ defineScenarios('clinical', [
     async setUp(context) {
       await context.page.route(CLINICAL_URL, () => undefined);
       await openBeforeDownload(context);
-      await expect(context.page.getByText(context.t('clinical:summaryHint'))).toBeVisible();
+      await expect(context.page.getByText(context.t('clinical:loading'))).toBeVisible();
     },
   },
   {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { countRowCharacters, SUMMARY_LIMITS } from '../domain/visitSummary.ts';
+import { createListSchema } from '../http/schemas.ts';
 
 const SECTION_KINDS = [
   'medications',
@@ -19,17 +20,6 @@ const COLUMN_ROLES = ['title', 'text', 'value', 'unit', 'status', 'detail', 'cou
 const MAX_COLUMN_COUNT = 7;
 /** Embedding glyphs blocks the event loop. Japanese has 2,136 kanji in general use. */
 const MAX_DISTINCT_CHARACTER_COUNT = 3_000;
-
-/** Checks the length first, so that the elements of an oversize array are never validated. */
-function createListSchema<T extends z.ZodType>(
-  element: T,
-  maxLength: number,
-): z.ZodType<z.output<T>[]> {
-  return z.preprocess(
-    (input) => (Array.isArray(input) ? input.slice(0, maxLength + 1) : input),
-    z.array(element).max(maxLength),
-  );
-}
 
 const labelSchema = z.string().max(SUMMARY_LIMITS.labelLength);
 const measurementSchema = z.number().min(-1e6).max(1e6);

@@ -21,7 +21,7 @@ describe('test results', () => {
   it('shows the latest value of an item with its flag, date and previous value', async () => {
     const section = await buildTestSection({}, { testDate: '2026-03-01', value: '7.1' });
     expect(listRowTexts(section)).toEqual([
-      ['HbA1c', '6.8', '%', 'High', '4.9–6.0', 'Jun 1, 2026', "7.1 (Mar '26)"],
+      ['HbA1c', '6.8', '%', 'High', '4.9–6.0', 'Jun 1, 2026', '7.1 (Mar 2026)'],
     ]);
   });
 

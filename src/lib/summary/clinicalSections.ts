@@ -26,7 +26,8 @@ export function createTestSection(data: ClinicalData, context: SummaryContext): 
   function describePrevious(result: TestResult, previous: TestResult | undefined): string {
     if (!previous || isNarrative(previous)) return '';
     const value = hasSameUnit(result, previous) ? previous.value : formatValueWithUnit(previous);
-    return `${value} (${formatter.formatDate(previous.testDate, 'axisMonth')})`;
+    const month = formatter.formatDate(previous.testDate, 'monthShort');
+    return t('previousValue', { value, month, year: previous.testDate.slice(0, 4) });
   }
 
   function createRow(result: TestResult, previous: TestResult | undefined): RowDraft {
@@ -56,13 +57,13 @@ export function createTestSection(data: ClinicalData, context: SummaryContext): 
       kind: 'tests',
       title: t('title'),
       columns: [
-        { label: t('item'), role: 'title', width: 22 },
-        { label: t('value'), role: 'value', width: 10 },
-        { label: t('unit'), role: 'unit', width: 15 },
-        { label: t('flag'), role: 'status', width: 11 },
-        { label: t('range'), role: 'detail', width: 14 },
-        { label: t('date'), role: 'detail', width: 16 },
-        { label: t('previous'), role: 'detail', width: 16 },
+        { label: t('item'), role: 'title', width: 21 },
+        { label: t('value'), role: 'value', width: 9.5 },
+        { label: t('unit'), role: 'unit', width: 13 },
+        { label: t('flag'), role: 'status', width: 10.5 },
+        { label: t('range'), role: 'detail', width: 12.5 },
+        { label: t('date'), role: 'detail', width: 15.5 },
+        { label: t('previous'), role: 'detail', width: 18 },
       ],
       rows,
       notes: [rows.length > 0 ? describeSource(data, context) : t('empty')],
@@ -101,11 +102,11 @@ export function createPrescriptionSection(
       kind: 'prescriptions',
       title: t('title'),
       columns: [
-        { label: t('drug'), role: 'title', width: 29 },
-        { label: t('usage'), role: 'text', width: 32 },
-        { label: t('days'), role: 'status', width: 10 },
+        { label: t('drug'), role: 'title', width: 27 },
+        { label: t('usage'), role: 'text', width: 27.5 },
+        { label: t('days'), role: 'status', width: 9 },
         { label: t('date'), role: 'detail', width: 16 },
-        { label: t('institution'), role: 'detail', width: 21 },
+        { label: t('institution'), role: 'detail', width: 20.5 },
       ],
       rows,
       notes:

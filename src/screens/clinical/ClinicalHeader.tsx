@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Profile } from '../../../server/src/domain/records';
-import { EqualColumns } from '../../components/AdaptiveRow';
 import { Banner } from '../../components/Banner';
 import { Button, IconButton } from '../../components/Button';
 import { Text } from '../../components/Text';
@@ -49,20 +48,22 @@ export function ClinicalHeader({ profile, data, refresh }: ClinicalHeaderProps):
         />
       </View>
       {refresh.error && !isOffline && <Banner icon={CloudOff} message={t('refreshFailed')} />}
-      <EqualColumns>
+      <View className="flex-row flex-wrap gap-gap">
         <Button
           variant="surface"
+          className="max-w-full grow"
           icon={HandHeart}
           label={t('shortcuts.careWishes')}
           onPress={() => navigation.navigate('CareWishes', { profile })}
         />
         <Button
           variant="surface"
+          className="max-w-full grow"
           icon={FileText}
           label={t('shortcuts.summary')}
           onPress={() => navigation.navigate('VisitSummary', { profile })}
         />
-      </EqualColumns>
+      </View>
     </>
   );
 }

@@ -7,6 +7,7 @@ import type { Profile } from '../../../server/src/domain/records';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
+import { Text } from '../../components/Text';
 import type { ClinicalRefresh } from '../../hooks/useClinical';
 import { useMessages } from '../../hooks/useMessages';
 import { TabScroll } from '../shell/TabScreen';
@@ -41,7 +42,12 @@ export function FirstDownload({ profile, query, refresh }: FirstDownloadProps): 
           />
         </EmptyState>
       ) : (
-        <QueryFallback queries={[query]} />
+        <>
+          <Text weight="medium" className="px-1">
+            {t('loading')}
+          </Text>
+          <QueryFallback queries={[query]} />
+        </>
       )}
       <SummaryEntry profile={profile} />
     </TabScroll>

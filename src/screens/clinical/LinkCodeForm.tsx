@@ -15,6 +15,7 @@ import { useMessages } from '../../hooks/useMessages';
 import { useSaveProfile } from '../../hooks/useProfiles';
 import { useServices } from '../../hooks/useServices';
 import { createNormalizedText } from '../../lib/forms/normalizedText';
+import { useTheme } from '../../themes/ThemeProvider';
 
 const linkCodeFormSchema = z.object({
   code: createNormalizedText(normalizeLinkCode, 'unknownLinkCode'),
@@ -22,6 +23,7 @@ const linkCodeFormSchema = z.object({
 
 export function LinkCodeForm({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation(['clinical', 'common']);
+  const { isStacked } = useTheme();
   const { haptics } = useServices();
   const { describeRateLimit } = useMessages();
   const showError = useShowError();
@@ -57,7 +59,7 @@ export function LinkCodeForm({ profile }: { profile: Profile }): ReactElement {
     <>
       <TextField
         label={t('link.label', { name: profile.name })}
-        placeholder="XXXX-XXXX-XXXX"
+        placeholder={isStacked ? undefined : 'XXXX-XXXX-XXXX'}
         value={form.values.code}
         error={form.getError('code')}
         onChangeText={(text) => form.setValue('code', text)}

@@ -28,7 +28,7 @@ export function TableRow({ columns, row }: TableRowProps): ReactElement {
     <View accessible className="gap-1 border-t border-border pt-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         {listCells('title').map(({ label, text }) => (
-          <Text key={label} weight="medium" className="max-w-full">
+          <Text key={label} weight="medium" className={isStacked ? 'w-full' : 'min-w-[35%] flex-1'}>
             {text}
           </Text>
         ))}
