@@ -1,6 +1,7 @@
 import type { KeyValueStorage, Unsubscribe } from '../../platform/services';
 import { StoreError } from './errors';
 import { createMutex } from './mutex';
+import { PartitionCache } from './partitionCache';
 import { PENDING_ERASURES } from './partitions';
 import { removeKeysWithPrefix } from './storedValues';
 import { Transaction } from './transaction';
@@ -24,6 +25,7 @@ export function eraseAllAccounts(storage: KeyValueStorage): Promise<void> {
 export class Database {
   private readonly storage: KeyValueStorage;
   private readonly keyPrefix: string;
+  private readonly cache = new PartitionCache();
   private readonly runExclusively = createMutex();
   private readonly listeners = new Set<ChangeListener>();
   private queueEntries: QueueEntries | null = null;
@@ -73,11 +75,12 @@ export class Database {
     return this.runExclusively(async () => {
       this.isClosed = true;
       this.listeners.clear();
+      this.cache.clear();
     });
   }
 
   private createTransaction(): Transaction {
-    return new Transaction(this.storage, this.keyPrefix);
+    return new Transaction(this.storage, this.keyPrefix, this.cache);
   }
 
   private notifyListeners(changes: StoreChange[]): void {
@@ -99,6 +102,7 @@ export class Database {
       const transaction = this.createTransaction();
       for (const prefix of await transaction.read(PENDING_ERASURES)) {
         await removeKeysWithPrefix(this.storage, this.keyPrefix + prefix);
+        this.cache.clear();
       }
       await transaction.update(PENDING_ERASURES, () => []);
       await transaction.commit();

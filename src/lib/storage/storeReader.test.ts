@@ -23,7 +23,7 @@ const createDailyVitals = (from, to) =>
 
 async function countKeysRead(storage, read) {
   const getMany = jest.spyOn(storage, 'getMany');
-  await read();
+  await read(createTestStore(storage).store);
   return getMany.mock.calls.flatMap(([keys]) => keys).length;
 }
 
@@ -55,8 +55,8 @@ describe('getLatestVital', () => {
 
   it('reads three keys of a two-year history', async () => {
     const vitals = createDailyVitals('2024-06-16', '2026-06-15');
-    const { store, storage } = await createStoreWith('vitals', vitals);
-    const read = () => store.getLatestVital(PROFILE_ID, 'bpSys_bpDia');
+    const { storage } = await createStoreWith('vitals', vitals);
+    const read = (store) => store.getLatestVital(PROFILE_ID, 'bpSys_bpDia');
     expect(await countKeysRead(storage, read)).toBe(3);
   });
 });
@@ -91,9 +91,9 @@ describe('listVitalSummaries', () => {
 
   it('reads one key per month', async () => {
     const vitals = createDailyVitals('2025-01-01', '2025-12-31');
-    const { store, storage } = await createStoreWith('vitals', vitals);
+    const { storage } = await createStoreWith('vitals', vitals);
     const year = { from: '2025-01-01', to: '2025-12-31' };
-    const read = () => store.listVitalSummaries(PROFILE_ID, 'bpSys_bpDia', year);
+    const read = (store) => store.listVitalSummaries(PROFILE_ID, 'bpSys_bpDia', year);
     expect(await countKeysRead(storage, read)).toBe(12);
   });
 });

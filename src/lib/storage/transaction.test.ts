@@ -1,18 +1,22 @@
 import { z } from 'zod';
 
 import { createStorageStandIn } from '../../../dev/standIns/storage';
+import { PartitionCache } from './partitionCache';
 import { Transaction } from './transaction';
 
 const NAMES = { key: 'names', itemSchema: z.string() };
 const LONG_TEXT = 'あ𠮷'.repeat(400_000);
 
-async function writeNames(storage, names) {
-  const transaction = new Transaction(storage, '');
+const createTransaction = (storage, cache = new PartitionCache()) =>
+  new Transaction(storage, '', cache);
+
+async function writeNames(storage, names, cache?) {
+  const transaction = createTransaction(storage, cache);
   await transaction.update(NAMES, () => names);
   await transaction.commit();
 }
 
-const readNames = (storage) => new Transaction(storage, '').read(NAMES);
+const readNames = (storage, cache?) => createTransaction(storage, cache).read(NAMES);
 
 async function listValues(storage) {
   return Object.values(await storage.getMany(await storage.getAllKeys()));
@@ -56,11 +60,40 @@ it('reads the other partitions when one is not JSON', async () => {
   await writeNames(storage, ['a']);
   await storage.setMany({ truncated: '{"version":1,"ite' });
   const partitions = [{ ...NAMES, key: 'truncated' }, NAMES];
-  expect(await new Transaction(storage, '').readAll(partitions)).toEqual(['a']);
+  expect(await createTransaction(storage).readAll(partitions)).toEqual(['a']);
 });
 
 it('rejects when the storage is unreadable, instead of returning no items', async () => {
   const storage = createStorageStandIn();
   jest.spyOn(storage, 'getMany').mockRejectedValue(new Error('Disk I/O error'));
   await expect(readNames(storage)).rejects.toThrow('Disk I/O error');
+});
+
+describe('with a shared cache', () => {
+  it('reads a committed partition without a storage call', async () => {
+    const [storage, cache] = [createStorageStandIn(), new PartitionCache()];
+    await writeNames(storage, ['a'], cache);
+    const getMany = jest.spyOn(storage, 'getMany');
+    expect(await readNames(storage, cache)).toEqual(['a']);
+    expect(getMany).not.toHaveBeenCalled();
+  });
+
+  it('does not keep the result of a read that a commit has overtaken', async () => {
+    const [storage, cache] = [createStorageStandIn(), new PartitionCache()];
+    let resolveRead;
+    jest
+      .spyOn(storage, 'getMany')
+      .mockReturnValueOnce(new Promise((resolve) => (resolveRead = resolve)));
+    const slowRead = readNames(storage, cache);
+    await writeNames(storage, ['new'], cache);
+    resolveRead({ names: null });
+    await slowRead;
+    expect(await readNames(storage, cache)).toEqual(['new']);
+  });
+
+  it('does not keep a partition that exceeds its size limit', async () => {
+    const [storage, cache] = [createStorageStandIn(), new PartitionCache()];
+    await writeNames(storage, ['a'.repeat(2_000_000)], cache);
+    expect(cache.get('names')).toBeUndefined();
+  });
 });

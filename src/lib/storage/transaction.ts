@@ -4,7 +4,8 @@ import type { KeyValueStorage } from '../../platform/services';
 import { removeDuplicates, splitIntoBatches } from './collections';
 import { StoreError } from './errors';
 import { parseJson } from './parseJson';
-import { encodeValue, readValues, removeKeys, type StoredValue } from './storedValues';
+import type { LoadedPartition, PartitionCache } from './partitionCache';
+import { encodeValue, readValues, removeKeys } from './storedValues';
 import type { StoreChange } from './types';
 
 const FORMAT_VERSION = 1;
@@ -24,11 +25,6 @@ export interface Partition<T> {
   change?: StoreChange;
 }
 
-interface LoadedPartition {
-  stored: StoredValue;
-  items: readonly unknown[];
-}
-
 /** Skips invalid items, so that one of them never discards the others. */
 function parseItems<T>(text: string | null, itemSchema: z.ZodType<T>): T[] {
   const items = parseJson(text, envelopeSchema)?.items ?? [];
@@ -42,16 +38,22 @@ function parseItems<T>(text: string | null, itemSchema: z.ZodType<T>): T[] {
 export class Transaction {
   private readonly storage: KeyValueStorage;
   private readonly keyPrefix: string;
+  private readonly cache: PartitionCache;
   private readonly loaded = new Map<string, LoadedPartition>();
   private readonly written = new Map<string, Partition<unknown>>();
 
-  constructor(storage: KeyValueStorage, keyPrefix: string) {
+  constructor(storage: KeyValueStorage, keyPrefix: string, cache: PartitionCache) {
     this.storage = storage;
     this.keyPrefix = keyPrefix;
+    this.cache = cache;
   }
 
   /** Loads `partitions` in batches, instead of one storage call per `read`. */
   async prefetch(partitions: readonly Partition<unknown>[]): Promise<void> {
+    for (const { key, itemSchema } of partitions) {
+      const cached = this.loaded.has(key) ? undefined : this.cache.get(key);
+      if (cached?.itemSchema === itemSchema) this.loaded.set(key, cached);
+    }
     const missing = removeDuplicates(
       partitions.filter(({ key }) => !this.loaded.has(key)),
       ({ key }) => key,
@@ -75,7 +77,7 @@ export class Transaction {
     getItems: (items: readonly T[]) => readonly T[],
   ): Promise<void> {
     const items = getItems(await this.read(partition));
-    this.getLoaded(partition.key).items = items;
+    this.loaded.set(partition.key, { ...this.getLoaded(partition.key), items });
     this.written.set(partition.key, partition);
   }
 
@@ -84,16 +86,22 @@ export class Transaction {
     const entries: Record<string, string> = {};
     const obsoleteKeys: string[] = [];
     const changes: StoreChange[] = [];
+    const committed = new Map<string, LoadedPartition>();
     for (const { key, change } of this.written.values()) {
-      const { stored, items } = this.getLoaded(key);
+      const { stored, itemSchema, items } = this.getLoaded(key);
       const text = JSON.stringify({ version: FORMAT_VERSION, items });
       if (text === stored.text || (items.length === 0 && stored.text === null)) continue;
-      Object.assign(entries, encodeValue(this.keyPrefix + key, text));
-      obsoleteKeys.push(...stored.chunkKeys.filter((chunkKey) => !(chunkKey in entries)));
-      if (items.length === 0) obsoleteKeys.push(this.keyPrefix + key);
+      const storageKey = this.keyPrefix + key;
+      const valueEntries = encodeValue(storageKey, text);
+      const chunkKeys = Object.keys(valueEntries).filter((entryKey) => entryKey !== storageKey);
+      Object.assign(entries, valueEntries);
+      committed.set(key, { stored: { text, chunkKeys }, itemSchema, items });
+      obsoleteKeys.push(...stored.chunkKeys.slice(chunkKeys.length));
+      if (items.length === 0) obsoleteKeys.push(storageKey);
       if (change) changes.push(change);
     }
     await this.writeEntries(entries);
+    committed.forEach((partition, key) => this.cache.addWrite(key, partition));
     // A removal cannot join the atomic write. If it fails, the keys are only unused.
     await removeKeys(this.storage, obsoleteKeys).catch(() => undefined);
     return removeDuplicates(changes, (change) => JSON.stringify(change));
@@ -101,10 +109,13 @@ export class Transaction {
 
   private async load(partitions: Partition<unknown>[]): Promise<void> {
     const keys = partitions.map(({ key }) => this.keyPrefix + key);
+    const { generation } = this.cache;
     const values = await readValues(this.storage, keys);
     for (const { key, itemSchema } of partitions) {
       const stored = values.get(this.keyPrefix + key) ?? { text: null, chunkKeys: [] };
-      this.loaded.set(key, { stored, items: parseItems(stored.text, itemSchema) });
+      const partition = { stored, itemSchema, items: parseItems(stored.text, itemSchema) };
+      this.loaded.set(key, partition);
+      this.cache.addRead(key, partition, generation);
     }
   }
 
