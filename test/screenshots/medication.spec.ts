@@ -1,4 +1,5 @@
 import { addDays } from '../../server/src/domain/dates';
+import { createVital } from '../factories';
 import { createTimestamp, defineScenarios, expect, TODAY } from '../harness';
 import {
   getButton,
@@ -33,18 +34,25 @@ async function showText({ page, t }, key, values = {}) {
 
 async function showTodayCard(context) {
   const title = await showText(context, 'medication:today.title');
-  // scrollIntoView would scroll the page around the app too.
+  // scrollIntoView, which a click also uses, scrolls the page around the app too.
   await title.evaluate((element) => {
     let scroller = element;
     while (getComputedStyle(scroller).overflowY !== 'auto') scroller = scroller.parentElement;
     const offset = element.getBoundingClientRect().top - scroller.getBoundingClientRect().top;
     scroller.scrollTop += offset - 20;
+    for (let parent = scroller.parentElement; parent; parent = parent.parentElement) {
+      parent.scrollTop = 0;
+    }
   });
 }
 
 /** Launches at `time` with the doses up to `takenUntil` taken. */
 async function launchWithDrugs(context, drugs, time, takenUntil = '') {
   const account = await context.createAccount();
+  const measuredAt = createTimestamp(TODAY, '00:05');
+  await account.api.putRecords('vitals', [
+    createVital({ profileId: account.profileId, type: 'steps', value1: 6_420, measuredAt }),
+  ]);
   for (const drug of drugs) {
     const medication = await seedMedication(account, drug);
     for (const doseTime of medication.times.filter((other) => other <= takenUntil)) {

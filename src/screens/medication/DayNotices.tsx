@@ -31,13 +31,13 @@ export function YesterdayNotice({ profile, plan }: YesterdayNoticeProps): ReactE
     <Pressable
       role="button"
       onPress={() => navigation.navigate('DayDoses', { profile, date: addDays(plan.date, -1) })}
-      className={`${NOTICE_CLASS_NAME} bg-background active:opacity-70`}
+      className={`${NOTICE_CLASS_NAME} bg-warningTint active:opacity-70`}
     >
       <Icon icon={History} color="warning" />
-      <Text variant="caption" weight="medium" className="flex-1">
+      <Text weight="medium" color="warning" className="flex-1">
         {t('today.yesterday', { count: plan.previousPendingCount })}
       </Text>
-      <Icon icon={ChevronRight} color="muted" size={20} />
+      <Icon icon={ChevronRight} color="warning" size={20} />
     </Pressable>
   );
 }

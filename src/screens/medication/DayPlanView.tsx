@@ -38,7 +38,7 @@ interface DayPlanViewProps {
 export function DayPlanView({ profile, plan, isCompact, cardTop }: DayPlanViewProps): ReactElement {
   const { t } = useTranslation('medication');
   const now = useNow();
-  const { isStacked } = useTheme();
+  const hasLargeText = useTheme().textScale > 1;
   const { saveWithFeedback } = useFeedback(profile.id);
   const { mutateAsync: setDoseStatus } = useSetDoseStatus(profile.id);
   const [expandedTime, setExpandedTime] = useState<LocalTime | null>(null);
@@ -52,12 +52,12 @@ export function DayPlanView({ profile, plan, isCompact, cardTop }: DayPlanViewPr
   const getTiming = (group: DoseGroup): DoseTiming | null =>
     isToday && !isFinished(group) ? getDoseTiming(group, now) : null;
 
-  // Everything that moves or uncovers a button. A status moves others only in a stacked layout.
+  // Everything that moves or uncovers a button. A status moves others only when labels wrap.
   const layoutKey = JSON.stringify([
     [useIsFocused(), useIsOffline(), changingDose === null, expandedTime],
     [cardTop, plan.date, plan.previousPendingCount],
     plan.groups.map((group) => [group.time, isFinished(group), getTiming(group)]),
-    plan.groups.map(({ doses }) => doses.map((dose) => [dose.name, isStacked && dose.status])),
+    plan.groups.map(({ doses }) => doses.map((dose) => [dose.name, hasLargeText && dose.status])),
     plan.asNeededItems.map(({ medication, uses }) => [medication.id, uses.length]),
   ]);
 

@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { DoseStatus } from '../../../server/src/domain/records';
 import { Button } from '../../components/Button';
@@ -26,10 +27,14 @@ export function DoseChangeDialog({
 }: DoseChangeDialogProps): ReactElement {
   const { t } = useTranslation(['medication', 'common']);
   const { formatDay } = useFormatter();
-  const details = [`${formatDay(dose.date)} ${dose.time}`, dose.doseText].filter(Boolean);
   return (
     <Dialog title={dose.name} onDismiss={onDismiss}>
-      <Text color="muted">{details.join(t('separator'))}</Text>
+      <View className="flex-row flex-wrap gap-x-4">
+        <Text color="muted">{`${formatDay(dose.date)} ${dose.time}`}</Text>
+        <Text color="muted" className="max-w-full">
+          {dose.doseText}
+        </Text>
+      </View>
       <TapGuard layoutKey={dose.status}>
         {STATUSES.map((status) => (
           <Fragment key={status}>

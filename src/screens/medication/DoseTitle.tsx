@@ -5,6 +5,9 @@ import type { LocalTime } from '../../../server/src/domain/records';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../themes/ThemeProvider';
 
+/** A longer title takes the full width instead of wrapping in a narrow column. */
+const MAX_SHARED_TITLE_LENGTH = 24;
+
 interface DoseTitleProps {
   time?: LocalTime;
   title: string;
@@ -15,15 +18,18 @@ interface DoseTitleProps {
 
 export function DoseTitle({ time, title, isOverdue, children }: DoseTitleProps): ReactElement {
   const { isStacked } = useTheme();
+  const canShareRow = !isStacked && title.length <= MAX_SHARED_TITLE_LENGTH;
   return (
-    <View className={isStacked ? 'gap-1' : 'flex-row gap-gap'}>
+    <View className={isStacked ? 'gap-1' : `flex-row gap-gap ${canShareRow ? 'items-center' : ''}`}>
       {time && (
-        <Text weight="bold" color={isOverdue ? 'warning' : 'accent'} className="pt-0.5">
+        <Text weight="bold" color={isOverdue ? 'warning' : 'accent'} className="py-0.5">
           {time}
         </Text>
       )}
-      <View className="shrink grow flex-row flex-wrap items-center justify-between gap-x-gap gap-y-0.5">
-        <Text weight="medium" className="max-w-full py-0.5">
+      <View
+        className={`flex-row flex-wrap items-center justify-between gap-x-gap gap-y-0.5 ${isStacked ? '' : 'flex-1'}`}
+      >
+        <Text weight="medium" className={`max-w-full py-0.5 ${canShareRow ? 'grow basis-28' : ''}`}>
           {title}
         </Text>
         {children}

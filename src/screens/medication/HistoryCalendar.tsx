@@ -12,7 +12,7 @@ import { Text } from '../../components/Text';
 import { useDoses } from '../../hooks/useDoses';
 import { useFormatter } from '../../hooks/useFormatter';
 import { calculateAdherence } from '../../lib/medication/adherence';
-import { getMonthRange } from '../../lib/medication/monthRange';
+import { getMonthStart } from '../../lib/periods';
 import { AdherenceMark } from './AdherenceMark';
 import { CalendarMonth } from './CalendarMonth';
 import { MonthAdherence } from './MonthAdherence';
@@ -40,7 +40,8 @@ export function HistoryCalendar({ profile }: { profile: Profile }): ReactElement
   const { formatDate } = useFormatter();
   const now = useNow();
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
-  const range = getMonthRange(selectedDate ?? now.date);
+  const from = getMonthStart(selectedDate ?? now.date);
+  const range = { from, to: addDays(getMonthStart(from, 1), -1) };
   const doses = useDoses(profile.id, range);
 
   if (doses.isError) return <QueryFallback queries={[doses]} />;

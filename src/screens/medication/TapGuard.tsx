@@ -26,7 +26,11 @@ export function TapGuard({ layoutKey, className = '', children }: TapGuardProps)
   }, [layoutKey]);
 
   return (
-    <View pointerEvents={state.isSettled ? 'auto' : 'none'} className={className}>
+    <View
+      collapsable={false}
+      pointerEvents={state.isSettled ? undefined : 'none'}
+      className={className}
+    >
       {children}
     </View>
   );
