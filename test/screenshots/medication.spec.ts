@@ -34,15 +34,11 @@ async function showText({ page, t }, key, values = {}) {
 
 async function showTodayCard(context) {
   const title = await showText(context, 'medication:today.title');
-  // scrollIntoView, which a click also uses, scrolls the page around the app too.
   await title.evaluate((element) => {
     let scroller = element;
     while (getComputedStyle(scroller).overflowY !== 'auto') scroller = scroller.parentElement;
     const offset = element.getBoundingClientRect().top - scroller.getBoundingClientRect().top;
     scroller.scrollTop += offset - 20;
-    for (let parent = scroller.parentElement; parent; parent = parent.parentElement) {
-      parent.scrollTop = 0;
-    }
   });
 }
 

@@ -64,7 +64,7 @@ export function AsNeededRow({ item, date, asksForTime }: AsNeededRowProps): Reac
       return showToast({ kind: 'error', message: t('common:issues.inFuture') });
     }
     const use = { medicationId, date: getLocalDate(usedAt), time: getLocalTime(usedAt) };
-    const message = t('asNeeded.logged', { name, time: formatTime(use.time) });
+    const message = t('asNeeded.logged', { time: formatTime(use.time) });
     void saveWithFeedback(() => setStatus({ doses: [use], status: 'taken' }), message);
   }
 
