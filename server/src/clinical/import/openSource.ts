@@ -2,6 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import Encoding from 'encoding-japanese';
 import iconv from 'iconv-lite';
 import { readCsv } from '../csv/readCsv.ts';
+import { assertFitsInHeap } from '../fhir/memory.ts';
 import { readFhir } from '../fhir/readFhir.ts';
 import { OperatorError } from '../../operatorError.ts';
 import type { Source, SourceOptions } from './sourceRows.ts';
@@ -42,7 +43,8 @@ export async function openSource(filePath: string, options: SourceOptions): Prom
     );
   }
   const firstChunk = iconv.decode(bytes.subarray(0, CHUNK_BYTES), encoding);
-  return /^\s*(\{|\[\s*\{)/.test(firstChunk)
-    ? readFhir(iconv.decode(bytes, encoding), options)
-    : readCsv(firstChunk, decodeChunks(bytes, encoding), options);
+  const isJson = /^\s*(\{|\[\s*\{)/.test(firstChunk);
+  if (!isJson) return readCsv(firstChunk, decodeChunks(bytes, encoding), options);
+  assertFitsInHeap(bytes);
+  return readFhir(iconv.decode(bytes, encoding), options);
 }
