@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { requestExport } from '../../test/exportFixtures.ts';
 import {
   createCheck,
@@ -75,6 +75,15 @@ test('writes the times and weekdays of a medication', async () => {
   await saveRecord(account, 'medications', createMedication(account.profileId, { weekdays: [7] }));
   const { dosage } = await exportResource(account, 'MedicationStatement');
   expect(dosage[0].timing.repeat).toMatchObject({ timeOfDay: ['08:00:00'], dayOfWeek: ['sun'] });
+});
+
+test('writes a medication as completed on the morning after its end date in Japan', async () => {
+  vi.setSystemTime('2025-03-11T08:00:00+09:00');
+  onTestFinished(() => vi.useRealTimers());
+  const account = await server.createAccount();
+  const medication = createMedication(account.profileId, { endDate: '2025-03-10' });
+  await saveRecord(account, 'medications', medication);
+  expect((await exportResource(account, 'MedicationStatement')).status).toBe('completed');
 });
 
 test('writes a skipped dose as not done', async () => {

@@ -2,6 +2,7 @@ import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { Bundle, BundleEntry, FhirResource, Patient } from 'fhir/r4.d.ts';
 import { createBatches } from '../batches.ts';
+import { getLocalDate } from '../domain/dates.ts';
 import type { Profile, Sex } from '../domain/records.ts';
 import { toFhirString, toFullUrl } from './fhirElements.ts';
 import { createMedicationAdministration, createMedicationStatement } from './fhirMedications.ts';
@@ -14,6 +15,8 @@ import type { Labels } from './labels.ts';
 import type { ProfileRecords } from './profileRecords.ts';
 
 const ENTRIES_PER_WRITE = 50;
+// A medication's dates have no offset, and the UTC date is yesterday's until 09:00 in Japan.
+const JAPAN_UTC_OFFSET_MS = 9 * 3_600_000;
 
 const GENDERS: Record<Sex, Patient['gender']> = {
   m: 'male',
@@ -37,7 +40,7 @@ async function* createResources(
   labels: Labels,
   now: Date,
 ): AsyncGenerator<FhirResource> {
-  const today = now.toISOString().slice(0, 10);
+  const today = getLocalDate(new Date(now.getTime() + JAPAN_UTC_OFFSET_MS).toISOString());
   for await (const vital of records.vitals) yield createVitalObservation(vital, labels);
   for (const medication of records.medications) yield createMedicationStatement(medication, today);
   for await (const dose of records.doses) yield createMedicationAdministration(dose);
