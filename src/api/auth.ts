@@ -25,6 +25,11 @@ export async function refreshTokens(client: AxiosInstance, refreshToken: string)
   return (await client.post<Tokens>('/auth/refresh', { refreshToken })).data;
 }
 
+/** Rejects unless the server is reachable and accepts the session. */
+export async function checkSession(client: AxiosInstance): Promise<void> {
+  await client.get('/profiles');
+}
+
 export async function signOut(client: AxiosInstance): Promise<void> {
   await client.post('/auth/sign-out');
 }

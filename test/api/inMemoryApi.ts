@@ -72,19 +72,20 @@ function takeMatch<T extends RequestFilter>(filters: T[], request: ApiRequest): 
   return index < 0 ? undefined : filters.splice(index, 1)[0];
 }
 
-function waitForDelay(delayMs: number, config: InternalAxiosRequestConfig): Promise<void> {
+async function waitForDelay(delayMs: number, config: InternalAxiosRequestConfig): Promise<void> {
   const timeoutMs = config.timeout || Infinity;
-  return new Promise((resolve, reject) => {
-    const timeoutError = new AxiosError('Timeout exceeded', AxiosError.ECONNABORTED, config);
-    const timer =
-      delayMs < timeoutMs
-        ? setTimeout(resolve, delayMs)
-        : setTimeout(() => reject(timeoutError), timeoutMs);
-    config.signal?.addEventListener?.('abort', () => {
+  await new Promise<void>((resolve) => {
+    const timer = setTimeout(endWait, Math.min(delayMs, timeoutMs));
+    config.signal?.addEventListener?.('abort', endWait);
+    function endWait(): void {
       clearTimeout(timer);
-      reject(new CanceledError());
-    });
+      config.signal?.removeEventListener?.('abort', endWait);
+      resolve();
+    }
   });
+  if (config.signal?.aborted) throw new CanceledError();
+  if (delayMs >= timeoutMs)
+    throw new AxiosError('Timeout exceeded', AxiosError.ECONNABORTED, config);
 }
 
 function createAxiosResponse(

@@ -86,6 +86,7 @@ export async function openSession(
     client,
     store: syncStore,
     services,
+    serverClock,
     isServerReachable,
     initialPullState,
     signal,

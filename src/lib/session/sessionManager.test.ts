@@ -176,6 +176,39 @@ describe('account deletion', () => {
     expect(await app.services.storage.getAllKeys()).toEqual([]);
   });
 
+  it('erases the device at the next launch after a lost response', async () => {
+    const api = createSeededApi();
+    const app = await startTestApp(api);
+    api.dropNextResponse({ path: '/account' });
+    await app.manager.deleteAccount(app).catch(() => undefined);
+    const { services } = await relaunchApp(app);
+    await flushPromises();
+    expect(await services.storage.getAllKeys()).toEqual([]);
+  });
+
+  it('keeps the data at an expiry long after a request that failed', async () => {
+    const api = createSeededApi();
+    const app = await startTestApp(api);
+    api.failNext({ path: '/account', status: 503 });
+    await app.manager.deleteAccount(app).catch(() => undefined);
+    app.services.clock.advanceTime(3_600_000);
+    await app.sync.syncNow();
+    await flushPromises();
+    api.revokeSessions();
+    await app.sync.syncNow();
+    await flushPromises();
+    expect(app.manager.getState()).toMatchObject({ reason: 'expired' });
+  });
+
+  it('reports an expiry if the session had ended before the request', async () => {
+    const api = createSeededApi();
+    const app = await startTestApp(api);
+    api.revokeSessions();
+    await app.manager.deleteAccount(app).catch(() => undefined);
+    await flushPromises();
+    expect(app.manager.getState()).toMatchObject({ reason: 'expired' });
+  });
+
   it('keeps the session when the server is unreachable', async () => {
     const { app } = await startAppWithUnsentMeal();
     await expect(app.manager.deleteAccount(app)).rejects.toMatchObject({ kind: 'unreachable' });

@@ -15,6 +15,7 @@ import {
   writeAccountRecord,
   type AccountRecord,
 } from './credentials';
+import { isDeletionRequested, requestDeletion, watchDeletionRequest } from './deletionRequest';
 import { openSession, type OpenSession, type Session, type SessionServices } from './session';
 
 export type SessionState =
@@ -63,6 +64,7 @@ export function createSessionManager(services: SessionServices): SessionManager 
 
   async function enterSession(record: AccountRecord): Promise<void> {
     current = await openSession(services, record, (session) => void expireSession(session));
+    watchDeletionRequest(current.session);
     state.setValue({ status: 'signedIn', session: current.session });
   }
 
@@ -92,6 +94,7 @@ export function createSessionManager(services: SessionServices): SessionManager 
   function expireSession(session: Session): Promise<void> {
     return runExclusively(async () => {
       if (current?.session !== session) return;
+      if (await isDeletionRequested(session).catch(() => false)) return eraseDevice();
       const { accountId, email } = session;
       await leaveSession({ status: 'signedOut', email, reason: 'expired' });
       // If this write fails, the missing tokens expire the session at the next launch.
@@ -141,7 +144,7 @@ export function createSessionManager(services: SessionServices): SessionManager 
       }),
 
     async deleteAccount(session) {
-      await authApi.deleteAccount(session.client);
+      await requestDeletion(session, services.clock);
       await runExclusively(eraseDevice);
     },
   };

@@ -1,3 +1,4 @@
+import { isInFuture } from '../../../server/src/domain/dates';
 import type { WriteContext } from './database';
 import { discardEntry } from './discard';
 import { isParentResource } from './tombstones';
@@ -13,6 +14,22 @@ export interface PushResult extends Rejection {
 export function unblockChildren(queue: WriteQueue, parentId: string): void {
   for (const entry of queue.listChildEntries(parentId)) {
     if (entry.state.status === 'blocked')
+      queue.setEntry({ ...entry, state: { status: 'pending' } });
+  }
+}
+
+function wasOnlyPremature({ record, state }: QueueEntry, serverNowMs: number): boolean {
+  if (state.status !== 'rejected' || state.issues.length === 0) return false;
+  const values: Record<string, unknown> = { ...record };
+  return state.issues.every(
+    ({ field, code }) => code === 'inFuture' && !isInFuture(String(values[field]), serverNowMs),
+  );
+}
+
+/** A fast device clock dates records in the future, which the server accepts once it has come. */
+export function retryPrematureWrites(queue: WriteQueue, serverNowMs: number): void {
+  for (const entry of queue.listEntries()) {
+    if (wasOnlyPremature(entry, serverNowMs))
       queue.setEntry({ ...entry, state: { status: 'pending' } });
   }
 }

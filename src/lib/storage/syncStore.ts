@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Unsubscribe } from '../../platform/services';
 import type { Database } from './database';
 import { applyPulledChanges, type PulledChange } from './pulledChanges';
-import { applyPushResults, type PushResult } from './pushResults';
+import { applyPushResults, retryPrematureWrites, type PushResult } from './pushResults';
 import { listResendSources, queueSources, type ResendSource } from './resend';
 import type { Partition, Transaction } from './transaction';
 import type { QueueEntry } from './writeQueue';
@@ -30,6 +30,8 @@ export interface SyncStore {
   loadQueue(): Promise<QueueEntry[]>;
   subscribeToQueue(listener: (entries: QueueEntry[]) => void): Unsubscribe;
   applyPushResults(results: PushResult[]): Promise<void>;
+  /** Makes records pending again that were rejected only for a time that has since passed. */
+  retryPrematureWrites(serverNowMs: number): Promise<void>;
   readPullState(): Promise<PullState>;
   /** Stores the changes and the cursor in one write. */
   applyPage(page: ChangePage): Promise<PullState>;
@@ -55,6 +57,9 @@ export function createSyncStore(database: Database): SyncStore {
       }),
 
     applyPushResults: (results) => database.write((context) => applyPushResults(context, results)),
+
+    retryPrematureWrites: (serverNowMs) =>
+      database.write(async ({ queue }) => retryPrematureWrites(queue, serverNowMs)),
 
     readPullState: () => database.read(readPullState),
 

@@ -1,10 +1,11 @@
 import type { AxiosInstance } from 'axios';
 
 import { ApiError, parseFieldErrors } from '../../api/errors';
-import { deleteRecord, MAX_BATCH_SIZE, putRecords } from '../../api/records';
+import { deleteRecord, putRecords } from '../../api/records';
 import type { PushResult } from '../storage/pushResults';
 import type { SyncStore } from '../storage/syncStore';
 import type { QueueEntry } from '../storage/writeQueue';
+import type { RequestSizer } from './requestSizer';
 
 // The server accepts 1 MB, and a UTF-16 code unit takes at most 3 bytes.
 const MAX_BATCH_JSON_LENGTH = 300_000;
@@ -12,12 +13,12 @@ const MAX_BATCH_JSON_LENGTH = 300_000;
 const REFUSAL_STATUSES = [400, 409, 413, 422];
 
 /** The leading writes of one resource that fit into one request. A deletion is sent alone. */
-function selectBatch(entries: QueueEntry[]): QueueEntry[] {
+function selectBatch(entries: QueueEntry[], maxCount: number): QueueEntry[] {
   const [first] = entries;
   if (!first?.record) return entries.slice(0, 1);
   const batch: QueueEntry[] = [];
   let jsonLength = 0;
-  for (const entry of entries.slice(0, MAX_BATCH_SIZE)) {
+  for (const entry of entries.slice(0, maxCount)) {
     jsonLength += JSON.stringify(entry.record).length;
     const isBatchable =
       entry.resource === first.resource && entry.record && jsonLength <= MAX_BATCH_JSON_LENGTH;
@@ -68,10 +69,15 @@ export function isSendable(entry: QueueEntry): boolean {
 }
 
 /** Sends queued writes in order until the server has answered for all of them. */
-export async function pushQueue(client: AxiosInstance, store: SyncStore): Promise<void> {
+export async function pushQueue(
+  client: AxiosInstance,
+  store: SyncStore,
+  sizer: RequestSizer,
+): Promise<void> {
   for (;;) {
-    const batch = selectBatch((await store.loadQueue()).filter(isSendable));
+    const entries = (await store.loadQueue()).filter(isSendable);
+    const batch = selectBatch(entries, sizer.getMaxRecordCount());
     if (batch.length === 0) return;
-    await store.applyPushResults(await sendBatch(client, batch));
+    await store.applyPushResults(await sizer.observeRequest(() => sendBatch(client, batch)));
   }
 }

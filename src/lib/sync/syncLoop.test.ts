@@ -1,6 +1,8 @@
 import { TEST_EMAIL } from '../../../test/api/inMemoryApi';
+import { createTestClock, createTestServices } from '../../../test/createTestServices';
 import { createMeal } from '../../../test/factories';
-import { createSeededApi, relaunchApp, startTestApp } from '../../../test/startTestApp';
+import { signIn } from '../../../test/signIn';
+import { createSeededApi, launchApp, relaunchApp, startTestApp } from '../../../test/startTestApp';
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -134,5 +136,49 @@ describe('failures', () => {
     const { sync } = await relaunchApp(app);
     await jest.advanceTimersByTimeAsync(0);
     expect(sync.getStatus()).toMatchObject({ isOffline: true, pendingCount: 1 });
+  });
+});
+
+it('sends a large import over a link that carries 10 records a second', async () => {
+  const api = createSeededApi();
+  const services = createTestServices({
+    httpAdapter: (config) => {
+      const recordCount = config.data ? JSON.parse(config.data).items?.length : 0;
+      api.delayMs = (recordCount ?? 0) * 100;
+      return api.adapter(config);
+    },
+  });
+  await signIn(services);
+  const { store, sync } = await launchApp(services);
+  await store.saveRecords(
+    'meals',
+    Array.from({ length: 600 }, () => createMeal()),
+  );
+  await jest.advanceTimersByTimeAsync(120_000);
+  expect(sync.getStatus()).toMatchObject({ pendingCount: 0, isOffline: false });
+});
+
+describe('a record that a fast clock has dated in the future', () => {
+  async function startAppWithFutureMeal() {
+    const serverClock = createTestClock();
+    const api = createSeededApi(serverClock);
+    const app = await startTestApp(api);
+    await app.store.saveRecord('meals', createMeal({ eatenAt: '2026-06-15T12:40:00+09:00' }), null);
+    await jest.advanceTimersByTimeAsync(0);
+    api.requests.length = 0;
+    return { api, app, serverClock };
+  }
+
+  it('is not sent again before its time', async () => {
+    const { api, app } = await startAppWithFutureMeal();
+    await app.sync.syncNow();
+    expect(api.requests).toMatchObject([{ path: '/changes' }]);
+  });
+
+  it('is accepted by the first sync after its time', async () => {
+    const { api, app, serverClock } = await startAppWithFutureMeal();
+    [serverClock, app.services.clock].forEach((clock) => clock.advanceTime(600_000));
+    await app.sync.syncNow();
+    expect(api.listRecords(TEST_EMAIL, 'meals')).toHaveLength(1);
   });
 });

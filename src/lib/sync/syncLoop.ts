@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
 import { hasStatus, isUnreachable } from '../../api/errors';
-import type { Services, Unsubscribe } from '../../platform/services';
+import type { Clock, Services, Unsubscribe } from '../../platform/services';
 import { createObservable, type Observable } from '../observable';
 import { StoreError } from '../storage/errors';
 import type { PullState, SyncStore } from '../storage/syncStore';
@@ -38,6 +38,7 @@ export interface SyncLoopOptions {
   client: AxiosInstance;
   store: SyncStore;
   services: Pick<Services, 'network' | 'lifecycle' | 'clock'>;
+  serverClock: Clock;
   /** The outcome of the session's last request, from the sync loop or not. */
   isServerReachable: Observable<boolean>;
   initialPullState: PullState;
@@ -87,8 +88,11 @@ export function startSyncLoop(options: SyncLoopOptions): SyncLoop {
     status.setValue({ ...status.getValue(), ...changes, isOffline });
   }
 
-  const runPass = createSyncPass(client, store, ({ isFirstPullComplete, pulledCount }) =>
-    updateStatus({ isFirstPullComplete, pulledCount }),
+  const runPass = createSyncPass(
+    client,
+    store,
+    options.serverClock,
+    ({ isFirstPullComplete, pulledCount }) => updateStatus({ isFirstPullComplete, pulledCount }),
   );
 
   function scheduleRetry(minDelayMs: number): void {

@@ -2,9 +2,11 @@ import type { AxiosInstance } from 'axios';
 
 import { getChanges } from '../../api/changes';
 import { hasStatus } from '../../api/errors';
+import type { Clock } from '../../platform/services';
 import type { ResendSource } from '../storage/resend';
 import type { PullState, SyncStore } from '../storage/syncStore';
 import { pushQueue } from './push';
+import { createRequestSizer } from './requestSizer';
 
 /**
  * Returns a function that pushes and pulls until the device and the server agree. It pushes before
@@ -13,8 +15,10 @@ import { pushQueue } from './push';
 export function createSyncPass(
   client: AxiosInstance,
   store: SyncStore,
+  serverClock: Clock,
   onPullProgress: (state: PullState) => void,
 ): () => Promise<void> {
+  const sizer = createRequestSizer();
   // Not stored: the old cursor stays until all are queued, so a restart receives 410 again.
   let resendSources: ResendSource[] = [];
 
@@ -22,7 +26,9 @@ export function createSyncPass(
   async function pullPage(): Promise<boolean> {
     const { cursor } = await store.readPullState();
     try {
-      const page = await getChanges(client, cursor);
+      const page = await sizer.observeRequest(() =>
+        getChanges(client, cursor, sizer.getMaxRecordCount()),
+      );
       onPullProgress(await store.applyPage(page));
       return page.hasMore;
     } catch (error) {
@@ -34,8 +40,9 @@ export function createSyncPass(
   }
 
   return async () => {
+    await store.retryPrematureWrites(serverClock.getTime().getTime());
     for (let hasMoreWork = true; hasMoreWork;) {
-      await pushQueue(client, store);
+      await pushQueue(client, store, sizer);
       if (resendSources.length > 0) resendSources = await store.queueSources(resendSources);
       else hasMoreWork = await pullPage();
     }
