@@ -22,7 +22,7 @@ export function DayHeading({ title, plan }: { title: string; plan: DayPlan }): R
     .pop();
   return (
     <View className="min-h-10 flex-row flex-wrap content-center items-center gap-x-gap pt-2">
-      <Text role="heading" variant="heading" className="shrink grow">
+      <Text role="heading" variant="heading" className="max-w-full grow">
         {title}
       </Text>
       {isOffline && newestLog && <SyncBadge resource="dose-logs" id={newestLog.id} />}

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -23,7 +22,7 @@ import { DoseChangeDialog } from './DoseChangeDialog';
 import type { DoseActions } from './DoseRow';
 import { FinishedDoseGroup } from './FinishedDoseGroup';
 import { OpenDoseGroup } from './OpenDoseGroup';
-import { TapGuard } from './TapGuard';
+import { ScreenTapGuard } from './TapGuard';
 import { useNow } from './useNow';
 
 interface DayPlanViewProps {
@@ -54,7 +53,7 @@ export function DayPlanView({ profile, plan, isCompact, cardTop }: DayPlanViewPr
 
   // Everything that moves or uncovers a button. A status moves others only when labels wrap.
   const layoutKey = JSON.stringify([
-    [useIsFocused(), useIsOffline(), changingDose === null, expandedTime],
+    [useIsOffline(), changingDose === null, expandedTime],
     [cardTop, plan.date, plan.previousPendingCount],
     plan.groups.map((group) => [group.time, isFinished(group), getTiming(group)]),
     plan.groups.map(({ doses }) => doses.map((dose) => [dose.name, hasLargeText && dose.status])),
@@ -63,7 +62,7 @@ export function DayPlanView({ profile, plan, isCompact, cardTop }: DayPlanViewPr
 
   return (
     <>
-      <TapGuard layoutKey={layoutKey}>
+      <ScreenTapGuard layoutKey={layoutKey}>
         {isToday && <YesterdayNotice profile={profile} plan={plan} />}
         {isToday && <FinishedDayNotice plan={plan} />}
         {plan.groups.length === 0 && (
@@ -102,7 +101,7 @@ export function DayPlanView({ profile, plan, isCompact, cardTop }: DayPlanViewPr
             ))}
           </View>
         )}
-      </TapGuard>
+      </ScreenTapGuard>
       {changingDose && (
         <DoseChangeDialog
           dose={changingDose}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -34,4 +35,9 @@ export function TapGuard({ layoutKey, className = '', children }: TapGuardProps)
       {children}
     </View>
   );
+}
+
+/** Also guards the return to its screen, without rendering `children` again. */
+export function ScreenTapGuard({ layoutKey, ...props }: TapGuardProps): ReactElement {
+  return <TapGuard layoutKey={`${useIsFocused()} ${layoutKey}`} {...props} />;
 }
