@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SIGN_IN_CODE, TEST_EMAIL } from '../../../test/api/inMemoryApi';
 import { renderApp } from '../../../test/renderApp';
@@ -11,7 +11,7 @@ async function enterEmail({ user, t }, email) {
 
 async function signIn(app, email) {
   await enterEmail(app, email);
-  await app.user.paste(await screen.findByLabelText(app.t('auth:code.label')), SIGN_IN_CODE);
+  fireEvent.changeText(await screen.findByLabelText(app.t('auth:code.label')), SIGN_IN_CODE);
 }
 
 describe('sign-in', () => {
