@@ -13,6 +13,9 @@ export interface ResourceNode {
   location: string;
   /** The references by which other entries name this one. A contained resource has none. */
   addresses: string[];
+  fullUrl: string | undefined;
+  /** The entries of the Bundle that holds this one, by address. */
+  siblingByAddress: Map<string, ResourceNode>;
   container: ResourceNode | null;
   contained: ResourceNode[];
   json: unknown;
@@ -41,10 +44,11 @@ interface NodePosition {
   depth: number;
   fullUrl?: string | undefined;
   container?: ResourceNode;
+  siblingByAddress: Map<string, ResourceNode>;
 }
 
 function listNodes(json: unknown, position: NodePosition): ResourceNode[] {
-  const { depth, fullUrl, container = null } = position;
+  const { depth, fullUrl, siblingByAddress, container = null } = position;
   if (depth > MAX_NESTING_DEPTH) {
     throw new OperatorError(`Resources are nested deeper than ${MAX_NESTING_DEPTH} levels.`);
   }
@@ -56,25 +60,33 @@ function listNodes(json: unknown, position: NodePosition): ResourceNode[] {
     id,
     location,
     addresses: addresses.filter((address) => address !== undefined),
+    fullUrl,
+    siblingByAddress,
     container,
     contained: [],
     json,
   };
+  for (const address of node.addresses) siblingByAddress.set(address, node);
   node.contained = contained.flatMap((resource, index) =>
     listNodes(resource, {
       location: `${location}.contained[${index}]`,
       depth: depth + 1,
+      fullUrl,
+      siblingByAddress,
       container: node,
     }),
   );
-  const entries = resourceType === 'Bundle' ? readElements(node, bundleSchema).entry : [];
-  const entryNodes = entries.flatMap((entry, index) =>
+  if (resourceType !== 'Bundle') return [node, ...node.contained];
+
+  const entryByAddress = new Map<string, ResourceNode>();
+  const entryNodes = readElements(node, bundleSchema).entry.flatMap((entry, index) =>
     entry.resource === undefined
       ? []
       : listNodes(entry.resource, {
           location: `${location}.entry[${index}].resource`,
           depth: depth + 1,
           fullUrl: entry.fullUrl,
+          siblingByAddress: entryByAddress,
         }),
   );
   return [node, ...node.contained, ...entryNodes];
@@ -91,7 +103,11 @@ function parseJson(text: string): unknown {
 }
 
 export function parseDocument(text: string): FhirDocument {
-  const nodes = listNodes(parseJson(text), { location: 'root', depth: 0 });
+  const nodes = listNodes(parseJson(text), {
+    location: 'root',
+    depth: 0,
+    siblingByAddress: new Map(),
+  });
   const nodeByAddress = new Map(
     nodes.flatMap((node) => node.addresses.map((address) => [address, node] as const)),
   );
@@ -114,6 +130,10 @@ export function resolveReference(
   if (address.startsWith('#')) {
     return (source.container ?? source).contained.find((node) => `#${node.id}` === address);
   }
-  const { nodeByAddress } = document;
-  return nodeByAddress.get(address) ?? nodeByAddress.get(toRelativeAddress(address));
+  // An id is unique only on one server, so two documents in a file can each have a Medication/1.
+  const baseUrl = source.fullUrl?.split('/').slice(0, -2).join('/') ?? '';
+  const { siblingByAddress } = source;
+  return [`${baseUrl}/${address}`, address, toRelativeAddress(address)]
+    .map((candidate) => siblingByAddress.get(candidate) ?? document.nodeByAddress.get(candidate))
+    .find((node) => node !== undefined);
 }

@@ -57,6 +57,20 @@ function findOtherBirthDateNode(document: FhirDocument): ResourceNode | undefine
   return patients.find(({ birthDate }) => birthDate !== patients[0]?.birthDate)?.node;
 }
 
+/** Two documents can each have a Patient/1, so a shared id does not outweigh two identifiers. */
+function findOtherIdentifierNode(document: FhirDocument): ResourceNode | undefined {
+  const patients = document.nodes
+    .filter((node) => node.resourceType === 'Patient')
+    .map((node) => ({
+      node,
+      keys: listIdentifierKeys(readElements(node, patientSchema).identifier),
+    }))
+    .filter(({ keys }) => keys.length > 0)
+    .sort((left, right) => right.keys.length - left.keys.length);
+  const knownKeys = new Set(patients[0]?.keys);
+  return patients.find(({ keys }) => !keys.some((key) => knownKeys.has(key)))?.node;
+}
+
 export function assertSinglePatient(document: FhirDocument): void {
   const mentions = listMentions(document).sort(
     (left, right) => right.keys.length - left.keys.length,
@@ -64,6 +78,7 @@ export function assertSinglePatient(document: FhirDocument): void {
   const knownKeys = new Set(mentions[0]?.keys);
   const otherPatient =
     mentions.find(({ keys }) => !keys.some((key) => knownKeys.has(key))) ??
+    findOtherIdentifierNode(document) ??
     findOtherBirthDateNode(document);
   if (otherPatient) {
     throw new OperatorError(

@@ -14,6 +14,28 @@ const IDENTIFIER = { system: 'urn:oid:1.2.3', value: '42' };
 const readText = (text) => readFhir(text, { institution: null });
 const createResultOf = (subject, contained) => createObservation({ subject, contained });
 const createPatient = (id, elements) => ({ resourceType: 'Patient', id, ...elements });
+const createMedication = (text) => ({ resourceType: 'Medication', id: '1', code: { text } });
+const listDrugNames = (bundle) => readResource(bundle).rows.map(({ fields }) => fields.drugName);
+
+const REFERRING_REQUEST = createMedicationRequest({
+  medicationCodeableConcept: undefined,
+  medicationReference: { reference: 'Medication/1' },
+});
+
+test('resolves a reference in its own Bundle when another has the same id', () => {
+  const documents = ['A', 'B'].map((name) =>
+    createBundle(createMedication(name), REFERRING_REQUEST),
+  );
+  expect(listDrugNames(createBundle(...documents))).toEqual(['A', 'B']);
+});
+
+test('resolves a reference on its own server when another has the same id', () => {
+  const entry = ['A', 'B'].flatMap((name) => [
+    { fullUrl: `https://${name}.example/Medication/1`, resource: createMedication(name) },
+    { fullUrl: `https://${name}.example/MedicationRequest/1`, resource: REFERRING_REQUEST },
+  ]);
+  expect(listDrugNames({ resourceType: 'Bundle', entry })).toEqual(['A', 'B']);
+});
 
 test('accepts one patient who is named by reference and by identifier', () => {
   const bundle = createBundle(
@@ -32,6 +54,15 @@ test.each([
     'contained patients under one id',
     ['花', '太郎'].map((text) =>
       createResultOf({ reference: '#p' }, [createPatient('p', { name: [{ text }] })]),
+    ),
+  ],
+  [
+    'identifiers under one id',
+    ['1', '2'].map((value) =>
+      createBundle(
+        createPatient('a', { identifier: [{ value }] }),
+        createResultOf({ reference: 'Patient/a' }),
+      ),
     ),
   ],
   [
