@@ -1,4 +1,5 @@
 import { defineRoute, type Route } from '../http/route.ts';
+import { renderInChildProcess } from './renderProcess.ts';
 import { createRenderQueue } from './renderQueue.ts';
 import { visitSummarySchema } from './schema.ts';
 
@@ -13,9 +14,7 @@ export const visitSummaryRoutes: Route[] = [
     body: visitSummarySchema,
     contentType: 'application/pdf',
     async handle({ accountId, body, response }) {
-      // pdfkit and the fonts stay out of memory until the first request.
-      const { renderSummary } = await import('./pdf/renderSummary.ts');
-      const pdf = await enqueueRender(accountId, () => renderSummary(body));
+      const pdf = await enqueueRender(accountId, () => renderInChildProcess(body));
       response.attachment('visit-summary.pdf').send(pdf);
     },
   }),

@@ -18,7 +18,7 @@ const SECTION_KINDS = [
 const COLUMN_ROLES = ['title', 'text', 'value', 'unit', 'status', 'detail', 'count'] as const;
 
 const MAX_COLUMN_COUNT = 7;
-/** Embedding glyphs blocks the event loop. Japanese has 2,136 kanji in general use. */
+/** Each embedded glyph costs time and memory. Japanese has 2,136 kanji in general use. */
 const MAX_DISTINCT_CHARACTER_COUNT = 3_000;
 
 const labelSchema = z.string().max(SUMMARY_LIMITS.labelLength);

@@ -1,5 +1,4 @@
 import { buffer } from 'node:stream/consumers';
-import { setImmediate } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
 import type { VisitSummary } from '../schema.ts';
 import { FONTS } from './fonts.ts';
@@ -7,7 +6,7 @@ import { drawFooter, drawRunningHeader, drawTitleBlock } from './headers.ts';
 import { PAGE_MARGINS } from './page.ts';
 import { drawSection } from './section.ts';
 
-export async function renderSummary(summary: VisitSummary): Promise<Buffer> {
+export function renderSummary(summary: VisitSummary): Promise<Buffer> {
   const pdf = new PDFDocument({
     size: 'A4',
     margins: PAGE_MARGINS,
@@ -19,14 +18,13 @@ export async function renderSummary(summary: VisitSummary): Promise<Buffer> {
   pdf.registerFont('regular', FONTS.regular).registerFont('bold', FONTS.bold);
 
   drawTitleBlock(pdf, summary);
-  for (const section of summary.sections) await drawSection(pdf, section);
+  for (const section of summary.sections) drawSection(pdf, section);
 
   const pageCount = pdf.bufferedPageRange().count;
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
     pdf.switchToPage(pageIndex);
     if (pageIndex > 0) drawRunningHeader(pdf, summary);
     drawFooter(pdf, summary.footnote, `${pageIndex + 1} / ${pageCount}`);
-    await setImmediate();
   }
   pdf.end();
   return buffer(pdf);

@@ -32,14 +32,14 @@ function measureSectionStart(pdf: Pdf, { figures, chart, table, notes }: Summary
   );
 }
 
-export async function drawSection(pdf: Pdf, section: SummarySection): Promise<void> {
+export function drawSection(pdf: Pdf, section: SummarySection): void {
   const { title, figures, chart, table, notes } = section;
   pdf.y += SECTION_GAP;
   if (!fitsOnPage(pdf, measureSectionStart(pdf, section))) pdf.addPage();
   drawHeading(pdf, title);
   if (figures.length > 0) drawFigures(pdf, figures);
   if (chart) drawChart(pdf, chart);
-  if (table) await drawTable(pdf, table, () => drawHeading(pdf.addPage(), title));
+  if (table) drawTable(pdf, table, () => drawHeading(pdf.addPage(), title));
   for (const note of notes) {
     drawText(pdf, note, NOTE_STYLE, { x: CONTENT_LEFT, y: pdf.y + NOTE_GAP, width: CONTENT_WIDTH });
   }

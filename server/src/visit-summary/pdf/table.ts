@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { SummaryCell, SummaryColumn, SummaryRow, SummaryTable } from '../schema.ts';
 import { COLORS, CONTENT_LEFT, CONTENT_WIDTH, drawRule, fitsOnPage, type Pdf } from './page.ts';
 import { drawLabel, drawText, measureHeight, type TextStyle } from './text.ts';
@@ -102,11 +101,7 @@ export function measureTableStart(pdf: Pdf, { columns, rows: [firstRow] }: Summa
 }
 
 /** Calls `startPage` when the next row does not fit, and repeats the header there. */
-export async function drawTable(
-  pdf: Pdf,
-  table: SummaryTable,
-  startPage: () => void,
-): Promise<void> {
+export function drawTable(pdf: Pdf, table: SummaryTable, startPage: () => void): void {
   const columns = layOutColumns(table.columns);
   drawHeader(pdf, columns);
   for (const row of table.rows) {
@@ -116,7 +111,5 @@ export async function drawTable(
       drawHeader(pdf, columns);
     }
     drawRow(pdf, columns, row, cellHeight);
-    // Lets other requests run between rows.
-    await setImmediate();
   }
 }
