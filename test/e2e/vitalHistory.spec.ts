@@ -1,4 +1,6 @@
 import { addDays, listDates } from '../../server/src/domain/dates';
+import { VITAL_TYPES } from '../../server/src/domain/records';
+import { VITAL_LIMITS } from '../../server/src/domain/vitals';
 import { createTimestamp, expect, test, TODAY } from '../harness';
 import {
   fillBloodPressure,
@@ -53,6 +55,16 @@ test.describe('with a blood pressure of this morning', () => {
     await expect(chart.locator('circle')).toHaveCount(2);
     await expect(chart.locator('polyline')).toHaveCount(0);
   });
+});
+
+test('each of the nine types has a card with a chart', async ({ page, phone, account, t }) => {
+  await putVitals(
+    account,
+    VITAL_TYPES.map((type) => ({ type, value1: VITAL_LIMITS[type].max })),
+  );
+  await phone.launchApp(account);
+  await openRecords(page, t, 'vitals');
+  await expect(page.getByRole('img', { name: /^Chart of / })).toHaveCount(9);
 });
 
 test('equal values are drawn as a flat line', async ({ page, phone, account, t }) => {

@@ -26,6 +26,10 @@ describe('createScale', () => {
     expect(createScale([63, 73], 1).ticks).toEqual([60, 65, 70, 75]);
   });
 
+  it('pads values that lie within one step', () => {
+    expect(createScale([66.1, 66.9], 1).ticks).toEqual([65, 66, 67, 68]);
+  });
+
   it('keeps ticks at least minStep apart', () => {
     expect(createScale([96, 98], 1).ticks).toEqual([96, 97, 98]);
   });

@@ -23,9 +23,12 @@ export function createScale(values: readonly number[], minStep = 0): Scale {
   const isAllowed = (step: number): boolean =>
     step >= roughStep && (minStep === 0 || Number.isInteger(roundToPrecision(step / minStep)));
   const step = steps.find(isAllowed) ?? 10 * magnitude;
-  const isFlat = low === high;
-  const firstIndex = Math.floor(roundToPrecision(low / step)) - (isFlat && low !== 0 ? 1 : 0);
-  const lastIndex = Math.ceil(roundToPrecision(high / step)) + (isFlat ? 1 : 0);
+  const lowIndex = Math.floor(roundToPrecision(low / step));
+  const highIndex = Math.ceil(roundToPrecision(high / step));
+  // Values within one step would otherwise have no height, or fill all of it.
+  const padding = highIndex - lowIndex < 2 ? 1 : 0;
+  const firstIndex = lowIndex === 0 ? 0 : lowIndex - padding;
+  const lastIndex = highIndex + padding;
   const ticks = Array.from({ length: lastIndex - firstIndex + 1 }, (_, index) =>
     roundToPrecision((firstIndex + index) * step),
   );

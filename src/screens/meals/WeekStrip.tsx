@@ -44,16 +44,19 @@ export function WeekStrip({ range, meals, selectedDate, onSelect }: WeekStripPro
             <Text variant="caption" color="muted" maxScale={MAX_TEXT_SCALE}>
               {formatDate(date, 'weekday')}
             </Text>
-            <View
-              className={`aspect-square w-11/12 max-w-[42px] items-center justify-center rounded-full border-2 ${fill} ${border}`}
-            >
-              <Text
-                weight="medium"
-                color={isSelected ? 'onAccent' : 'text'}
-                maxScale={MAX_TEXT_SCALE}
+            {/* Yoga applies an aspect ratio before a maximum width, so they need separate views. */}
+            <View className="w-11/12 max-w-[42px]">
+              <View
+                className={`aspect-square w-full items-center justify-center rounded-full border-2 ${fill} ${border}`}
               >
-                {Number(date.slice(8))}
-              </Text>
+                <Text
+                  weight="medium"
+                  color={isSelected ? 'onAccent' : 'text'}
+                  maxScale={MAX_TEXT_SCALE}
+                >
+                  {Number(date.slice(8))}
+                </Text>
+              </View>
             </View>
             <View className="h-2 flex-row items-center gap-[3px]">
               {Array.from({ length: Math.min(count, MAX_DOT_COUNT) }, (_, index) => (

@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getLocalDate } from '../../../server/src/domain/dates';
+import type { Profile } from '../../../server/src/domain/records';
 import type { VitalValues } from '../../../server/src/domain/vitals';
 import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { PressableCard } from '../../components/Card';
@@ -21,9 +23,9 @@ import { VitalChartLegend } from './VitalChartLegend';
 import { VITAL_ICONS } from './vitalIcons';
 
 interface VitalCardProps {
+  profile: Profile;
   overview: VitalOverview;
   range: DateRange;
-  onPress(): void;
 }
 
 /** The latest reading, or the total of the latest day. */
@@ -45,8 +47,13 @@ function useHeadline({
   );
 }
 
-export function VitalCard({ overview, range, onPress }: VitalCardProps): ReactElement | null {
+export const VitalCard = memo(function VitalCard({
+  profile,
+  overview,
+  range,
+}: VitalCardProps): ReactElement | null {
   const { t } = useTranslation('vitals');
+  const navigation = useNavigation();
   const { getName, getUnit, formatValues, describeVital } = useVitalText();
   const headline = useHeadline(overview);
   if (!headline) return null;
@@ -62,8 +69,8 @@ export function VitalCard({ overview, range, onPress }: VitalCardProps): ReactEl
   return (
     <PressableCard
       label={[describeVital(headline.values), headline.timeText, meanText].join(', ')}
-      onPress={onPress}
-      className="gap-2"
+      onPress={() => navigation.navigate('VitalDetail', { profile, type })}
+      className="mb-gap gap-2"
     >
       <AdaptiveRow>
         <View className="shrink grow flex-row items-center gap-gap">
@@ -92,4 +99,4 @@ export function VitalCard({ overview, range, onPress }: VitalCardProps): ReactEl
       </View>
     </PressableCard>
   );
-}
+});

@@ -42,10 +42,7 @@ export function VitalDetailScreen({ route, navigation }: ScreenProps<'VitalDetai
         keyExtractor: (vital) => vital.id,
         renderItem: ({ item: vital, index }) => (
           <CardSlice isFirst={index === 0} isLast={index === vitals.length - 1}>
-            <VitalRow
-              vital={vital}
-              onEdit={() => navigation.navigate('VitalForm', { profile, vital })}
-            />
+            <VitalRow profile={profile} vital={vital} />
           </CardSlice>
         ),
         onEndReached: () => {

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getLocalDate, getLocalTime } from '../../../server/src/domain/dates';
-import type { Vital } from '../../../server/src/domain/records';
+import type { Profile, Vital } from '../../../server/src/domain/records';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { ValueText } from '../../components/ValueText';
@@ -14,14 +15,16 @@ import { VitalBadges } from './VitalBadges';
 const MAX_NOTE_LINES = 2;
 
 interface VitalRowProps {
+  profile: Profile;
   vital: Vital;
-  onEdit(): void;
 }
 
 /** An imported record is read-only, so its row is not a button. */
-export function VitalRow({ vital, onEdit }: VitalRowProps): ReactElement {
+export const VitalRow = memo(function VitalRow({ profile, vital }: VitalRowProps): ReactElement {
+  const navigation = useNavigation();
   const { formatDay, formatTime } = useFormatter();
   const { formatValues, getUnit } = useVitalText();
+  const openForm = (): void => navigation.navigate('VitalForm', { profile, vital });
   return (
     <ListRow
       title={formatDay(getLocalDate(vital.measuredAt))}
@@ -29,7 +32,7 @@ export function VitalRow({ vital, onEdit }: VitalRowProps): ReactElement {
       trailing={
         <ValueText variant="title" value={formatValues(vital)} unit={getUnit(vital.type)} />
       }
-      onPress={vital.source === 'manual' ? onEdit : undefined}
+      onPress={vital.source === 'manual' ? openForm : undefined}
     >
       {vital.note ? (
         <Text variant="caption" numberOfLines={MAX_NOTE_LINES} className="max-w-full">
@@ -41,4 +44,4 @@ export function VitalRow({ vital, onEdit }: VitalRowProps): ReactElement {
       </View>
     </ListRow>
   );
-}
+});
