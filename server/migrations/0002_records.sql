@@ -4,6 +4,10 @@
 --   local_date        the date part of that timestamp as written
 --   dates             every local_date that the record has had
 --   change_sequence   the position of the record's last change in its account's change feed
+--
+-- An index predicate on a NOT NULL column is always true. It reserves the index for statements that
+-- filter by that column: until a table has statistics, the planner would otherwise prefer it to the
+-- primary key, and find each id by scanning the whole account.
 
 CREATE TABLE profiles (
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -24,7 +28,8 @@ CREATE TABLE profiles (
   CHECK (is_self OR NOT health_store_linked)
 );
 CREATE UNIQUE INDEX profiles_self ON profiles (account_id) WHERE is_self;
-CREATE INDEX profiles_changes ON profiles (account_id, change_sequence);
+CREATE INDEX profiles_changes ON profiles (account_id, change_sequence)
+  WHERE change_sequence IS NOT NULL;
 
 CREATE TABLE vitals (
   account_id uuid NOT NULL,
@@ -49,8 +54,10 @@ CREATE TABLE vitals (
   FOREIGN KEY (account_id, profile_id) REFERENCES profiles ON DELETE CASCADE,
   CHECK ((type = 'bpSys_bpDia') = (value2 IS NOT NULL))
 );
-CREATE INDEX vitals_timeline ON vitals (account_id, profile_id, measured_instant, id);
-CREATE INDEX vitals_changes ON vitals (account_id, change_sequence);
+CREATE INDEX vitals_timeline ON vitals (account_id, profile_id, measured_instant, id)
+  WHERE profile_id IS NOT NULL;
+CREATE INDEX vitals_changes ON vitals (account_id, change_sequence)
+  WHERE change_sequence IS NOT NULL;
 CREATE INDEX vitals_point_days ON vitals (account_id, profile_id, local_date)
   WHERE type IN ('steps', 'bpSys_bpDia');
 CREATE UNIQUE INDEX vitals_external_id ON vitals (account_id, profile_id, type, external_id)
@@ -74,7 +81,8 @@ CREATE TABLE medications (
   FOREIGN KEY (account_id, profile_id) REFERENCES profiles ON DELETE CASCADE
 );
 CREATE INDEX medications_profile ON medications (account_id, profile_id, start_date, id);
-CREATE INDEX medications_changes ON medications (account_id, change_sequence);
+CREATE INDEX medications_changes ON medications (account_id, change_sequence)
+  WHERE change_sequence IS NOT NULL;
 
 CREATE TABLE dose_logs (
   account_id uuid NOT NULL,
@@ -91,9 +99,12 @@ CREATE TABLE dose_logs (
   PRIMARY KEY (account_id, id),
   FOREIGN KEY (account_id, medication_id) REFERENCES medications ON DELETE CASCADE
 );
-CREATE INDEX dose_logs_timeline ON dose_logs (account_id, profile_id, local_date);
-CREATE INDEX dose_logs_medication ON dose_logs (account_id, medication_id);
-CREATE INDEX dose_logs_changes ON dose_logs (account_id, change_sequence);
+CREATE INDEX dose_logs_timeline ON dose_logs (account_id, profile_id, local_date)
+  WHERE profile_id IS NOT NULL;
+CREATE INDEX dose_logs_medication ON dose_logs (account_id, medication_id)
+  WHERE medication_id IS NOT NULL;
+CREATE INDEX dose_logs_changes ON dose_logs (account_id, change_sequence)
+  WHERE change_sequence IS NOT NULL;
 
 CREATE TABLE meals (
   account_id uuid NOT NULL,
@@ -111,9 +122,10 @@ CREATE TABLE meals (
   PRIMARY KEY (account_id, id),
   FOREIGN KEY (account_id, profile_id) REFERENCES profiles ON DELETE CASCADE
 );
-CREATE INDEX meals_timeline ON meals (account_id, profile_id, eaten_instant, id);
-CREATE INDEX meals_point_days ON meals (account_id, profile_id, local_date);
-CREATE INDEX meals_changes ON meals (account_id, change_sequence);
+CREATE INDEX meals_timeline ON meals (account_id, profile_id, eaten_instant, id)
+  WHERE profile_id IS NOT NULL;
+CREATE INDEX meals_changes ON meals (account_id, change_sequence)
+  WHERE change_sequence IS NOT NULL;
 
 CREATE TABLE checks (
   account_id uuid NOT NULL,
@@ -132,8 +144,10 @@ CREATE TABLE checks (
   PRIMARY KEY (account_id, id),
   FOREIGN KEY (account_id, profile_id) REFERENCES profiles ON DELETE CASCADE
 );
-CREATE INDEX checks_timeline ON checks (account_id, profile_id, taken_instant, id);
-CREATE INDEX checks_changes ON checks (account_id, change_sequence);
+CREATE INDEX checks_timeline ON checks (account_id, profile_id, taken_instant, id)
+  WHERE profile_id IS NOT NULL;
+CREATE INDEX checks_changes ON checks (account_id, change_sequence)
+  WHERE change_sequence IS NOT NULL;
 
 CREATE TABLE point_events (
   account_id uuid NOT NULL,
@@ -162,7 +176,8 @@ CREATE TABLE tombstones (
   change_sequence bigint NOT NULL,
   PRIMARY KEY (account_id, resource, id)
 );
-CREATE INDEX tombstones_changes ON tombstones (account_id, change_sequence);
+CREATE INDEX tombstones_changes ON tombstones (account_id, change_sequence)
+  WHERE change_sequence IS NOT NULL;
 
 CREATE VIEW changes AS
   SELECT account_id, change_sequence, 'profiles' AS resource, id FROM profiles

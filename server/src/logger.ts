@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination, pino, type DestinationStream, type Logger } from 'pino';
 
 export type { Logger };
 
@@ -24,7 +24,12 @@ function serializeError(error: unknown): SerializedError {
   };
 }
 
+/** Standard output, written in blocks instead of one system call per request. Flushed on exit. */
+function createBufferedOutput(): DestinationStream {
+  return destination({ sync: false, minLength: 4_096, periodicFlush: 200 });
+}
+
 /** Log a failure as `logger.error({ error }, 'Message')`. */
-export function createLogger(level: string, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { error: serializeError } }, destination);
+export function createLogger(level: string, output = createBufferedOutput()): Logger {
+  return pino({ level, serializers: { error: serializeError } }, output);
 }

@@ -1,4 +1,5 @@
 import type { Queryable } from '../db/database.ts';
+import { selectPerId } from '../db/selectPerKey.ts';
 import type { Transaction } from '../db/transaction.ts';
 import type { CheckResult } from '../domain/records.ts';
 import { createPage, type Page } from '../http/pagination.ts';
@@ -43,16 +44,15 @@ export function listChecksSince(
   );
 }
 
+const FIND_ROWS = selectPerId(`SELECT ${COLUMNS}, dates, change_sequence AS "changeSequence"
+     FROM checks WHERE account_id = $1 AND id = key.id`);
+
 export function findCheckRows(
   database: Queryable,
   accountId: string,
   ids: string[],
 ): Promise<StoredRow<CheckResult>[]> {
-  return database.query(
-    `SELECT ${COLUMNS}, dates, change_sequence AS "changeSequence"
-     FROM checks WHERE account_id = $1 AND id = ANY($2)`,
-    [accountId, ids],
-  );
+  return database.query(FIND_ROWS, [accountId, ids]);
 }
 
 export function upsertCheckRows(

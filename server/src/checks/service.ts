@@ -28,27 +28,26 @@ export const checkResource: ResourceDefinition<CheckInput, CheckResult> = {
   upsertRows: upsertCheckRows,
   deleteRecord: deleteCheckRow,
 
-  async loadWriteRules(transaction, accountId, inputs) {
+  async loadWriteRules({ transaction, accountId, inputs }) {
     const profiles = await loadProfileLookup(transaction, accountId, inputs);
     return {
       createRecord(input, version) {
         profiles.assertExists(input.profileId);
         return { ...input, ...version, ...scoreCheck(input.kind, input.answers) };
       },
+      // A change can move every later award but no earlier one. So the history before the earliest
+      // change is represented by its recent awards alone.
+      async updatePoints(profileId, changes) {
+        const changedChecks = listChangedRecords(changes);
+        const earliestMs = Math.min(...changedChecks.map(({ takenAt }) => Date.parse(takenAt)));
+        const since = new Date(earliestMs - AWARD_LOOKBACK_MS);
+        const checks = (await listChecksSince(transaction, accountId, profileId, since)).filter(
+          ({ isAwarded, takenAt }) => isAwarded || Date.parse(takenAt) >= earliestMs,
+        );
+        const dates = listUnique([...changedChecks, ...checks].map(getDate));
+        const awards = calculateCheckAwards(checks);
+        replaceAwards(transaction, accountId, { profileId, dates, reasons: REASONS }, awards);
+      },
     };
-  },
-
-  // A change can move every later award but no earlier one. So the history before the earliest
-  // change is represented by its recent awards alone.
-  async updatePoints(transaction, accountId, profileId, changes) {
-    const changedChecks = listChangedRecords(changes);
-    const earliestMs = Math.min(...changedChecks.map(({ takenAt }) => Date.parse(takenAt)));
-    const since = new Date(earliestMs - AWARD_LOOKBACK_MS);
-    const checks = (await listChecksSince(transaction, accountId, profileId, since)).filter(
-      ({ isAwarded, takenAt }) => isAwarded || Date.parse(takenAt) >= earliestMs,
-    );
-    const dates = listUnique([...changedChecks, ...checks].map(getDate));
-    const awards = calculateCheckAwards(checks);
-    replaceAwards(transaction, accountId, { profileId, dates, reasons: REASONS }, awards);
   },
 };

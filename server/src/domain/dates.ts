@@ -5,7 +5,7 @@ export const MAX_DATE: LocalDate = '9999-12-31';
 export const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 
 const DAY_MS = 86_400_000;
-const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 const TIMESTAMP_PATTERN =
   /^\d{4}-\d{2}-\d{2}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
@@ -22,12 +22,16 @@ function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
+function countDaysInMonth(year: number, month: number): number {
+  return (Date.UTC(year, month) - Date.UTC(year, month - 1)) / DAY_MS;
+}
+
 /** True for an existing calendar date from `MIN_DATE` on. */
 export function isLocalDate(text: string): boolean {
   if (!DATE_PATTERN.test(text) || text < MIN_DATE) return false;
-  const epochMs = toUtcMidnight(text);
-  // Date.parse accepts February 30 and rolls it over, so compare the round trip.
-  return !Number.isNaN(epochMs) && fromUtcMidnight(epochMs) === text;
+  // Date.parse would accept February 30 and roll it over.
+  const dayCount = countDaysInMonth(Number(text.slice(0, 4)), Number(text.slice(5, 7)));
+  return Number(text.slice(8)) <= dayCount;
 }
 
 export function isLocalTime(text: string): boolean {

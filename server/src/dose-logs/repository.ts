@@ -1,4 +1,5 @@
 import type { Queryable } from '../db/database.ts';
+import { selectPerId, selectPerKey } from '../db/selectPerKey.ts';
 import type { Transaction } from '../db/transaction.ts';
 import type { DoseLog, LocalDate } from '../domain/records.ts';
 import type { StoredRow } from '../records/resourceDefinition.ts';
@@ -22,17 +23,19 @@ export function listDoseLogs(
   );
 }
 
+const LIST_LOGS_ON_DATES = selectPerKey(
+  'unnest($3::date[]) AS key (date)',
+  `SELECT ${COLUMNS} FROM dose_logs
+   WHERE account_id = $1 AND profile_id = $2 AND local_date = key.date`,
+);
+
 export function listDoseLogsOn(
   database: Queryable,
   accountId: string,
   profileId: string,
   dates: LocalDate[],
 ): Promise<DoseLog[]> {
-  return database.query(
-    `SELECT ${COLUMNS} FROM dose_logs
-     WHERE account_id = $1 AND profile_id = $2 AND local_date = ANY($3)`,
-    [accountId, profileId, dates],
-  );
+  return database.query(LIST_LOGS_ON_DATES, [accountId, profileId, dates]);
 }
 
 /** The dates in the range that can gain or lose `medAllTaken`: those with a log or the award. */
@@ -54,16 +57,15 @@ export async function listDoseAwardDates(
   return rows.map(({ date }) => date);
 }
 
+const FIND_ROWS = selectPerId(`SELECT ${COLUMNS}, dates, change_sequence AS "changeSequence"
+     FROM dose_logs WHERE account_id = $1 AND id = key.id`);
+
 export function findDoseLogRows(
   database: Queryable,
   accountId: string,
   ids: string[],
 ): Promise<StoredRow<DoseLog>[]> {
-  return database.query(
-    `SELECT ${COLUMNS}, dates, change_sequence AS "changeSequence"
-     FROM dose_logs WHERE account_id = $1 AND id = ANY($2)`,
-    [accountId, ids],
-  );
+  return database.query(FIND_ROWS, [accountId, ids]);
 }
 
 export function upsertDoseLogRows(

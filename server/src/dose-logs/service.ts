@@ -22,7 +22,7 @@ export const doseLogResource: ResourceDefinition<DoseLogInput, DoseLog> = {
   upsertRows: upsertDoseLogRows,
   deleteRecord: deleteDoseLogRow,
 
-  async loadWriteRules(transaction, accountId, inputs) {
+  async loadWriteRules({ transaction, accountId, inputs }) {
     const medicationIds = listUnique(inputs.map(({ medicationId }) => medicationId));
     const medications = await findMedicationProfiles(transaction, accountId, medicationIds);
     const profileIds = new Map(medications.map(({ id, profileId }) => [id, profileId]));
@@ -32,11 +32,10 @@ export const doseLogResource: ResourceDefinition<DoseLogInput, DoseLog> = {
         if (!profileId) throw new HttpError(404, 'No medication has this medicationId');
         return { ...input, ...version, profileId };
       },
+      updatePoints(profileId, changes) {
+        const dates = listUnique(listChangedRecords(changes).map(getDate));
+        return updateDoseAwards(transaction, accountId, profileId, dates);
+      },
     };
-  },
-
-  updatePoints(transaction, accountId, profileId, changes) {
-    const dates = listUnique(listChangedRecords(changes).map(getDate));
-    return updateDoseAwards(transaction, accountId, profileId, dates);
   },
 };

@@ -1,4 +1,5 @@
 import type { Queryable } from '../db/database.ts';
+import { selectPerId, selectPerKey } from '../db/selectPerKey.ts';
 import type { Transaction } from '../db/transaction.ts';
 import type { LocalDate, Meal } from '../domain/records.ts';
 import { createPage, type Page } from '../http/pagination.ts';
@@ -25,29 +26,32 @@ export async function listMeals(
   return createPage(rows, query.limit, ({ eatenAt, id }) => [eatenAt, id]);
 }
 
+const LIST_MEAL_TIMES = selectPerKey(
+  'unnest($3::date[]) AS key (date)',
+  // The instants cover the date at every UTC offset, and bound the index scan.
+  `SELECT id, eaten_at AS "eatenAt" FROM meals
+   WHERE account_id = $1 AND profile_id = $2 AND local_date = key.date
+     AND eaten_instant BETWEEN (key.date - 2)::timestamptz AND (key.date + 3)::timestamptz`,
+);
+
 export function listMealTimes(
   database: Queryable,
   accountId: string,
   profileId: string,
   dates: LocalDate[],
 ): Promise<Pick<Meal, 'id' | 'eatenAt'>[]> {
-  return database.query(
-    `SELECT id, eaten_at AS "eatenAt" FROM meals
-     WHERE account_id = $1 AND profile_id = $2 AND local_date = ANY($3)`,
-    [accountId, profileId, dates],
-  );
+  return database.query(LIST_MEAL_TIMES, [accountId, profileId, dates]);
 }
+
+const FIND_ROWS = selectPerId(`SELECT ${COLUMNS}, dates, change_sequence AS "changeSequence"
+     FROM meals WHERE account_id = $1 AND id = key.id`);
 
 export function findMealRows(
   database: Queryable,
   accountId: string,
   ids: string[],
 ): Promise<StoredRow<Meal>[]> {
-  return database.query(
-    `SELECT ${COLUMNS}, dates, change_sequence AS "changeSequence"
-     FROM meals WHERE account_id = $1 AND id = ANY($2)`,
-    [accountId, ids],
-  );
+  return database.query(FIND_ROWS, [accountId, ids]);
 }
 
 export function upsertMealRows(

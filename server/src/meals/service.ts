@@ -24,22 +24,21 @@ export const mealResource: ResourceDefinition<MealInput, Meal> = {
   upsertRows: upsertMealRows,
   deleteRecord: deleteMealRow,
 
-  async loadWriteRules(transaction, accountId, inputs) {
+  async loadWriteRules({ transaction, accountId, inputs }) {
     const profiles = await loadProfileLookup(transaction, accountId, inputs);
     return {
       createRecord(input, version) {
         profiles.assertExists(input.profileId);
         return { ...input, ...version };
       },
+      async updatePoints(profileId, changes) {
+        const dates = listUnique(listChangedRecords(changes).map(getDate));
+        const meals = await listMealTimes(transaction, accountId, profileId, dates);
+        const awards = [...groupBy(meals, getDate)].flatMap(([date, dayMeals]) =>
+          calculateMealAwards(date, dayMeals),
+        );
+        replaceAwards(transaction, accountId, { profileId, dates, reasons: REASONS }, awards);
+      },
     };
-  },
-
-  async updatePoints(transaction, accountId, profileId, changes) {
-    const dates = listUnique(listChangedRecords(changes).map(getDate));
-    const meals = await listMealTimes(transaction, accountId, profileId, dates);
-    const awards = [...groupBy(meals, getDate)].flatMap(([date, dayMeals]) =>
-      calculateMealAwards(date, dayMeals),
-    );
-    replaceAwards(transaction, accountId, { profileId, dates, reasons: REASONS }, awards);
   },
 };

@@ -16,22 +16,21 @@ export const medicationResource: ResourceDefinition<MedicationInput, Medication>
   upsertRows: upsertMedicationRows,
   deleteRecord: deleteMedicationRow,
 
-  async loadWriteRules(transaction, accountId, inputs) {
+  async loadWriteRules({ transaction, accountId, inputs }) {
     const profiles = await loadProfileLookup(transaction, accountId, inputs);
     return {
       createRecord(input, version) {
         profiles.assertExists(input.profileId);
         return { ...input, ...version };
       },
+      async updatePoints(profileId, changes) {
+        const ranges = changes.map(getChangedRange).filter((range) => range !== null);
+        const bounds = ranges.flatMap(({ from, to }) => [from, to]).sort();
+        const [from, to] = [bounds.at(0), bounds.at(-1)];
+        if (from === undefined || to === undefined) return;
+        const dates = await listDoseAwardDates(transaction, accountId, profileId, from, to);
+        if (dates.length > 0) await updateDoseAwards(transaction, accountId, profileId, dates);
+      },
     };
-  },
-
-  async updatePoints(transaction, accountId, profileId, changes) {
-    const ranges = changes.map(getChangedRange).filter((range) => range !== null);
-    const bounds = ranges.flatMap(({ from, to }) => [from, to]).sort();
-    const [from, to] = [bounds.at(0), bounds.at(-1)];
-    if (from === undefined || to === undefined) return;
-    const dates = await listDoseAwardDates(transaction, accountId, profileId, from, to);
-    if (dates.length > 0) await updateDoseAwards(transaction, accountId, profileId, dates);
   },
 };

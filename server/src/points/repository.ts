@@ -1,5 +1,6 @@
 import { v5 as createUuidV5 } from 'uuid';
 import type { Queryable } from '../db/database.ts';
+import { selectPerKey } from '../db/selectPerKey.ts';
 import type { Transaction } from '../db/transaction.ts';
 import { MAX_DATE, MIN_DATE } from '../domain/dates.ts';
 import { getPointEventIdName, ID_NAMESPACE } from '../domain/ids.ts';
@@ -29,22 +30,23 @@ export async function listPointEvents(
   return createPage(rows, limit, ({ date, reason }) => [date, reason]);
 }
 
+const FIND_EVENTS = selectPerKey(
+  'unnest($2::uuid[], $3::date[], $4::text[]) AS key (profile_id, date, reason)',
+  `SELECT ${COLUMNS} FROM point_events
+   WHERE account_id = $1 AND profile_id = key.profile_id AND date = key.date AND reason = key.reason`,
+);
+
 export function findPointEvents(
   database: Queryable,
   accountId: string,
   keys: Pick<PointEventInput, 'profileId' | 'date' | 'reason'>[],
 ): Promise<PointEvent[]> {
-  return database.query(
-    `SELECT ${COLUMNS} FROM point_events
-     WHERE account_id = $1
-       AND (profile_id, date, reason) IN (SELECT * FROM unnest($2::uuid[], $3::date[], $4::text[]))`,
-    [
-      accountId,
-      keys.map((key) => key.profileId),
-      keys.map((key) => key.date),
-      keys.map((key) => key.reason),
-    ],
-  );
+  return database.query(FIND_EVENTS, [
+    accountId,
+    keys.map((key) => key.profileId),
+    keys.map((key) => key.date),
+    keys.map((key) => key.reason),
+  ]);
 }
 
 export async function hasPointEvent(
@@ -66,7 +68,9 @@ export function replaceAwards(
   scope: { profileId: string; dates: LocalDate[]; reasons: PointReason[] },
   awards: Award[],
 ): void {
-  const { profileId, dates, reasons } = scope;
+  const { profileId, reasons } = scope;
+  // The first and last date bound the index scan, which `= ANY` alone may not.
+  const dates = scope.dates.toSorted();
   const events = awards.map((award) => ({
     id: createUuidV5(getPointEventIdName(profileId, award.date, award.reason), ID_NAMESPACE),
     ...award,
@@ -77,14 +81,14 @@ export function replaceAwards(
          AS input (id uuid, date date, reason text, points integer, "sourceRef" uuid)
      ), revoked AS (
        DELETE FROM point_events
-       WHERE account_id = $1 AND profile_id = $2 AND date = ANY($3) AND reason = ANY($4)
-         AND id NOT IN (SELECT id FROM award)
+       WHERE account_id = $1 AND profile_id = $2 AND date BETWEEN $6 AND $7
+         AND date = ANY($3) AND reason = ANY($4) AND id NOT IN (SELECT id FROM award)
      )
      INSERT INTO point_events AS event (account_id, profile_id, date, reason, id, points, source_ref)
      SELECT $1, $2, date, reason, id, points, "sourceRef" FROM award
      ON CONFLICT (account_id, profile_id, date, reason) DO UPDATE
        SET source_ref = excluded.source_ref, updated_at = now()
        WHERE event.source_ref IS DISTINCT FROM excluded.source_ref`,
-    [accountId, profileId, dates, reasons, JSON.stringify(events)],
+    [accountId, profileId, dates, reasons, JSON.stringify(events), dates.at(0), dates.at(-1)],
   );
 }

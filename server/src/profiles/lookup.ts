@@ -22,7 +22,7 @@ export async function loadProfileLookup(
   references: readonly { profileId: string }[],
 ): Promise<ProfileLookup> {
   const ids = listUnique(references.map(({ profileId }) => profileId));
-  const profiles = await findProfileKinds(database, accountId, ids);
+  const profiles = ids.length > 0 ? await findProfileKinds(database, accountId, ids) : [];
   const isSelfById = new Map(profiles.map(({ id, isSelf }) => [id, isSelf]));
   return {
     has: (profileId) => isSelfById.has(profileId),

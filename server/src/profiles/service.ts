@@ -47,7 +47,7 @@ export const profileResource: ResourceDefinition<ProfileInput, AccountProfile> =
     deleteProfileTombstones(transaction, accountId, id);
   },
 
-  async loadWriteRules(transaction, accountId) {
+  async loadWriteRules({ transaction, accountId }) {
     let selfProfileId = await findSelfProfileId(transaction, accountId);
     return {
       createRecord: (input, { id, updatedAt }, stored) => ({

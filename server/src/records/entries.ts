@@ -2,12 +2,7 @@ import { groupBy } from '../collections.ts';
 import type { Queryable } from '../db/database.ts';
 import type { Transaction } from '../db/transaction.ts';
 import type { Timestamp } from '../domain/records.ts';
-import {
-  deleteTombstones,
-  findTombstones,
-  upsertTombstones,
-  type Tombstone,
-} from './repository.ts';
+import { deleteTombstone, findTombstones, upsertTombstones, type Tombstone } from './repository.ts';
 import type {
   EntrySource,
   FeedColumns,
@@ -54,31 +49,27 @@ export async function loadEntries<R extends SyncedRecord>(
   return entries;
 }
 
-/** Replaces the `stored` state of each id with its new entry, and recalculates the points. */
-export async function saveEntries<R extends SyncedRecord>(
+/** Replaces the `stored` state of each id with its new entry. Returns the changes by profile id. */
+export function saveEntries<R extends SyncedRecord>(
   transaction: Transaction,
   definition: ResourceDefinition<RecordInput, R>,
   accountId: string,
   stored: Entries<R>,
   entries: Entry<R>[],
-): Promise<void> {
+): Map<string, RecordChange<R>[]> {
+  const { name } = definition;
   const rows: StoredRow<R>[] = [];
   const tombstones: Tombstone[] = [];
-  const restoredIds: string[] = [];
   const changes: (RecordChange<R> & { profileId: string })[] = [];
   for (const { id, record, profileId, editedAt, dates, changeSequence } of entries) {
     const before = stored.get(id)?.record ?? null;
     if (record) rows.push({ dates, changeSequence, ...record });
     else tombstones.push({ id, profileId, deletedAt: editedAt, dates, changeSequence });
-    if (record && !before && stored.has(id)) restoredIds.push(id);
+    if (record && !before && stored.has(id)) deleteTombstone(transaction, accountId, name, id);
     if (!record && before) definition.deleteRecord(transaction, accountId, before);
     if (record !== before && profileId) changes.push({ profileId, before, after: record });
   }
-  const { name } = definition;
   if (rows.length > 0) definition.upsertRows(transaction, accountId, rows);
   if (tombstones.length > 0) upsertTombstones(transaction, accountId, name, tombstones);
-  if (restoredIds.length > 0) deleteTombstones(transaction, accountId, name, restoredIds);
-  for (const [profileId, profileChanges] of groupBy(changes, (change) => change.profileId)) {
-    await definition.updatePoints?.(transaction, accountId, profileId, profileChanges);
-  }
+  return groupBy(changes, (change) => change.profileId);
 }

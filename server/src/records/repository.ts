@@ -1,4 +1,5 @@
 import type { Queryable } from '../db/database.ts';
+import { selectPerId } from '../db/selectPerKey.ts';
 import type { Transaction } from '../db/transaction.ts';
 import type { Resource, Timestamp } from '../domain/records.ts';
 import type { FeedColumns } from './resourceDefinition.ts';
@@ -27,18 +28,18 @@ export async function lockAccount(
   return account?.firstSequence;
 }
 
+const FIND_TOMBSTONES =
+  selectPerId(`SELECT id, profile_id AS "profileId", deleted_at AS "deletedAt", dates,
+            change_sequence AS "changeSequence"
+     FROM tombstones WHERE account_id = $1 AND resource = $3 AND id = key.id`);
+
 export function findTombstones(
   database: Queryable,
   accountId: string,
   resource: Resource,
   ids: string[],
 ): Promise<Tombstone[]> {
-  return database.query(
-    `SELECT id, profile_id AS "profileId", deleted_at AS "deletedAt", dates,
-            change_sequence AS "changeSequence"
-     FROM tombstones WHERE account_id = $1 AND resource = $2 AND id = ANY($3)`,
-    [accountId, resource, ids],
-  );
+  return database.query(FIND_TOMBSTONES, [accountId, ids, resource]);
 }
 
 export function upsertTombstones(
@@ -59,15 +60,15 @@ export function upsertTombstones(
   );
 }
 
-export function deleteTombstones(
+export function deleteTombstone(
   transaction: Transaction,
   accountId: string,
   resource: Resource,
-  ids: string[],
+  id: string,
 ): void {
   transaction.enqueue(
-    'DELETE FROM tombstones WHERE account_id = $1 AND resource = $2 AND id = ANY($3)',
-    [accountId, resource, ids],
+    'DELETE FROM tombstones WHERE account_id = $1 AND resource = $2 AND id = $3',
+    [accountId, resource, id],
   );
 }
 

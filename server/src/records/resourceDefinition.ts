@@ -27,12 +27,22 @@ export interface RecordChange<R> {
   after: R | null;
 }
 
-/** The rules of one batch of writes. Each method refuses a write by throwing an `HttpError`. */
+/** One transaction's request: `inputs` to write, or none and the id to delete. */
+export interface WriteScope<Input> {
+  transaction: Transaction;
+  accountId: string;
+  ids: string[];
+  inputs: (Input & { id: string })[];
+}
+
+/** The rules of one transaction. The first two refuse a write by throwing an `HttpError`. */
 export interface WriteRules<Input, R> {
   /** Resolves references and fills in defaults. `stored` is the current record with the same id. */
   createRecord(input: Input, version: SyncedRecord, stored: R | null): R;
   /** Runs only for a write that wins, and reserves its unique values for the rest of the batch. */
   acceptRecord?(record: R, stored: R | null): void | Promise<void>;
+  /** Runs after the statements that store `changes` have been issued. */
+  updatePoints?(profileId: string, changes: RecordChange<R>[]): void | Promise<void>;
 }
 
 /** What the change feed needs to read one resource. */
@@ -54,18 +64,8 @@ export interface ResourceDefinition<
   getDate?(record: R): LocalDate;
   upsertRows(transaction: Transaction, accountId: string, rows: StoredRow<R>[]): void;
   deleteRecord(transaction: Transaction, accountId: string, record: R): void;
-  /** Reads everything that `inputs` refer to, once per batch. */
-  loadWriteRules(
-    transaction: Queryable,
-    accountId: string,
-    inputs: Input[],
-  ): Promise<WriteRules<Input, R>>;
-  updatePoints?(
-    transaction: Transaction,
-    accountId: string,
-    profileId: string,
-    changes: RecordChange<R>[],
-  ): Promise<void>;
+  /** Reads everything that the rules need, in the round trip that takes the lock. */
+  loadWriteRules(scope: WriteScope<Input>): Promise<WriteRules<Input, R>>;
 }
 
 /** The records on either side of `changes`. */

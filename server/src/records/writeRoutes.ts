@@ -69,6 +69,7 @@ export function createWriteRoutes<Input extends RecordInput, R>(
   { name, writeItems, deleteItem }: WriteOperations<Input, R>,
   schemas: WriteSchemas<Input, R>,
 ): Route[] {
+  const inputSchema = z.compile(schemas.input);
   const createBatchSchema = (item: z.ZodType): z.ZodType<{ items: unknown[] }> =>
     z.object({ items: z.array(item).max(MAX_BATCH_SIZE) });
   return [
@@ -78,7 +79,8 @@ export function createWriteRoutes<Input extends RecordInput, R>(
       operationId: `put${schemas.typeName}`,
       summary: `Write one item of ${name} and return the stored one`,
       params: idParamsSchema,
-      body: schemas.input,
+      body: inputSchema,
+      documentedBody: schemas.input,
       response: z.union([schemas.record, z.null()]),
       errorStatuses: [404, 409],
       async handle({ database, accountId, params: { id }, body }) {
@@ -97,7 +99,7 @@ export function createWriteRoutes<Input extends RecordInput, R>(
       documentedBody: createBatchSchema(schemas.input.and(z.object({ id: idSchema }))),
       response: batchResultSchema,
       async handle({ database, accountId, body: { items } }) {
-        const inputs = items.map((item) => validateItem(schemas.input, item));
+        const inputs = items.map((item) => validateItem(inputSchema, item));
         const validInputs = inputs.flatMap((input) => (input instanceof HttpError ? [] : [input]));
         const writeResults = await writeItems(database, accountId, validInputs);
         const results = inputs.map((input, index) =>

@@ -1,5 +1,5 @@
 import { createSessionEndedError } from '../auth/authenticate.ts';
-import type { Database, Queryable } from '../db/database.ts';
+import type { Database } from '../db/database.ts';
 import { compareTimestamps, isInFuture } from '../domain/dates.ts';
 import type { LocalDate, Timestamp } from '../domain/records.ts';
 import { HttpError } from '../http/httpError.ts';
@@ -10,19 +10,40 @@ import type {
   ResourceDefinition,
   SyncedRecord,
   WriteRules,
+  WriteScope,
 } from './resourceDefinition.ts';
 
 /** The stored record, `null` if the write lost to a deletion, or the reason it was refused. */
 export type WriteResult<R> = R | null | HttpError;
 
-async function reserveSequences(
-  transaction: Queryable,
-  accountId: string,
-  count: number,
-): Promise<number> {
-  const firstSequence = await lockAccount(transaction, accountId, count);
-  if (firstSequence === undefined) throw createSessionEndedError();
-  return firstSequence;
+interface LockedState<Input, R> {
+  /** The change sequence reserved for the first id; those of the others follow. */
+  firstSequence: number;
+  stored: Entries<R>;
+  rules: WriteRules<Input, R>;
+}
+
+/** Locks the account, passes the state of `ids` to `resolveEntries`, and stores its result. */
+function runWrite<Input extends RecordInput, R extends SyncedRecord>(
+  database: Database,
+  definition: ResourceDefinition<Input, R>,
+  { accountId, ids, inputs }: Omit<WriteScope<Input>, 'transaction'>,
+  resolveEntries: (state: LockedState<Input, R>) => Entry<R>[] | Promise<Entry<R>[]>,
+): Promise<void> {
+  return database.transaction(async (transaction) => {
+    // Statements run in the order issued, so every read happens under the lock.
+    const [firstSequence, stored, rules] = await Promise.all([
+      lockAccount(transaction, accountId, ids.length),
+      loadEntries(transaction, definition, accountId, ids),
+      definition.loadWriteRules({ transaction, accountId, ids, inputs }),
+    ]);
+    if (firstSequence === undefined) throw createSessionEndedError();
+    const entries = await resolveEntries({ firstSequence, stored, rules });
+    const changesByProfile = saveEntries(transaction, definition, accountId, stored, entries);
+    for (const [profileId, changes] of changesByProfile) {
+      await rules.updatePoints?.(profileId, changes);
+    }
+  });
 }
 
 /** A device with a fast clock would otherwise win against every later edit. */
@@ -79,22 +100,16 @@ async function resolveWrite<Input extends RecordInput, R extends SyncedRecord>(
 }
 
 /** Applies `inputs` in order, in one transaction. A refused input does not affect the others. */
-export function writeRecords<Input extends RecordInput, R extends SyncedRecord>(
+export async function writeRecords<Input extends RecordInput, R extends SyncedRecord>(
   database: Database,
   definition: ResourceDefinition<Input, R>,
   accountId: string,
   inputs: (Input & { id: string })[],
 ): Promise<WriteResult<R>[]> {
-  const ids = inputs.map(({ id }) => id);
-  return database.transaction(async (transaction) => {
-    // Statements run in the order issued, so both reads happen under the lock.
-    const [firstSequence, stored, rules] = await Promise.all([
-      reserveSequences(transaction, accountId, inputs.length),
-      loadEntries(transaction, definition, accountId, ids),
-      definition.loadWriteRules(transaction, accountId, inputs),
-    ]);
+  const scope = { accountId, ids: inputs.map(({ id }) => id), inputs };
+  const results: WriteResult<R>[] = [];
+  await runWrite(database, definition, scope, async ({ firstSequence, stored, rules }) => {
     const written: Entries<R> = new Map();
-    const results: WriteResult<R>[] = [];
     for (const [index, input] of inputs.entries()) {
       const current = written.get(input.id) ?? stored.get(input.id);
       try {
@@ -106,9 +121,9 @@ export function writeRecords<Input extends RecordInput, R extends SyncedRecord>(
         results.push(error);
       }
     }
-    await saveEntries(transaction, definition, accountId, stored, [...written.values()]);
-    return results;
+    return [...written.values()];
   });
+  return results;
 }
 
 export function deleteRecord<R extends SyncedRecord>(
@@ -118,17 +133,12 @@ export function deleteRecord<R extends SyncedRecord>(
   id: string,
   deletedAt: Timestamp | undefined,
 ): Promise<void> {
-  return database.transaction(async (transaction) => {
-    const [changeSequence, stored] = await Promise.all([
-      reserveSequences(transaction, accountId, 1),
-      loadEntries(transaction, definition, accountId, [id]),
-    ]);
+  const scope = { accountId, ids: [id], inputs: [] };
+  return runWrite(database, definition, scope, ({ firstSequence, stored }) => {
     const editedAt = resolveEditTime(deletedAt);
     const current = stored.get(id) ?? { id, record: null, profileId: null, editedAt, dates: [] };
-    const entry = { ...current, changeSequence };
+    const entry = { ...current, changeSequence: firstSequence };
     const isWinner = definition.isDeletionFinal || isNewerThan(editedAt, entry);
-    await saveEntries(transaction, definition, accountId, stored, [
-      isWinner ? { ...entry, record: null, editedAt } : entry,
-    ]);
+    return [isWinner ? { ...entry, record: null, editedAt } : entry];
   });
 }

@@ -1,4 +1,5 @@
 import type { Queryable } from '../db/database.ts';
+import { selectPerId, selectPerKey } from '../db/selectPerKey.ts';
 import type { Transaction } from '../db/transaction.ts';
 import type { LocalDate, Vital } from '../domain/records.ts';
 import type { StepRecord } from '../domain/vitals.ts';
@@ -7,6 +8,7 @@ import type { StoredRow } from '../records/resourceDefinition.ts';
 import type { TimelineQuery } from '../records/schema.ts';
 import { getTimelineValues } from '../records/timeline.ts';
 
+export type PointVital = StepRecord & Pick<Vital, 'profileId'>;
 export type ExternalKey = Pick<Vital, 'profileId' | 'type' | 'externalId'>;
 
 const COLUMNS = `id, profile_id AS "profileId", type, value1, value2, unit,
@@ -28,49 +30,59 @@ export async function listVitals(
   return createPage(rows, query.limit, ({ measuredAt, id }) => [measuredAt, id]);
 }
 
-/** The vitals of `dates` that can earn points. */
+const LIST_POINT_VITALS = selectPerKey(
+  `(${selectPerId('SELECT profile_id, local_date FROM vitals WHERE account_id = $1 AND id = key.id')}
+    UNION SELECT * FROM unnest($3::uuid[], $4::date[])) AS key`,
+  `SELECT id, profile_id AS "profileId", type, value1, measured_at AS "measuredAt", source
+   FROM vitals
+   WHERE account_id = $1 AND profile_id = key.profile_id AND local_date = key.local_date
+     AND type IN ('steps', 'bpSys_bpDia')`,
+);
+
+/** The vitals that can earn points on `days`, and on the current day of each vital of `ids`. */
 export function listPointVitals(
   database: Queryable,
   accountId: string,
-  profileId: string,
-  dates: LocalDate[],
-): Promise<StepRecord[]> {
-  return database.query(
-    `SELECT id, type, value1, measured_at AS "measuredAt", source FROM vitals
-     WHERE account_id = $1 AND profile_id = $2 AND local_date = ANY($3)
-       AND type IN ('steps', 'bpSys_bpDia')`,
-    [accountId, profileId, dates],
-  );
+  ids: string[],
+  days: { profileId: string; date: LocalDate }[],
+): Promise<PointVital[]> {
+  return database.query(LIST_POINT_VITALS, [
+    accountId,
+    ids,
+    days.map((day) => day.profileId),
+    days.map((day) => day.date),
+  ]);
 }
+
+const FIND_BY_EXTERNAL_KEY = selectPerKey(
+  'unnest($2::uuid[], $3::text[], $4::text[]) AS key (profile_id, type, external_id)',
+  `SELECT id, profile_id AS "profileId", type, external_id AS "externalId" FROM vitals
+   WHERE account_id = $1 AND profile_id = key.profile_id AND type = key.type
+     AND external_id = key.external_id`,
+);
 
 export function findVitalsByExternalKey(
   database: Queryable,
   accountId: string,
   keys: ExternalKey[],
 ): Promise<(ExternalKey & { id: string })[]> {
-  return database.query(
-    `SELECT id, profile_id AS "profileId", type, external_id AS "externalId" FROM vitals
-     WHERE account_id = $1
-       AND (profile_id, type, external_id) IN (SELECT * FROM unnest($2::uuid[], $3::text[], $4::text[]))`,
-    [
-      accountId,
-      keys.map((key) => key.profileId),
-      keys.map((key) => key.type),
-      keys.map((key) => key.externalId),
-    ],
-  );
+  return database.query(FIND_BY_EXTERNAL_KEY, [
+    accountId,
+    keys.map((key) => key.profileId),
+    keys.map((key) => key.type),
+    keys.map((key) => key.externalId),
+  ]);
 }
+
+const FIND_ROWS = selectPerId(`SELECT ${COLUMNS}, dates, change_sequence AS "changeSequence"
+     FROM vitals WHERE account_id = $1 AND id = key.id`);
 
 export function findVitalRows(
   database: Queryable,
   accountId: string,
   ids: string[],
 ): Promise<StoredRow<Vital>[]> {
-  return database.query(
-    `SELECT ${COLUMNS}, dates, change_sequence AS "changeSequence"
-     FROM vitals WHERE account_id = $1 AND id = ANY($2)`,
-    [accountId, ids],
-  );
+  return database.query(FIND_ROWS, [accountId, ids]);
 }
 
 export function upsertVitalRows(

@@ -1,32 +1,18 @@
-import { groupBy, listUnique } from '../collections.ts';
 import type { Queryable } from '../db/database.ts';
-import { getLocalDate } from '../domain/dates.ts';
-import { calculateVitalAwards } from '../domain/points.ts';
-import type { LocalDate, PointReason, Vital } from '../domain/records.ts';
+import type { Vital } from '../domain/records.ts';
 import { VITAL_UNITS } from '../domain/vitals.ts';
 import { createValidationError, HttpError } from '../http/httpError.ts';
-import { replaceAwards } from '../points/repository.ts';
 import { loadProfileLookup } from '../profiles/lookup.ts';
-import { listChangedRecords, type ResourceDefinition } from '../records/resourceDefinition.ts';
+import type { ResourceDefinition } from '../records/resourceDefinition.ts';
 import {
   deleteVitalRow,
   findVitalRows,
   findVitalsByExternalKey,
-  listPointVitals,
   upsertVitalRows,
   type ExternalKey,
 } from './repository.ts';
 import type { VitalInput } from './schema.ts';
-
-const REASONS: PointReason[] = ['steps5000', 'steps8000', 'bpMeasured'];
-
-function getDate({ measuredAt }: Pick<Vital, 'measuredAt'>): LocalDate {
-  return getLocalDate(measuredAt);
-}
-
-function canEarnPoints({ type }: Vital): boolean {
-  return type === 'steps' || type === 'bpSys_bpDia';
-}
+import { getVitalDate, loadVitalAwardUpdater } from './vitalAwards.ts';
 
 function formatExternalKey({ profileId, type, externalId }: ExternalKey): string {
   return `${profileId}/${type}/${externalId}`;
@@ -47,15 +33,17 @@ export const vitalResource: ResourceDefinition<VitalInput, Vital> = {
   immutableFields: ['profileId', 'type', 'source'],
   isDeletionFinal: false,
   getProfileId: (vital) => vital.profileId,
-  getDate,
+  getDate: getVitalDate,
   findRows: findVitalRows,
   upsertRows: upsertVitalRows,
   deleteRecord: deleteVitalRow,
 
-  async loadWriteRules(transaction, accountId, inputs) {
-    const [profiles, idsByExternalKey] = await Promise.all([
+  async loadWriteRules(scope) {
+    const { transaction, accountId, inputs } = scope;
+    const [profiles, idsByExternalKey, updatePoints] = await Promise.all([
       loadProfileLookup(transaction, accountId, inputs),
       loadIdsByExternalKey(transaction, accountId, inputs),
+      loadVitalAwardUpdater(scope),
     ]);
     return {
       createRecord(input, { id, updatedAt }) {
@@ -85,16 +73,7 @@ export const vitalResource: ResourceDefinition<VitalInput, Vital> = {
         }
         idsByExternalKey.set(key, vital.id);
       },
+      updatePoints,
     };
-  },
-
-  async updatePoints(transaction, accountId, profileId, changes) {
-    const dates = listUnique(listChangedRecords(changes).filter(canEarnPoints).map(getDate));
-    if (dates.length === 0) return;
-    const vitals = await listPointVitals(transaction, accountId, profileId, dates);
-    const awards = [...groupBy(vitals, getDate)].flatMap(([date, dayVitals]) =>
-      calculateVitalAwards(date, dayVitals),
-    );
-    replaceAwards(transaction, accountId, { profileId, dates, reasons: REASONS }, awards);
   },
 };
