@@ -46,8 +46,9 @@ const createPlatformProject = (platform) => ({
   },
   resolver: '<rootDir>/test/jest/resolver.js',
   transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
+  globalSetup: '<rootDir>/test/jest/compileStylesheet.js',
   setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/jest/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/jest/setup.js', '<rootDir>/test/jest/registerStylesheet.js'],
 });
 
 module.exports = {
