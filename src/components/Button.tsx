@@ -32,6 +32,8 @@ export interface ButtonProps {
   isLarge?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
+  /** False keeps a parent's drag gesture from taking over a touch that began on the button. */
+  isCancelable?: boolean;
   /** Layout classes, such as `flex-1`. */
   className?: string;
 }
@@ -45,6 +47,7 @@ export function Button({
   isLarge = false,
   isDisabled = false,
   isBusy = false,
+  isCancelable = true,
   className = '',
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -56,6 +59,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      cancelable={isCancelable}
       onPress={onPress}
       className={`flex-row items-center justify-center gap-2 rounded-control px-4 py-2 active:opacity-70 ${height} ${background} ${className}`}
     >

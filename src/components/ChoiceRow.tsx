@@ -54,7 +54,9 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): React
         <RowContent {...content} />
       </Pressable>
       <Switch
-        aria-label={content.title}
+        // Switch ignores aria-label on a phone, and aligns itself to the top on iOS.
+        accessibilityLabel={content.title}
+        style={{ alignSelf: 'center' }}
         value={isOn}
         onValueChange={onChange}
         trackColor={{ false: colors.inputBorder, true: colors.accent }}

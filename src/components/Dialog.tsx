@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ThemeVariables } from '../themes/ThemeProvider';
@@ -15,6 +15,8 @@ interface DialogProps {
 /** Visible while mounted. */
 export function Dialog({ title, onDismiss, children }: DialogProps): ReactElement {
   const insets = useSafeAreaInsets();
+  // An open keyboard would cover the buttons, or take the first tap to close.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent

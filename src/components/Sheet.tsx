@@ -5,12 +5,13 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type Text as NativeText } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '../hooks/useAndroidBack';
+import { useServices } from '../hooks/useServices';
 import { useTheme } from '../themes/ThemeProvider';
 import { IconButton } from './Button';
 import { Text } from './Text';
@@ -30,6 +31,15 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
+/** `accessibilityViewIsModal` hides a view's siblings from VoiceOver, here the navigator. */
+function SheetContainer({ children }: { children?: ReactNode }): ReactElement {
+  return (
+    <View accessibilityViewIsModal pointerEvents="box-none" className="absolute inset-0">
+      {children}
+    </View>
+  );
+}
+
 interface SheetProps {
   /** Open with `present()`, close with `dismiss()`. */
   sheetRef: RefObject<BottomSheetModal | null>;
@@ -41,8 +51,15 @@ export function Sheet({ sheetRef, title, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { screenReader } = useServices();
+  const titleRef = useRef<NativeText>(null);
   const [isOpen, setIsOpen] = useState(false);
   useAndroidBack(isOpen, () => sheetRef.current?.dismiss());
+
+  function handleChange(index: number): void {
+    setIsOpen(index >= 0);
+    if (index >= 0 && titleRef.current) screenReader.moveFocus(titleRef.current);
+  }
 
   return (
     <BottomSheetModal
@@ -51,11 +68,12 @@ export function Sheet({ sheetRef, title, children }: SheetProps): ReactElement {
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={null}
       handleComponent={null}
       style={{ backgroundColor: colors.surface, borderTopLeftRadius: 28, borderTopRightRadius: 28 }}
-      onChange={(index) => setIsOpen(index >= 0)}
+      onChange={handleChange}
     >
       <BottomSheetScrollView>
         <View
@@ -67,7 +85,7 @@ export function Sheet({ sheetRef, title, children }: SheetProps): ReactElement {
         >
           <View className="h-1 w-11 self-center rounded-full bg-border" />
           <View className="flex-row items-center">
-            <Text role="heading" variant="title" className="flex-1">
+            <Text ref={titleRef} role="heading" variant="title" className="flex-1">
               {title}
             </Text>
             <IconButton

@@ -32,6 +32,7 @@ export function Text({
   weight = TEXT_VARIANTS[variant].weight,
   color = 'text',
   maxScale = Infinity,
+  'aria-live': liveRegion,
   style,
   children,
   ...props
@@ -47,6 +48,8 @@ export function Text({
     <NativeText
       allowFontScaling={false}
       lineBreakStrategyIOS="standard"
+      // On a phone, only View and Pressable read aria-live.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       style={[textStyle, style]}
       {...props}
     >

@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useContext, useEffect, useRef, useState, type ReactElement, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { AccessibilityInfo, Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useTheme } from '../themes/ThemeProvider';
 import { getFontFamily, getTextMetrics } from '../themes/typography';
@@ -23,6 +23,10 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
   useEffect(() => {
     if (isShown && viewRef.current) scrollToError?.(viewRef.current);
   }, [isShown, scrollToError]);
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
 
   if (!isShown) return null;
   return (

@@ -35,7 +35,6 @@ export function showToast(options: ToastOptions): void {
   const { message, kind = 'success', action } = options;
   AccessibilityInfo.announceForAccessibility(message);
   NativeToast.show({
-    type: 'app',
     visibilityTime: action ? ACTION_DURATION_MS : KINDS[kind].durationMs,
     props: options,
   });
@@ -59,7 +58,8 @@ function ToastCard({
         className="min-h-16 flex-row flex-wrap items-center justify-end gap-gap rounded-card border border-border bg-surface px-4 py-2"
         style={FLOATING_SHADOW}
       >
-        <View className="min-h-touch shrink grow flex-row items-center gap-gap">
+        {/* Not `shrink`: Yoga gives a sole child that shrinks and grows no basis, so nothing wraps. */}
+        <View className="min-h-touch max-w-full grow flex-row items-center gap-gap">
           <Icon icon={KINDS[kind].icon} color={KINDS[kind].color} size={26} />
           <Text weight="medium" className="shrink">
             {message}
@@ -74,6 +74,8 @@ function ToastCard({
           <Button
             variant="tinted"
             label={action.label}
+            // The toast's swipe would capture a tap that moves by more than 2 points.
+            isCancelable={false}
             onPress={() => {
               hideToast();
               action.onPress();
@@ -93,6 +95,11 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
-    <NativeToast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />
+    <NativeToast
+      type="app"
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={bottom + BOTTOM_OFFSET}
+    />
   );
 }

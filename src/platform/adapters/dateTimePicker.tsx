@@ -33,6 +33,8 @@ export function AndroidPicker(props: DateTimePickerProps): null {
 export function IosPicker(props: DateTimePickerProps): ReactElement {
   return (
     <NativePicker
+      // The picker has a fixed width, which exceeds the dialog's content on a narrow phone.
+      style={{ alignSelf: 'center' }}
       mode={props.mode}
       value={props.value}
       minimumDate={props.minimumDate}
