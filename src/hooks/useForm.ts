@@ -1,6 +1,7 @@
 import { useFormik, type FormikErrors, type FormikValues } from 'formik';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import type { z } from 'zod';
 
 import type { FieldIssue } from '../../server/src/domain/issues';
@@ -64,7 +65,11 @@ export function useForm<Values extends FormikValues, Output>({
     isRunning.current = true;
     setHasSubmitted(true);
     Keyboard.dismiss();
-    if (!schema.safeParse(formik.values).success) haptics.playFeedback('error');
+    if (!schema.safeParse(formik.values).success) {
+      haptics.playFeedback('error');
+      // A closing keyboard sets the scroll offset on each frame, which cancels the scroll to an error.
+      await KeyboardController.dismiss();
+    }
     try {
       await formik.submitForm();
     } finally {

@@ -56,12 +56,13 @@ export function ScoreCard({ result, results, children }: ScoreCardProps): ReactE
       </Text>
       <View className="flex-row flex-wrap items-center justify-between gap-gap">
         <View className="max-w-full">
-          <Text variant="display">
-            {result.score}
+          {/* Not nested: Android would give the whole line the smaller line height. */}
+          <View accessible className="flex-row items-baseline">
+            <Text variant="display">{result.score}</Text>
             <Text variant="heading" weight="regular" color="muted">
               {` / ${result.answers.length}`}
             </Text>
-          </Text>
+          </View>
           <Text variant="caption" color="muted">
             {t('result.scoreLabel')}
           </Text>

@@ -1,13 +1,12 @@
 import Link from 'lucide-react-native/icons/link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { z } from 'zod';
 
 import { normalizeLinkCode } from '../../../server/src/domain/linkCodes';
 import type { Profile } from '../../../server/src/domain/records';
 import { Button } from '../../components/Button';
-import { TextField } from '../../components/TextField';
+import { TextField, LATIN_KEYBOARD_TYPE } from '../../components/TextField';
 import { showToast } from '../../components/Toast';
 import { useShowError } from '../../hooks/useFeedback';
 import { useForm } from '../../hooks/useForm';
@@ -67,8 +66,7 @@ export function LinkCodeForm({ profile }: { profile: Profile }): ReactElement {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        // Both open the Latin layout instead of the kana one.
-        keyboardType={Platform.OS === 'android' ? 'visible-password' : 'ascii-capable'}
+        keyboardType={LATIN_KEYBOARD_TYPE}
         returnKeyType="done"
       />
       <Button

@@ -9,7 +9,7 @@ import { ChipGroup } from '../../components/Chip';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { DateRow } from '../../components/DateTimeRows';
 import { Screen } from '../../components/Screen';
-import { FieldError, FieldLabel, TextField } from '../../components/TextField';
+import { FieldError, FieldLabel, TextField, LATIN_KEYBOARD_TYPE } from '../../components/TextField';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/stack';
 import { DeleteProfileButton } from './DeleteProfileButton';
@@ -100,7 +100,7 @@ export function ProfileFormScreen({ route }: ScreenProps<'ProfileForm'>): ReactE
         <TextField
           label={markOptional(t('form.linkCode'))}
           placeholder="XXXX-XXXX-XXXX"
-          keyboardType="ascii-capable"
+          keyboardType={LATIN_KEYBOARD_TYPE}
           autoCapitalize="characters"
           autoCorrect={false}
           value={values.clinicalLinkCode}
