@@ -37,3 +37,9 @@ test('a malformed percent escape in the path is a 400', async () => {
 test('a response with records is not cacheable', async () => {
   expect((await account.get('/profiles')).headers['cache-control']).toBe('no-store');
 });
+
+test('a body of another media type is a 415 that names the header', async () => {
+  const { body } = await account.put(`/meals/${randomUUID()}`).type('form').send('{}').expect(415);
+
+  expect(body.detail).toContain('Content-Type');
+});

@@ -1,5 +1,4 @@
-import type { FieldIssue } from '../domain/issues.ts';
-import { toFieldError, type FieldError } from './fieldErrors.ts';
+import { toFieldError, type FieldError, type RequestIssue } from './fieldErrors.ts';
 
 interface HttpErrorOptions extends ErrorOptions {
   errors?: FieldError[];
@@ -21,7 +20,7 @@ export class HttpError extends Error {
   }
 }
 
-export function createValidationError(issues: readonly FieldIssue[]): HttpError {
+export function createValidationError(issues: readonly RequestIssue[]): HttpError {
   const errors = issues.map(toFieldError);
   return new HttpError(422, errors.map(({ message }) => message).join('; '), { errors });
 }

@@ -26,7 +26,10 @@ export function createCursorSchema<Key>(
     .transform((cursor, context) => {
       const key = keySchema.safeParse(decodeCursor(cursor));
       if (key.success) return key.data;
-      context.addIssue({ code: 'custom' });
+      context.addIssue({
+        code: 'custom',
+        params: { expected: 'a cursor that this route returned' },
+      });
       return z.NEVER;
     })
     .optional();

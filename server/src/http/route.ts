@@ -40,6 +40,11 @@ export interface Route extends RouteSchemas<unknown, unknown, unknown, unknown> 
   run(dependencies: Dependencies, request: Request, response: Response): Promise<unknown>;
 }
 
+/** Treats an empty parameter, as in `?cursor=`, as omitted. */
+function getQuery(request: Request): object {
+  return Object.fromEntries(Object.entries(request.query).filter(([, value]) => value !== ''));
+}
+
 async function createContext<Params, Query, Body>(
   schemas: RouteSchemas<Params, Query, Body, unknown>,
   dependencies: Dependencies,
@@ -49,7 +54,7 @@ async function createContext<Params, Query, Body>(
   const json = schemas.body && (await readJsonBody(request, response));
   // A type parameter without a schema is inferred as unknown, which includes undefined.
   const params = (schemas.params && parseInput<Params>(schemas.params, request.params)) as Params;
-  const query = (schemas.query && parseInput<Query>(schemas.query, request.query)) as Query;
+  const query = (schemas.query && parseInput<Query>(schemas.query, getQuery(request))) as Query;
   const body = (schemas.body && parseInput(schemas.body, json)) as Body;
   return { params, query, body, request, response, ...dependencies };
 }

@@ -7,16 +7,31 @@ export const MAX_PAGE_SIZE = 1_000;
 // PostgreSQL stores neither a NUL character nor an unpaired surrogate.
 const UNSTORABLE_PATTERN = /[\0\p{Surrogate}]/u;
 
+function createFormatSchema(isValid: (text: string) => boolean, expected: string): z.ZodString {
+  return z.string().refine(isValid, { params: { expected } });
+}
+
 /** Any string that reaches SQL. */
-export const textSchema = z.string().refine((text) => !UNSTORABLE_PATTERN.test(text));
+export const textSchema = createFormatSchema(
+  (text) => !UNSTORABLE_PATTERN.test(text),
+  'text without a NUL character or an unpaired surrogate',
+);
 
 export const idSchema = z.guid().toLowerCase();
 
-export const localDateSchema = z.string().refine(isLocalDate).meta({ format: 'date' });
+export const localDateSchema = createFormatSchema(
+  isLocalDate,
+  'a date from 1900 on, as YYYY-MM-DD',
+).meta({ format: 'date' });
 
-export const localTimeSchema = z.string().refine(isLocalTime).meta({ example: '08:00' });
+export const localTimeSchema = createFormatSchema(isLocalTime, 'a time of day as HH:mm').meta({
+  example: '08:00',
+});
 
-export const timestampSchema = z.string().refine(isTimestamp).meta({ format: 'date-time' });
+export const timestampSchema = createFormatSchema(
+  isTimestamp,
+  'a timestamp with seconds and a UTC offset, such as 2026-12-18T07:10:00+09:00 (in a URL, + is %2B)',
+).meta({ format: 'date-time' });
 
 export const limitSchema = z.coerce
   .number()

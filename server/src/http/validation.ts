@@ -1,13 +1,12 @@
 import type { z } from 'zod';
-import type { FieldIssue } from '../domain/issues.ts';
-import { toFieldIssue } from './fieldErrors.ts';
+import { toFieldIssue, type RequestIssue } from './fieldErrors.ts';
 import { createValidationError, HttpError } from './httpError.ts';
 
 /** Returns the parsed `input`, or a 422 with the first error of each field. */
 export function validateInput<T>(schema: z.ZodType<T>, input: unknown): T | HttpError {
   const result = schema.safeParse(input, { reportInput: true });
   if (result.success) return result.data;
-  const issuesByField = new Map<string, FieldIssue>();
+  const issuesByField = new Map<string, RequestIssue>();
   for (const issue of result.error.issues.map(toFieldIssue)) {
     if (!issuesByField.has(issue.field)) issuesByField.set(issue.field, issue);
   }

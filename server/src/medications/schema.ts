@@ -41,7 +41,7 @@ const pastSchedulesInputSchema = createListSchema(
     .object({ until: localDateSchema, ...scheduleInputShape })
     .superRefine((schedule, context) => addFieldIssues(context, validateSchedule(schedule))),
   MAX_PAST_SCHEDULE_COUNT,
-).refine(isAscending);
+).refine(isAscending, { params: { expected: 'in ascending order of until' } });
 
 export const medicationInputSchema = z
   .object({

@@ -21,9 +21,14 @@ export async function confirmPointEvents(
   return inputs.map((input) => {
     if (!profiles.has(input.profileId)) return createProfileNotFoundError();
     const event = eventsByKey.get(getKey(input));
-    if (!event) return createValidationError([{ field: 'reason', code: 'invalid' }]);
+    if (!event) {
+      const expected = "a reason that the profile's records earn on this date";
+      return createValidationError([{ field: 'reason', code: 'invalid', expected }]);
+    }
     if ((input.points ?? event.points) === event.points) return event;
-    return createValidationError([{ field: 'points', code: 'invalid' }]);
+    return createValidationError([
+      { field: 'points', code: 'invalid', expected: `${event.points}` },
+    ]);
   });
 }
 

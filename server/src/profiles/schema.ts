@@ -45,7 +45,9 @@ export const profileInputSchema = z
   .superRefine((input, context) => {
     addFieldIssues(context, validateProfile(input, getLatestToday()));
     if (input.healthStoreLinked && !input.isSelf) {
-      addFieldIssues(context, [{ field: 'healthStoreLinked', code: 'invalid' }]);
+      addFieldIssues(context, [
+        { field: 'healthStoreLinked', code: 'invalid', expected: 'false on a family profile' },
+      ]);
     }
   })
   .meta({ id: 'ProfileInput' });

@@ -84,7 +84,11 @@ export function createWriteRoutes<Input extends RecordInput, R>(
       response: z.union([schemas.record, z.null()]),
       errorStatuses: [404, 409],
       async handle({ database, accountId, params: { id }, body }) {
-        if ((body.id ?? id) !== id) throw createValidationError([{ field: 'id', code: 'invalid' }]);
+        if ((body.id ?? id) !== id) {
+          throw createValidationError([
+            { field: 'id', code: 'invalid', expected: 'the id in the path' },
+          ]);
+        }
         const [result = null] = await writeItems(database, accountId, [{ ...body, id }]);
         if (result instanceof HttpError) throw result;
         return result;

@@ -64,7 +64,9 @@ export const vitalResource: ResourceDefinition<VitalInput, Vital> = {
       },
       acceptRecord(vital) {
         if (vital.source === 'healthStore' && !profiles.isSelf(vital.profileId)) {
-          throw createValidationError([{ field: 'source', code: 'invalid' }]);
+          throw createValidationError([
+            { field: 'source', code: 'invalid', expected: 'manual on a family profile' },
+          ]);
         }
         if (vital.externalId === null) return;
         const key = formatExternalKey(vital);
