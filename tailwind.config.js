@@ -20,7 +20,7 @@ const colorTokens = [
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: ['./src/**/*.{ts,tsx}'],
+  content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
   theme: {
     colors: {
