@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import type { Profile } from '../../server/src/domain/records';
@@ -15,11 +15,18 @@ interface ClinicalCacheState {
   query: UseQueryResult<unknown>;
 }
 
+/** Holds the code that the server last refused, in memory only. */
+function getRefusedCodeKey(profileId: string): string[] {
+  return [profileId, 'clinical-refused-code'];
+}
+
 /** Reads the device only. */
 export function useClinicalCache(profileId: string): ClinicalCacheState {
   // A profile in a route parameter is a copy, whose code may have changed since.
   const code = useProfiles().data?.find(({ id }) => id === profileId)?.clinicalLinkCode;
   const query = useDocument(getClinicalCacheKey(profileId));
+  const refusedCode = useQuery({ queryKey: getRefusedCodeKey(profileId), queryFn: skipToken }).data;
+  if (code && code === refusedCode) return { cache: { code, data: null }, query };
   return { cache: query.data && query.data.code === code ? query.data : null, query };
 }
 
@@ -44,9 +51,14 @@ export function useClinicalRefresh({ id, clinicalLinkCode }: Profile): ClinicalR
   const getQueryOptions = useCallback(
     () => ({
       queryKey: [id, 'clinical-refresh', clinicalLinkCode],
-      queryFn: () => refreshClinicalCache({ store, client, clock }, id).then(() => null),
+      async queryFn(): Promise<null> {
+        const setRefusedCode = (code: string | null): void =>
+          void queryClient.setQueryData(getRefusedCodeKey(id), code);
+        await refreshClinicalCache({ store, client, clock, setRefusedCode }, id);
+        return null;
+      },
     }),
-    [id, clinicalLinkCode, store, client, clock],
+    [id, clinicalLinkCode, store, client, clock, queryClient],
   );
   const { isFetching, error } = useQuery({ ...getQueryOptions(), enabled: false });
   const refreshCache = useCallback(

@@ -11,6 +11,8 @@ interface Dependencies {
   store: Store;
   client: AxiosInstance;
   clock: Clock;
+  /** Gets each answer, `null` for an accepted code, before the write that a full disk can fail. */
+  setRefusedCode?(code: string | null): void;
 }
 
 /** Resolves `null` if the server refuses `code`. */
@@ -58,6 +60,7 @@ export async function refreshClinicalCache(
   if (code === null) return;
 
   const data = await downloadClinicalData(dependencies, code);
+  dependencies.setRefusedCode?.(data === null ? code : null);
   // The code may have changed during the download.
   if ((await readLinkCode(store, profileId)) !== code) return;
   await store.writeDocument(key, { code, data });

@@ -49,6 +49,14 @@ describe('the Clinical tab', () => {
     expect(await screen.findByText('Code not recognised')).toBeOnTheScreen();
   });
 
+  it('hides the data of a revoked code even on a full disk', async () => {
+    const { user, api, services, t } = await openLinkedTab();
+    services.storage.setDiskFull(true);
+    api.revokeLinkCode(LINK_CODE);
+    await user.press(screen.getByRole('button', { name: t('clinical:refresh') }));
+    expect(await screen.findByText('Code not recognised')).toBeOnTheScreen();
+  });
+
   it('lists prescriptions', async () => {
     const { user } = await openLinkedTab();
     await user.press(screen.getByRole('tab', { name: 'Prescriptions' }));
