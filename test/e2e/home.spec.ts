@@ -50,7 +50,7 @@ test("steps entered from Home replace the day's earlier number", async ({
 }) => {
   await putVitals(account, [{ type: 'steps', value1: 3_000 }]);
   await phone.launchApp(account);
-  await getButton(page, "Enter today's steps").click();
+  await getButton(page, 'Enter today’s steps').click();
   await getField(page, 'Steps').fill('9,000');
   await submitForm(page, t);
   await expect(
@@ -62,7 +62,7 @@ test("a relative's steps are saved to that relative", async ({ page, phone, demo
   await phone.launchApp(demoAccount);
   await getButton(page, t('profiles:switcher.open', { name: '太郎' })).click();
   await getVisibleText(page, '花').last().click();
-  await getButton(page, "Enter today's steps").click();
+  await getButton(page, 'Enter today’s steps').click();
   await getField(page, 'Steps').fill('4321');
   await submitForm(page, t);
   await expect
