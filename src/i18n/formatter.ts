@@ -30,7 +30,7 @@ export function formatNumber(value: number, fractionDigits?: number): string {
   return text.replace(/\d+/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ','));
 }
 
-function formatTime(time: LocalTime): string {
+export function formatTime(time: LocalTime): string {
   return time.replace(/^0/, '');
 }
 

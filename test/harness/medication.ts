@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createTimestamp } from '../../dev/demo/history';
 import type { DoseStatus, Medication } from '../../server/src/domain/records';
+import { formatTime } from '../../src/i18n/formatter';
 import { createDoseLog, createMedication } from '../factories';
 import type { Translate } from '../translator';
 import type { Account } from './accounts';
@@ -50,7 +51,7 @@ export function getDoseButton(
   name = MEDICATION_NAME,
 ): Locator {
   const action = t(`medication:dose.actions.${status}`);
-  return getButton(page, t('medication:dose.label', { action, name, time }));
+  return getButton(page, t('medication:dose.label', { action, name, time: formatTime(time) }));
 }
 
 /** The control of a dose that is recorded with `status`. */
@@ -61,7 +62,10 @@ export function getRecordedDose(
   name = MEDICATION_NAME,
 ): Locator {
   const statusText = t(`medication:dose.statuses.${status}`);
-  return getButton(page, t('medication:dose.changeLabel', { status: statusText, name, time }));
+  return getButton(
+    page,
+    t('medication:dose.changeLabel', { status: statusText, name, time: formatTime(time) }),
+  );
 }
 
 export async function openMedicationList({ page, t }: Ui): Promise<void> {

@@ -26,11 +26,11 @@ export function DoseChangeDialog({
   onDismiss,
 }: DoseChangeDialogProps): ReactElement {
   const { t } = useTranslation(['medication', 'common']);
-  const { formatDay } = useFormatter();
+  const { formatDay, formatTime } = useFormatter();
   return (
     <Dialog title={dose.name} onDismiss={onDismiss}>
       <View className="flex-row flex-wrap gap-x-4">
-        <Text color="muted">{`${formatDay(dose.date)} ${dose.time}`}</Text>
+        <Text color="muted">{`${formatDay(dose.date)} ${formatTime(dose.time)}`}</Text>
         <Text color="muted" className="max-w-full">
           {dose.doseText}
         </Text>

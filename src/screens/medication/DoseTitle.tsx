@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { LocalTime } from '../../../server/src/domain/records';
 import { Text } from '../../components/Text';
+import { formatTime } from '../../i18n/formatter';
 import { useTheme } from '../../themes/ThemeProvider';
 
 /** A longer title takes the full width instead of wrapping in a narrow column. */
@@ -22,8 +23,8 @@ export function DoseTitle({ time, title, isOverdue, children }: DoseTitleProps):
   return (
     <View className={isStacked ? 'gap-1' : `flex-row gap-gap ${canShareRow ? 'items-center' : ''}`}>
       {time && (
-        <Text weight="bold" color={isOverdue ? 'warning' : 'accent'} className="py-0.5">
-          {time}
+        <Text weight="bold" color={isOverdue ? 'warning' : 'accent'} className="min-w-12 py-0.5">
+          {formatTime(time)}
         </Text>
       )}
       <View

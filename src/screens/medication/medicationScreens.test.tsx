@@ -39,13 +39,13 @@ it('leaves a skipped dose skipped when the rest of its group is taken', async ()
 
 it('leaves a dose unrecorded, and says why, when the disk is full', async () => {
   const { user, services } = await renderApp({ records: { medications: [AMLODIPINE] } });
-  await findButton('Taken: Amlodipine, 08:00');
+  await findButton('Taken: Amlodipine, 8:00');
   services.storage.setDiskFull(true);
 
-  await pressDoseButton(user, 'Taken: Amlodipine, 08:00');
+  await pressDoseButton(user, 'Taken: Amlodipine, 8:00');
 
   expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();
-  expect(await findButton('Taken: Amlodipine, 08:00')).toBeOnTheScreen();
+  expect(await findButton('Taken: Amlodipine, 8:00')).toBeOnTheScreen();
 });
 
 it('corrects a past day from the calendar', async () => {
@@ -54,7 +54,7 @@ it('corrects a past day from the calendar', async () => {
   await openList(user);
   await user.press(await findButton('Wed, Jun 10: None recorded as taken'));
 
-  await pressDoseButton(user, 'Taken: Amlodipine, 08:00');
+  await pressDoseButton(user, 'Taken: Amlodipine, 8:00');
   await user.press(await findButton('Back'));
 
   expect(await findButton('Wed, Jun 10: All taken')).toBeOnTheScreen();

@@ -28,8 +28,8 @@ export function useDoseText(): DoseText {
   return {
     describeStatus,
     getActionLabel: ({ name, time }, status) =>
-      t('dose.label', { action: t(`dose.actions.${status}`), name, time }),
+      t('dose.label', { action: t(`dose.actions.${status}`), name, time: formatTime(time) }),
     getChangeLabel: ({ name, time, status }) =>
-      t('dose.changeLabel', { name, time, status: t(`dose.statuses.${status}`) }),
+      t('dose.changeLabel', { name, time: formatTime(time), status: t(`dose.statuses.${status}`) }),
   };
 }
