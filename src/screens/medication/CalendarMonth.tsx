@@ -13,10 +13,12 @@ import { getDayAdherence } from '../../lib/medication/adherence';
 import { WEEKDAYS } from '../../lib/medication/scheduleText';
 import { AdherenceMark } from './AdherenceMark';
 
-const MARK_SIZE = 35;
+const MARK_SIZE = 34;
 const MAX_DAY_TEXT_SCALE = 1.2;
 const DAY_TEXT_COLORS = { all: 'surface', partial: 'text', none: 'danger' } as const;
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+/** The days share the card's whole width, so that each touch target is as wide as it can be. */
+const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0 };
 
 interface CalendarMonthProps {
   firstDate: LocalDate;
@@ -69,7 +71,7 @@ function CalendarDay({ date: dateData }: { date?: DateData }): ReactElement | nu
       onPress={() => month.onDayPress(date)}
       className="h-touch w-full items-center justify-center active:opacity-70"
     >
-      {isToday && <View className="absolute size-[43px] rounded-full border-2 border-accent" />}
+      {isToday && <View className="absolute size-[41px] rounded-full border-2 border-accent" />}
       {adherence && (
         <View className="absolute">
           <AdherenceMark adherence={adherence} size={MARK_SIZE} />
@@ -89,12 +91,13 @@ function CalendarDay({ date: dateData }: { date?: DateData }): ReactElement | nu
 export function CalendarMonth(props: CalendarMonthProps): ReactElement {
   return (
     <MonthContext.Provider value={props}>
-      <View className="-mx-3.5">
+      <View className="-mx-4">
         <Calendar
           // Changing the month of a mounted calendar announces it in English.
           key={props.firstDate}
           current={props.firstDate}
           hideExtraDays
+          style={CALENDAR_STYLE}
           theme={CALENDAR_THEME}
           customHeader={WeekdayHeader}
           dayComponent={CalendarDay}

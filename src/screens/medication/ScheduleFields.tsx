@@ -10,11 +10,13 @@ import { Text } from '../../components/Text';
 import { FieldError, FieldLabel } from '../../components/TextField';
 import type { Form } from '../../hooks/useForm';
 import { WEEKDAYS } from '../../lib/medication/scheduleText';
+import { useTheme } from '../../themes/ThemeProvider';
 import { FREQUENCIES, type MedicationValues } from './medicationSchema';
 import { TimeFields } from './TimeFields';
 
 function WeekdayFields({ form }: { form: Form<MedicationValues> }): ReactElement {
   const { t } = useTranslation('medication');
+  const { isStacked } = useTheme();
   const { weekdays } = form.values;
   const toggleWeekday = (weekday: number): void =>
     form.setValue(
@@ -26,16 +28,17 @@ function WeekdayFields({ form }: { form: Form<MedicationValues> }): ReactElement
   return (
     <View className="gap-2">
       <FieldLabel label={t('form.weekdays')} />
-      <View className="flex-row flex-wrap gap-2">
+      <View className="-m-1 flex-row flex-wrap">
         {WEEKDAYS.map((weekday) => (
-          <Chip
-            key={weekday}
-            role="checkbox"
-            isOnCard
-            label={t(`weekdays.${weekday}`)}
-            isSelected={weekdays.includes(weekday)}
-            onPress={() => toggleWeekday(weekday)}
-          />
+          <View key={weekday} className={`p-1 ${isStacked ? 'w-1/2' : 'w-1/4'}`}>
+            <Chip
+              role="checkbox"
+              isOnCard
+              label={t(`weekdays.${weekday}`)}
+              isSelected={weekdays.includes(weekday)}
+              onPress={() => toggleWeekday(weekday)}
+            />
+          </View>
         ))}
       </View>
       <FieldError message={form.getError('weekdays')} />
