@@ -30,6 +30,27 @@ textarea {
   padding: 47px 0 24px !important;
 }
 
+/* react-native-web's switch (track, thumb, input), with the size and shape of a phone's. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > :nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+  > :nth-child(2) {
+    width: 27px !important;
+    height: 27px !important;
+    margin-top: 2px;
+    margin-left: 2px !important;
+    background-color: white !important;
+  }
+  &:has(:checked) > :nth-child(2) {
+    margin-left: -29px !important;
+  }
+}
+
 .status-bar,
 .home-indicator {
   position: fixed;
