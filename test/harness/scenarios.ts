@@ -28,6 +28,7 @@ export interface ScenarioContext {
   page: Page;
   phone: Phone;
   backend: Backend;
+  consoleErrors: string[];
   language: Language;
   t: Translate;
   createAccount(name?: string): Promise<Account>;
@@ -45,11 +46,15 @@ export interface Scenario {
 
 const scenarioTest = test.extend<{ scenarioContext: ScenarioContext }>({
   reducedMotion: 'reduce',
-  scenarioContext: async ({ page, phone, backend, language, t, getHanaLinkCode }, use) =>
+  scenarioContext: async (
+    { page, phone, backend, consoleErrors, language, t, getHanaLinkCode },
+    use,
+  ) =>
     use({
       page,
       phone,
       backend,
+      consoleErrors,
       language,
       t,
       createAccount: (name) => createAccount(backend, name),

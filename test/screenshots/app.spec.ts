@@ -1,0 +1,67 @@
+import type { Page } from '@playwright/test';
+
+import { defineScenarios, expect, type ScenarioContext } from '../harness';
+import { getButton, openRecords } from '../harness/records';
+
+/** From now on, each storage read of a key that contains `keyPart` stays pending or rejects. */
+async function interceptReads(page: Page, keyPart: string, outcome: 'pending' | 'rejected') {
+  await page.evaluate(
+    (options) => {
+      const { storage } = window.device;
+      const { getMany } = storage;
+      storage.getMany = async (keys) => {
+        if (!keys.some((key) => key.includes(options.keyPart))) return getMany(keys);
+        if (options.outcome === 'rejected') throw new Error('disk I/O error');
+        return new Promise(() => {});
+      };
+    },
+    { keyPart, outcome },
+  );
+}
+
+/** The restart empties the app's caches, so that the next screen has to read the storage. */
+async function launchWithColdCache({ page, phone, t, createDemoAccount }: ScenarioContext) {
+  await phone.launchApp(await createDemoAccount());
+  await expect(page.getByText(t('home:activity.pointsToday'))).toBeVisible();
+  await phone.restartApp();
+  await expect(page.getByText(t('home:activity.pointsToday'))).toBeVisible();
+}
+
+defineScenarios('app', [
+  {
+    name: 'loading',
+    async setUp(context) {
+      const { page, t } = context;
+      await launchWithColdCache(context);
+      await interceptReads(page, 'vitals', 'pending');
+      await openRecords(page, t, 'vitals');
+      await expect(page.getByRole('progressbar', { name: t('loading') }).first()).toBeVisible();
+    },
+  },
+  {
+    name: 'read-error',
+    isFilled: true,
+    async setUp(context) {
+      const { page, t } = context;
+      await launchWithColdCache(context);
+      await interceptReads(page, 'checks', 'rejected');
+      await page.getByRole('tab', { name: t('tabs.Checks') }).click();
+      await expect(getButton(page, t('actions.retry')).first()).toBeVisible();
+    },
+  },
+  {
+    name: 'crash',
+    isFilled: true,
+    async setUp({ page, phone, t, consoleErrors, createAccount }) {
+      await phone.launchApp(await createAccount());
+      await expect(page.getByText(t('home:activity.firstHint'))).toBeVisible();
+      // Every screen reads the clock while it renders.
+      await page.evaluate(() => {
+        window.device.clock.getTime = () => new Date(Number.NaN);
+      });
+      await phone.enterForeground();
+      await expect(getButton(page, t('crash.restart'))).toBeVisible();
+      consoleErrors.length = 0;
+    },
+  },
+]);
