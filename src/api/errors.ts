@@ -22,6 +22,7 @@ const fieldErrorsSchema = z
 
 interface ApiErrorDetails {
   status?: number;
+  problemType?: string;
   issues?: FieldIssue[];
   retryAfterSeconds?: number;
 }
@@ -31,15 +32,19 @@ export class ApiError extends Error {
   readonly kind: ApiErrorKind;
   /** `null` without a response. */
   readonly status: number | null;
+  /** The `type` of the problem document. */
+  readonly problemType: string | null;
   /** The field errors of a 422. */
   readonly issues: FieldIssue[];
   readonly retryAfterSeconds: number | null;
 
-  constructor(kind: ApiErrorKind, { status, issues, retryAfterSeconds }: ApiErrorDetails = {}) {
+  constructor(kind: ApiErrorKind, details: ApiErrorDetails = {}) {
+    const { status, problemType, issues, retryAfterSeconds } = details;
     super(`API request failed (kind ${kind}, status ${status ?? 'none'})`);
     this.name = 'ApiError';
     this.kind = kind;
     this.status = status ?? null;
+    this.problemType = problemType ?? null;
     this.issues = issues ?? [];
     this.retryAfterSeconds = retryAfterSeconds ?? null;
   }
@@ -60,12 +65,13 @@ export function parseFieldErrors(errors: unknown): FieldIssue[] {
 /** Converts an error of axios to an `ApiError`, and returns any other error unchanged. */
 export function convertAxiosError(error: unknown): unknown {
   if (isCancel(error)) return new ApiError('aborted');
-  if (!isAxiosError<{ errors?: unknown } | null>(error)) return error;
+  if (!isAxiosError<{ type?: string; errors?: unknown } | null>(error)) return error;
   if (!error.response?.status) return new ApiError('unreachable');
   const { status, data, headers } = error.response;
   const retryAfterSeconds = Number(headers['retry-after']);
   return new ApiError(GATEWAY_STATUSES.includes(status) ? 'unreachable' : 'http', {
     status,
+    problemType: data?.type,
     issues: parseFieldErrors(data?.errors),
     retryAfterSeconds: retryAfterSeconds > 0 ? retryAfterSeconds : undefined,
   });

@@ -45,6 +45,12 @@ async function getStateAfterSync({ manager, session }: SimulatedDevice) {
   return manager.getState();
 }
 
+async function signInAgain({ manager }: SimulatedDevice, email: string) {
+  await manager.requestCode({ email });
+  const code = backend.mailbox.getLatestCode(email);
+  await manager.verifyCode({ email, code, consentVersion: null });
+}
+
 async function listServerRecords({ session }: SimulatedDevice) {
   return (await readServerChanges(session.client)).flatMap(({ record }) => record ?? []);
 }
@@ -80,9 +86,7 @@ describe('sessions', () => {
     await second.session.store.saveRecord('profiles', createFamilyProfile(), null);
     await first.manager.deleteAccount(first.session);
     await getStateAfterSync(second);
-    await second.manager.requestCode({ email });
-    const code = backend.mailbox.getLatestCode(email);
-    await second.manager.verifyCode({ email, code, consentVersion: null });
+    await signInAgain(second, email);
     await second.session.sync.syncNow();
     expect(await listServerRecords(second)).toEqual([]);
     expect(await second.session.store.listProfiles()).toEqual([]);
@@ -133,6 +137,32 @@ describe('after a restore from a backup', () => {
     await syncDevices();
     const range = { from: '2000-01-01', to: '2023-01-01' };
     expect(await devices[1].session.store.listMeals(profileId, range)).toHaveLength(1_200);
+  });
+
+  async function loseAccount() {
+    const [device] = await setUpTwoDevices();
+    const { email, store, sync } = device.session;
+    const meal = await store.saveRecord('meals', createMeal(), null);
+    await sync.syncNow();
+    await backend.restoreWithoutAccount(email);
+    await getStateAfterSync(device);
+    return { device, email, meal };
+  }
+
+  it('sends back an account that the backup lacks, also after a relaunch', async () => {
+    const { device, email, meal } = await loseAccount();
+    await signInAgain(device, email);
+    await device.relaunch();
+    await device.session.sync.syncNow();
+    expect(await listServerRecords(device)).toMatchObject([{ id: PROFILE_ID }, meal]);
+  });
+
+  it('erases nothing if the sign-in cannot learn why the account is new', async () => {
+    const { device, email, meal } = await loseAccount();
+    device.faults = [{}, {}, { dropsResponse: true }];
+    await expect(signInAgain(device, email)).rejects.toMatchObject({ kind: 'unreachable' });
+    await signInAgain(device, email);
+    expect(await device.session.store.listMeals(PROFILE_ID, TODAY)).toEqual([meal]);
   });
 
   it('repeats a deletion that the backup lacks', async () => {

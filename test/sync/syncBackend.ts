@@ -19,11 +19,14 @@ const RECORD_TABLES = [
 ];
 
 const DELETE_RECORDS_SQL = 'DELETE FROM profiles; DELETE FROM tombstones;';
+const RESET_EPOCH_SQL = 'UPDATE database_epoch SET epoch = gen_random_uuid();';
 
 /** The real server, with direct access to its database. */
 export interface SyncBackend extends Backend {
   /** A new device that has signed in with a mailed code. */
   signInDevice(email: string): Promise<SimulatedDevice>;
+  /** Restores as from a backup that is older than the account of `email`. */
+  restoreWithoutAccount(email: string): Promise<void>;
   deleteAllRecords(): Promise<void>;
   /** Copies the record tables. Sessions are not part of the copy. */
   createBackup(): Promise<void>;
@@ -59,6 +62,10 @@ export async function startSyncBackend(): Promise<SyncBackend> {
       await device.manager.verifyCode({ email, code, consentVersion: CONSENT_VERSION });
       return device;
     },
+    async restoreWithoutAccount(email) {
+      await database.query('DELETE FROM accounts WHERE email = $1', [email]);
+      await runSql(RESET_EPOCH_SQL);
+    },
     deleteAllRecords: () => runSql(DELETE_RECORDS_SQL),
     createBackup: () =>
       runSql(`
@@ -72,7 +79,7 @@ export async function startSyncBackend(): Promise<SyncBackend> {
         ${forEachTable((table) => `INSERT INTO ${table} TABLE backup_${table};`)}
         UPDATE accounts SET change_sequence = backup.change_sequence
           FROM backup_accounts backup WHERE backup.id = accounts.id;
-        UPDATE database_epoch SET epoch = gen_random_uuid();`),
+        ${RESET_EPOCH_SQL}`),
     async stop() {
       await database.end();
       await backend.stop();

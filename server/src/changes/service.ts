@@ -2,6 +2,7 @@ import { createSessionEndedError } from '../auth/authenticate.ts';
 import { checkResource } from '../checks/service.ts';
 import { groupBy } from '../collections.ts';
 import type { Queryable } from '../db/database.ts';
+import { EPOCH_CHANGED_PROBLEM } from '../domain/problemTypes.ts';
 import type { Resource } from '../domain/records.ts';
 import { doseLogResource } from '../dose-logs/service.ts';
 import { HttpError } from '../http/httpError.ts';
@@ -52,7 +53,11 @@ export async function listChanges(
   if (!head) throw createSessionEndedError();
   const { epoch, lastSequence: until } = head;
   const [cursorEpoch, cursorAccountId, after] = cursor ?? [epoch, accountId, 0];
-  if (cursorEpoch !== epoch || cursorAccountId !== accountId || after > until) {
+  if (cursorEpoch !== epoch) {
+    const message = 'The database was restored; send every record again and pull without a cursor';
+    throw new HttpError(410, message, { type: EPOCH_CHANGED_PROBLEM });
+  }
+  if (cursorAccountId !== accountId || after > until) {
     throw new HttpError(410, 'The cursor is obsolete; send every record again and pull without it');
   }
   const keys =

@@ -37,7 +37,7 @@ function toHttpError(error: unknown): HttpError {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
-    const { status, message, errors, retryAfterSeconds } = toHttpError(error);
+    const { type, status, message, errors, retryAfterSeconds } = toHttpError(error);
     if (status >= 500) logger.error({ error }, message);
     if (response.headersSent) {
       // Aborting keeps the client from mistaking a truncated download for a complete one.
@@ -50,6 +50,6 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     response
       .status(status)
       .type('application/problem+json')
-      .json({ type: 'about:blank', title: STATUS_CODES[status], status, detail: message, errors });
+      .json({ type, title: STATUS_CODES[status], status, detail: message, errors });
   };
 }

@@ -1,6 +1,7 @@
 import { toFieldError, type FieldError, type RequestIssue } from './fieldErrors.ts';
 
 interface HttpErrorOptions extends ErrorOptions {
+  type?: string;
   errors?: FieldError[];
   retryAfterSeconds?: number;
 }
@@ -9,12 +10,14 @@ interface HttpErrorOptions extends ErrorOptions {
 export class HttpError extends Error {
   override readonly name = 'HttpError';
   readonly status: number;
+  readonly type: string;
   readonly errors?: FieldError[];
   readonly retryAfterSeconds?: number;
 
   constructor(status: number, message: string, options: HttpErrorOptions = {}) {
     super(message, options);
     this.status = status;
+    this.type = options.type ?? 'about:blank';
     this.errors = options.errors;
     this.retryAfterSeconds = options.retryAfterSeconds;
   }

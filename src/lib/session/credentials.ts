@@ -10,6 +10,8 @@ const ACCOUNT_RECORD_KEY = 'session';
 
 const accountRecordSchema = z.object({
   accountId: z.string(),
+  /** Names the account's keys. It differs from `accountId` if the server has lost an account. */
+  storeId: z.string(),
   email: z.string(),
   /** The server has ended the session. The account's data waits for the next sign-in. */
   isExpired: z.boolean(),
@@ -55,8 +57,9 @@ export async function storeSignIn(
   { storage, keychain }: Pick<Services, 'storage' | 'keychain'>,
   email: string,
   tokens: Tokens,
+  storeId = getAccountId(tokens.accessToken),
 ): Promise<AccountRecord> {
-  const record = { accountId: getAccountId(tokens.accessToken), email, isExpired: false };
+  const record = { accountId: getAccountId(tokens.accessToken), storeId, email, isExpired: false };
   await createTokenStorage(keychain).writeTokens(tokens);
   await writeAccountRecord(storage, record);
   return record;

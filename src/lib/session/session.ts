@@ -54,10 +54,10 @@ export interface OpenSession {
 /** Reads the device only, so it works offline. */
 export async function openSession(
   services: SessionServices,
-  { accountId, email }: AccountRecord,
+  { accountId, storeId, email }: AccountRecord,
   onSessionExpired: (session: Session) => void,
 ): Promise<OpenSession> {
-  const database = new Database(services.storage, accountId);
+  const database = new Database(services.storage, storeId);
   const store = createStore(database, { getTime: () => serverClock.getTime() });
   const syncStore = createSyncStore(database);
   const [clockOffsetMs, initialPullState] = await Promise.all([

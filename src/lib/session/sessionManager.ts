@@ -2,7 +2,6 @@ import { normalizeEmail } from '../../../server/src/domain/signIn';
 import * as authApi from '../../api/auth';
 import { createAuthenticatedClient } from '../../api/authenticatedClient';
 import { createClient } from '../../api/client';
-import { getAccountId } from '../../api/tokenManager';
 import type { Unsubscribe } from '../../platform/services';
 import { createObservable } from '../observable';
 import { eraseAllAccounts } from '../storage/database';
@@ -17,6 +16,7 @@ import {
 } from './credentials';
 import { isDeletionRequested, requestDeletion, watchDeletionRequest } from './deletionRequest';
 import { openSession, type OpenSession, type Session, type SessionServices } from './session';
+import { canAdoptStore } from './storeAdoption';
 
 export type SessionState =
   | { status: 'restoring' }
@@ -35,7 +35,7 @@ export interface SessionManager {
   requestCode(request: authApi.CodeRequest): Promise<void>;
   /** The address from which the code is sent. */
   getMailSender(): Promise<string>;
-  /** Keeps the data on the device only if it is the same account's. */
+  /** Keeps the data on the device only if `canAdoptStore` allows it. */
   verifyCode(verification: authApi.CodeVerification): Promise<void>;
   /** Erases the account from the device. Works offline. */
   signOut(): Promise<void>;
@@ -63,7 +63,7 @@ export function createSessionManager(services: SessionServices): SessionManager 
   let current: OpenSession | null = null;
 
   async function enterSession(record: AccountRecord): Promise<void> {
-    current = await openSession(services, record, (session) => void expireSession(session));
+    current = await openSession(services, record, (session) => void expireSession(session, record));
     watchDeletionRequest(current.session);
     state.setValue({ status: 'signedIn', session: current.session });
   }
@@ -91,15 +91,14 @@ export function createSessionManager(services: SessionServices): SessionManager 
     await Promise.allSettled([eraseAllAccounts(storage), clearSystemState()]);
   }
 
-  function expireSession(session: Session): Promise<void> {
+  function expireSession(session: Session, record: AccountRecord): Promise<void> {
     return runExclusively(async () => {
       if (current?.session !== session) return;
       if (await isDeletionRequested(session).catch(() => false)) return eraseDevice();
-      const { accountId, email } = session;
-      await leaveSession({ status: 'signedOut', email, reason: 'expired' });
+      await leaveSession({ status: 'signedOut', email: record.email, reason: 'expired' });
       // If this write fails, the missing tokens expire the session at the next launch.
-      const record = { accountId, email, isExpired: true };
-      await Promise.allSettled([writeAccountRecord(storage, record), clearSystemState()]);
+      const expiredRecord = { ...record, isExpired: true };
+      await Promise.allSettled([writeAccountRecord(storage, expiredRecord), clearSystemState()]);
     });
   }
 
@@ -124,15 +123,17 @@ export function createSessionManager(services: SessionServices): SessionManager 
 
     async verifyCode(verification) {
       const tokens = await authApi.verifyCode(publicClient, verification);
-      const accountId = getAccountId(tokens.accessToken);
       const email = normalizeEmail(verification.email) ?? verification.email;
       await runExclusively(async () => {
         await current?.close();
-        if ((await readAccountRecord(storage))?.accountId !== accountId) {
+        const previous = await readAccountRecord(storage);
+        const isAdopted = previous && (await canAdoptStore(services, previous, email, tokens));
+        const storeId = isAdopted ? previous.storeId : undefined;
+        if (!isAdopted) {
           await removeAccountRecord(storage);
           await eraseAllAccounts(storage);
         }
-        await enterSession(await storeSignIn(services, email, tokens));
+        await enterSession(await storeSignIn(services, email, tokens, storeId));
       });
     },
 

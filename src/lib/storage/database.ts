@@ -31,9 +31,9 @@ export class Database {
   private queueEntries: QueueEntries | null = null;
   private isClosed = false;
 
-  constructor(storage: KeyValueStorage, accountId: string) {
+  constructor(storage: KeyValueStorage, storeId: string) {
     this.storage = storage;
-    this.keyPrefix = `${ACCOUNT_KEY_PREFIX}${accountId}/`;
+    this.keyPrefix = `${ACCOUNT_KEY_PREFIX}${storeId}/`;
   }
 
   /** Does not wait for a running write; subscribers read again after its commit. */

@@ -1,0 +1,2 @@
+/** The `type` of a 410 whose cursor predates a restore of the database. */
+export const EPOCH_CHANGED_PROBLEM = 'urn:ayumi:problem:epoch-changed';

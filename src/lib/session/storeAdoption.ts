@@ -1,0 +1,35 @@
+import { EPOCH_CHANGED_PROBLEM } from '../../../server/src/domain/problemTypes';
+import type { Tokens } from '../../api/auth';
+import { getChanges } from '../../api/changes';
+import { createClient } from '../../api/client';
+import { hasStatus } from '../../api/errors';
+import { getAccountId } from '../../api/tokenManager';
+import { Database } from '../storage/database';
+import { createSyncStore } from '../storage/syncStore';
+import type { AccountRecord } from './credentials';
+import type { SessionServices } from './session';
+
+/**
+ * Whether a sign-in continues with the store of `previous`. A new account id for the same address
+ * means that the user deleted the account, or that a restored backup lacks it; only a restore
+ * changes the epoch. Rejects if the server does not answer.
+ */
+export async function canAdoptStore(
+  { apiBaseUrl, httpAdapter, storage }: SessionServices,
+  previous: AccountRecord,
+  email: string,
+  { accessToken }: Tokens,
+): Promise<boolean> {
+  if (previous.accountId === getAccountId(accessToken)) return true;
+  if (previous.email !== email) return false;
+  const { cursor } = await createSyncStore(new Database(storage, previous.storeId)).readPullState();
+  const client = createClient({ apiBaseUrl, httpAdapter });
+  client.defaults.headers.common.Authorization = `Bearer ${accessToken}`;
+  try {
+    await getChanges(client, cursor, 1);
+    return false;
+  } catch (error) {
+    if (!hasStatus(error, 410)) throw error;
+    return error.problemType === EPOCH_CHANGED_PROBLEM;
+  }
+}
