@@ -39,6 +39,12 @@ export class WriteHistory {
   private readonly writes: RecordedWrite[] = [];
 
   addWrite(write: Write): void {
+    // Saving an unchanged record returns the earlier write.
+    const isRepeated = this.writes.some(
+      (earlier) =>
+        earlier.editedAt === write.editedAt && isDeepStrictEqual(earlier.record, write.record),
+    );
+    if (isRepeated) return;
     const nowMs = Date.now();
     const isClamped = isInFuture(write.editedAt, nowMs);
     const minStoredMs = isClamped ? nowMs : Date.parse(write.editedAt);
