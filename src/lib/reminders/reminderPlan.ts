@@ -1,5 +1,6 @@
 import {
   addDays,
+  countDaysBetween,
   createInstant,
   formatTimestamp,
   getLocalDate,
@@ -15,6 +16,8 @@ import { getRemindersEnabledKey } from './documents';
 export const MAX_REMINDER_COUNT = 48;
 /** More than `MAX_REMINDER_COUNT`, so that a daily medication uses every reminder. */
 const HORIZON_DAYS = 56;
+/** The plan is rebuilt after each marked dose, and a family's first few days usually fill it. */
+const READ_BATCH_DAYS = 4;
 
 /** One notification for all of a profile's unrecorded doses at one time. */
 export interface Reminder extends LocalDateTime {
@@ -59,18 +62,32 @@ async function hasScheduleAfter(
     .some(({ asNeeded, endDate }) => !asNeeded && (endDate === null || endDate > date));
 }
 
+/** In order of time. It reads no further once it has more than `MAX_REMINDER_COUNT`. */
+async function listUpcomingReminders(
+  store: Store,
+  profiles: Profile[],
+  now: Date,
+  lastDate: LocalDate,
+): Promise<Reminder[]> {
+  const reminders: Reminder[] = [];
+  let from = getLocalDate(formatTimestamp(now));
+  while (from <= lastDate && reminders.length <= MAX_REMINDER_COUNT) {
+    const to = addDays(from, Math.min(READ_BATCH_DAYS - 1, countDaysBetween(from, lastDate)));
+    const remindersByProfile = await Promise.all(
+      profiles.map((profile) => listProfileReminders(store, profile, from, to)),
+    );
+    reminders.push(...remindersByProfile.flat().filter(({ fireAt }) => fireAt > now));
+    from = addDays(to, 1);
+  }
+  return reminders.sort((left, right) => left.fireAt.getTime() - right.fireAt.getTime());
+}
+
 /** The next reminders after `now` of every profile that has them turned on, in order of time. */
 export async function planReminders(store: Store, now: Date): Promise<Reminder[]> {
   const today = getLocalDate(formatTimestamp(now));
   const lastDate = addDays(today, HORIZON_DAYS);
   const profiles = await listEnabledProfiles(store);
-  const remindersByProfile = await Promise.all(
-    profiles.map((profile) => listProfileReminders(store, profile, today, lastDate)),
-  );
-  const reminders = remindersByProfile
-    .flat()
-    .filter(({ fireAt }) => fireAt > now)
-    .sort((left, right) => left.fireAt.getTime() - right.fireAt.getTime());
+  const reminders = await listUpcomingReminders(store, profiles, now, lastDate);
   const hasLaterDoses =
     reminders.length > MAX_REMINDER_COUNT || (await hasScheduleAfter(store, profiles, lastDate));
   return reminders.slice(0, MAX_REMINDER_COUNT).map((reminder, index, { length }) => ({

@@ -1,11 +1,13 @@
 import type { LocalNotification, Services, Unsubscribe } from '../../platform/services';
 import { createMutex } from '../storage/mutex';
 import type { Store } from '../storage/store';
-import type { Topic } from '../storage/types';
+import type { StoreChange, Topic } from '../storage/types';
+import { PERMISSION_ANSWER_KEY, REMINDERS_ENABLED_NAME } from './documents';
 import { readNotificationAccess, requestNotificationPermission } from './permission';
 import { planReminders, type Reminder } from './reminderPlan';
 
-const TOPICS: Topic[] = ['profiles', 'medications', 'dose-logs', 'documents'];
+const TOPICS: Topic[] = ['profiles', 'medications', 'dose-logs'];
+const DOCUMENT_NAMES = [REMINDERS_ENABLED_NAME, PERMISSION_ANSWER_KEY.name];
 
 export interface SchedulerOptions {
   store: Store;
@@ -16,6 +18,10 @@ export interface SchedulerOptions {
   describeReminder(reminder: Reminder): Pick<LocalNotification, 'title' | 'body'>;
   /** The user refused the prompt that the first reminder opened. */
   onDenied(): void;
+}
+
+function affectsReminders({ topic, documentName }: StoreChange): boolean {
+  return TOPICS.includes(topic) || DOCUMENT_NAMES.some((name) => name === documentName);
 }
 
 /** Keeps the phone's scheduled notifications equal to the plan, until the result is called. */
@@ -62,7 +68,7 @@ export function startReminderScheduler(options: SchedulerOptions): Unsubscribe {
   }
 
   const unsubscribeFromStore = store.subscribe((changes) => {
-    if (changes.some(({ topic }) => TOPICS.includes(topic))) requestRebuild();
+    if (changes.some(affectsReminders)) requestRebuild();
   });
   const unsubscribeFromForeground = lifecycle.subscribeToForeground(() => {
     // Android drops the alarms when the user changes the exact-alarm permission.
