@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
@@ -45,9 +45,9 @@ export function GradientFill({ colors, offsets, opacities, end }: GradientFillPr
   );
 }
 
-export function ScreenGradient(): ReactElement {
+export const ScreenGradient = memo(function ScreenGradient(): ReactElement {
   const { screenGradient } = useTheme();
   return (
     <GradientFill colors={screenGradient} offsets={SCREEN_STOP_OFFSETS} end={{ x: 0.2, y: 1.1 }} />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type Heart from 'lucide-react-native/icons/heart';
 
@@ -15,11 +15,15 @@ interface IconProps {
 }
 
 /** Decorative: the text or the label beside it carries the meaning. */
-export function Icon({ icon: Glyph, color = 'text', size = 22 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = 22,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});

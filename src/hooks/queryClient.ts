@@ -1,4 +1,4 @@
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 
 import type { Store } from '../lib/storage/store';
 import type { StoreChange, Topic } from '../lib/storage/types';
@@ -18,12 +18,17 @@ declare module '@tanstack/react-query' {
   }
 }
 
+// With the default, `setTimeout`, a saved record would appear at least one frame later.
+notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
+
 function isAffected(dependency: StoreDependency, change: StoreChange): boolean {
   const { topics, profileId, documentName } = dependency;
   return (
     topics.includes(change.topic) &&
     (profileId === null || change.profileId === null || profileId === change.profileId) &&
-    (documentName === undefined || documentName === change.documentName)
+    (documentName === undefined ||
+      change.topic !== 'documents' ||
+      documentName === change.documentName)
   );
 }
 

@@ -9,12 +9,14 @@ export function useCheckDraft(
   profileId: string,
   kind: CheckKind,
 ): UseQueryResult<CheckDraft | null> {
+  const key = getDraftKey(profileId, kind);
   return useStoreQuery({
     key: ['checkDraft', kind],
     profileId,
     topics: ['documents', 'checks'],
+    documentName: key.name,
     async read(store) {
-      const draft = await store.readDocument(getDraftKey(profileId, kind));
+      const draft = await store.readDocument(key);
       const results = await store.listChecks(profileId);
       // The app may have been killed between saving the result and deleting its draft.
       return results.some(({ id }) => id === draft?.id) ? null : draft;
@@ -27,5 +29,5 @@ export function useWriteCheckDraft(
   profileId: string,
   kind: CheckKind,
 ): (draft: CheckDraft | null) => Promise<void> {
-  return useWriteDocument(getDraftKey(profileId, kind)).mutateAsync;
+  return useWriteDocument(getDraftKey(profileId, kind));
 }

@@ -1,7 +1,11 @@
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { DocumentKey } from '../lib/storage/types';
-import { useStoreMutation, useStoreQuery } from './useStoreQuery';
+import { getStoreQueryKey, useStoreQuery, useStoreWrite, type StoreWrite } from './useStoreQuery';
+
+export function getDocumentQueryKey({ profileId, name }: DocumentKey<unknown>): unknown[] {
+  return getStoreQueryKey(profileId, ['document', name]);
+}
 
 export function useDocument<T>(key: DocumentKey<T>): UseQueryResult<T | null> {
   return useStoreQuery({
@@ -14,8 +18,8 @@ export function useDocument<T>(key: DocumentKey<T>): UseQueryResult<T | null> {
 }
 
 /** A value of `null` deletes the document. */
-export function useWriteDocument<T>(key: DocumentKey<T>): UseMutationResult<void, Error, T | null> {
-  return useStoreMutation((store, value) =>
+export function useWriteDocument<T>(key: DocumentKey<T>): StoreWrite<T | null> {
+  return useStoreWrite((store, value) =>
     value === null ? store.deleteDocument(key) : store.writeDocument(key, value),
   );
 }

@@ -1,4 +1,5 @@
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import { addDays } from '../../server/src/domain/dates';
 import type { Dose } from '../../server/src/domain/doses';
@@ -7,7 +8,8 @@ import { createDayPlan, type DayPlan } from '../lib/medication/dayPlan';
 import { createDoseLogDraft, type DoseSlot } from '../lib/storage/doseLogs';
 import type { DateRange } from '../lib/storage/types';
 import { useServices } from './useServices';
-import { useStoreMutation, useStoreQuery } from './useStoreQuery';
+import { useSession } from './useSession';
+import { useStoreQuery, type StoreWrite } from './useStoreQuery';
 
 interface DoseStatusChange {
   doses: DoseSlot[];
@@ -49,14 +51,17 @@ export function useLastTakenLog(
   });
 }
 
-export function useSetDoseStatus(
-  profileId: string,
-): UseMutationResult<void, Error, DoseStatusChange> {
+/** The function keeps its identity, so that memoized dose rows can depend on it. */
+export function useSetDoseStatus(profileId: string): StoreWrite<DoseStatusChange> {
   const { clock } = useServices();
-  return useStoreMutation(async (store, { doses, status }) => {
-    const drafts = doses.map((dose) =>
-      createDoseLogDraft(profileId, dose, status, clock.getTime()),
-    );
-    await store.saveRecords('dose-logs', drafts);
-  });
+  const { store } = useSession();
+  return useCallback(
+    async ({ doses, status }) => {
+      const drafts = doses.map((dose) =>
+        createDoseLogDraft(profileId, dose, status, clock.getTime()),
+      );
+      await store.saveRecords('dose-logs', drafts);
+    },
+    [store, clock, profileId],
+  );
 }

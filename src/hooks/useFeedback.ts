@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RecordByResource } from '../../server/src/domain/records';
@@ -25,10 +26,13 @@ interface Feedback {
 export function useShowError(): (error: unknown) => void {
   const { haptics } = useServices();
   const { describeError } = useMessages();
-  return (error) => {
-    haptics.playFeedback('error');
-    showToast({ kind: 'error', message: describeError(error) });
-  };
+  return useCallback(
+    (error) => {
+      haptics.playFeedback('error');
+      showToast({ kind: 'error', message: describeError(error) });
+    },
+    [haptics, describeError],
+  );
 }
 
 export function useFeedback(profileId: string): Feedback {
@@ -36,27 +40,25 @@ export function useFeedback(profileId: string): Feedback {
   const { haptics } = useServices();
   const { store } = useSession();
   const showError = useShowError();
-  const getPointTotal = async (): Promise<number> =>
-    (await store.getPointsOverview(profileId)).total;
 
-  async function saveWithFeedback(
-    save: () => Promise<unknown>,
-    message: string | null = t('feedback.saved'),
-  ): Promise<boolean> {
-    try {
-      const previousTotal = await getPointTotal();
-      await save();
-      const earnedPoints = Math.max((await getPointTotal()) - previousTotal, 0);
-      haptics.playFeedback('success');
-      if (message !== null || earnedPoints > 0) {
-        showToast({ message: message ?? t('feedback.saved'), earnedPoints });
+  const saveWithFeedback = useCallback<Feedback['saveWithFeedback']>(
+    async (save, message = t('feedback.saved')) => {
+      try {
+        const previousTotal = await store.getPointTotal(profileId);
+        await save();
+        const earnedPoints = Math.max((await store.getPointTotal(profileId)) - previousTotal, 0);
+        haptics.playFeedback('success');
+        if (message !== null || earnedPoints > 0) {
+          showToast({ message: message ?? t('feedback.saved'), earnedPoints });
+        }
+        return true;
+      } catch (error) {
+        showError(error);
+        return false;
       }
-      return true;
-    } catch (error) {
-      showError(error);
-      return false;
-    }
-  }
+    },
+    [store, profileId, haptics, showError, t],
+  );
 
   async function deleteWithUndo<R extends RestorableResource>(
     resource: R,

@@ -9,6 +9,9 @@ import { listFieldIssues } from '../lib/forms/zodIssues';
 import { useMessages } from './useMessages';
 import { useServices } from './useServices';
 
+/** A save on the device ends sooner, and so shows no flash of a spinner. */
+const BUSY_DELAY_MS = 100;
+
 interface FormOptions<Values, Output> {
   initialValues: Values;
   schema: z.ZodType<Output, Values>;
@@ -21,6 +24,7 @@ interface FormOptions<Values, Output> {
 export interface Form<Values> {
   values: Values;
   isEdited: boolean;
+  /** True once a submit has run for `BUSY_DELAY_MS`. */
   isSubmitting: boolean;
   setValue<Field extends keyof Values & string>(field: Field, value: Values[Field]): void;
   getError(field: keyof Values & string): string | undefined;
@@ -30,7 +34,7 @@ export interface Form<Values> {
   resetForm(): void;
 }
 
-/** Validates on submit and, from then on, on each edit, so that typing is never interrupted. */
+/** Validates on submit and, only after a failure, on each edit, so that typing is not interrupted. */
 export function useForm<Values extends FormikValues, Output>({
   initialValues,
   schema,
@@ -39,8 +43,9 @@ export function useForm<Values extends FormikValues, Output>({
 }: FormOptions<Values, Output>): Form<Values> {
   const { describeIssue } = useMessages();
   const { haptics } = useServices();
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  // Formik's isSubmitting changes a render later, which a double tap can outrun.
+  const [hasFailed, setHasFailed] = useState(false);
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  // `isSubmitting` changes too late to stop a double tap.
   const isRunning = useRef(false);
 
   function describeIssues(issues: readonly FieldIssue[]): FormikErrors<Values> {
@@ -52,7 +57,7 @@ export function useForm<Values extends FormikValues, Output>({
   const formik = useFormik<Values>({
     initialValues,
     initialErrors: describeIssues(initialIssues),
-    validateOnChange: hasSubmitted,
+    validateOnChange: hasFailed,
     validate(values) {
       const { error } = schema.safeParse(values);
       return describeIssues(error ? listFieldIssues(error) : []);
@@ -60,19 +65,29 @@ export function useForm<Values extends FormikValues, Output>({
     onSubmit: (values) => onSubmit(schema.parse(values)),
   });
 
+  async function showIssues(): Promise<void> {
+    setHasFailed(true);
+    haptics.playFeedback('error');
+    // A closing keyboard sets the scroll offset on each frame, which cancels the scroll to an error.
+    await KeyboardController.dismiss();
+    await formik.validateForm();
+  }
+
+  /** Not `formik.submitForm`, which renders the form three times before it calls `onSubmit`. */
   async function submitOnce(): Promise<void> {
     if (isRunning.current) return;
-    isRunning.current = true;
-    setHasSubmitted(true);
     Keyboard.dismiss();
-    if (!schema.safeParse(formik.values).success) {
-      haptics.playFeedback('error');
-      // A closing keyboard sets the scroll offset on each frame, which cancels the scroll to an error.
-      await KeyboardController.dismiss();
-    }
+    const result = schema.safeParse(formik.values);
+    if (!result.success) return showIssues();
+
+    isRunning.current = true;
+    formik.setErrors({});
+    const busyTimer = setTimeout(() => setIsSubmitting(true), BUSY_DELAY_MS);
     try {
-      await formik.submitForm();
+      await onSubmit(result.data);
     } finally {
+      clearTimeout(busyTimer);
+      setIsSubmitting(false);
       isRunning.current = false;
     }
   }
@@ -80,13 +95,16 @@ export function useForm<Values extends FormikValues, Output>({
   return {
     values: formik.values,
     isEdited: formik.dirty,
-    isSubmitting: formik.isSubmitting,
+    isSubmitting,
     setValue: (field, value) => void formik.setFieldValue(field, value),
     getError: (field) => formik.errors[field] as string | undefined,
-    setError: formik.setFieldError,
+    setError(field, message) {
+      setHasFailed(true);
+      formik.setFieldError(field, message);
+    },
     submit: () => void submitOnce(),
     resetForm() {
-      setHasSubmitted(false);
+      setHasFailed(false);
       formik.resetForm();
     },
   };

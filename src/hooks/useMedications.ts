@@ -1,4 +1,4 @@
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { formatTimestamp, getLocalDate } from '../../server/src/domain/dates';
 import type { Medication } from '../../server/src/domain/records';
@@ -9,7 +9,7 @@ import {
 } from '../lib/medication/medicationWrites';
 import { hasEnded, type MedicationFields } from '../lib/medication/scheduleChanges';
 import { useServices } from './useServices';
-import { useStoreMutation, useStoreQuery } from './useStoreQuery';
+import { useStoreQuery, useStoreWrite, type StoreWrite } from './useStoreQuery';
 import { useToday } from './useToday';
 
 interface MedicationsByStatus {
@@ -45,19 +45,17 @@ export function useMedicationsByStatus(profileId: string): UseQueryResult<Medica
   });
 }
 
-export function useSaveMedication(
-  reference: MedicationReference,
-): UseMutationResult<void, Error, MedicationFields> {
+export function useSaveMedication(reference: MedicationReference): StoreWrite<MedicationFields> {
   const { clock } = useServices();
-  return useStoreMutation((store, fields) =>
+  return useStoreWrite((store, fields) =>
     saveMedication(store, reference, fields, getLocalDate(formatTimestamp(clock.getTime()))),
   );
 }
 
 /** Resolves with the medication as it was before. */
-export function useStopMedication(): UseMutationResult<Medication, Error, MedicationReference> {
+export function useStopMedication(): StoreWrite<MedicationReference, Medication> {
   const { clock } = useServices();
-  return useStoreMutation((store, reference) =>
+  return useStoreWrite((store, reference) =>
     stopMedication(store, reference, getLocalDate(formatTimestamp(clock.getTime()))),
   );
 }

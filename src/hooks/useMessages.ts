@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FieldIssue } from '../../server/src/domain/issues';
@@ -15,10 +17,7 @@ interface Messages {
   describeMailError(error: unknown): string;
 }
 
-/** Turns failures into the user's language. Messages of the server and of libraries never show. */
-export function useMessages(): Messages {
-  const { t } = useTranslation();
-
+function createMessages(t: TFunction): Messages {
   function describeIssue({ code, min = 0, max = 0 }: FieldIssue): string {
     return t(`issues.${code}`, { min: formatNumber(min), max: formatNumber(max) });
   }
@@ -30,6 +29,9 @@ export function useMessages(): Messages {
 
   function describeError(error: unknown): string {
     if (error instanceof StoreError && error.code === 'writeFailed') return t('errors.storage');
+    if (error instanceof StoreError && error.code === 'parentDeleted') {
+      return t('errors.parentDeleted');
+    }
     if (!(error instanceof ApiError)) return t('errors.unexpected');
     if (error.status === 429) return describeRateLimit(error.retryAfterSeconds);
     if (error.kind === 'unreachable') {
@@ -43,4 +45,10 @@ export function useMessages(): Messages {
   }
 
   return { describeIssue, describeRateLimit, describeError, describeMailError };
+}
+
+/** Turns failures into the user's language. Messages of the server and of libraries never show. */
+export function useMessages(): Messages {
+  const { t } = useTranslation();
+  return useMemo(() => createMessages(t), [t]);
 }

@@ -22,6 +22,15 @@ export function useAwardPages(profileId: string): UseInfiniteQueryResult<Award[]
   });
 }
 
+export function usePointTotal(profileId: string): UseQueryResult<number> {
+  return useStoreQuery({
+    key: ['pointTotal'],
+    profileId,
+    topics: ['points'],
+    read: (store) => store.getPointTotal(profileId),
+  });
+}
+
 export function usePointsOverview(profileId: string): UseQueryResult<PointsOverview> {
   return useStoreQuery({
     key: ['pointsOverview'],

@@ -1,11 +1,16 @@
-import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { z } from 'zod';
 
 import type { Profile } from '../../server/src/domain/records';
 import { saveProfile, type SaveProfileOutcome } from '../lib/session/profileWrites';
 import type { RecordSave } from '../lib/storage/localWrites';
 import type { DocumentKey } from '../lib/storage/types';
-import { useDocument, useWriteDocument } from './useDocument';
+import { getDocumentQueryKey, useDocument, useWriteDocument } from './useDocument';
 import { useSession } from './useSession';
 import { useStoreQuery } from './useStoreQuery';
 
@@ -38,8 +43,14 @@ export function useActiveProfile(): Profile {
   return useProfiles().data?.find((profile) => profile.id === activeId) ?? selfProfile;
 }
 
-export function useSetActiveProfile(): UseMutationResult<void, Error, string | null> {
-  return useWriteDocument(ACTIVE_PROFILE_ID_KEY);
+/** Switches at once, and rejects if the selection could not be stored for the next launch. */
+export function useSetActiveProfile(): (profileId: string) => Promise<void> {
+  const queryClient = useQueryClient();
+  const writeProfileId = useWriteDocument(ACTIVE_PROFILE_ID_KEY);
+  return (profileId) => {
+    queryClient.setQueryData(getDocumentQueryKey(ACTIVE_PROFILE_ID_KEY), profileId);
+    return writeProfileId(profileId);
+  };
 }
 
 export function useSaveProfile(): UseMutationResult<

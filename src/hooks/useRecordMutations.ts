@@ -1,11 +1,7 @@
-import type { UseMutationResult } from '@tanstack/react-query';
-
 import type { RecordByResource, Resource } from '../../server/src/domain/records';
 import type { RecordSave } from '../lib/storage/localWrites';
-import type { DeletedRecord, ParentResource } from '../lib/storage/types';
-import { useStoreMutation } from './useStoreQuery';
-
-type RestorableRecord = DeletedRecord<Exclude<Resource, ParentResource>>;
+import type { DeletedRecord } from '../lib/storage/types';
+import { useStoreWrite, type StoreWrite } from './useStoreQuery';
 
 interface RecordReference {
   resource: Resource;
@@ -14,23 +10,16 @@ interface RecordReference {
 
 export function useSaveRecord<R extends Resource>(
   resource: R,
-): UseMutationResult<RecordByResource[R], Error, RecordSave<R>> {
-  return useStoreMutation((store, { draft, previous }) =>
-    store.saveRecord(resource, draft, previous),
-  );
+): StoreWrite<RecordSave<R>, RecordByResource[R]> {
+  return useStoreWrite((store, { draft, previous }) => store.saveRecord(resource, draft, previous));
 }
 
 export function useDeleteRecord<R extends Resource>(
   resource: R,
-): UseMutationResult<DeletedRecord<R>, Error, RecordByResource[R]> {
-  return useStoreMutation((store, record) => store.deleteRecord(resource, record));
+): StoreWrite<RecordByResource[R], DeletedRecord<R>> {
+  return useStoreWrite((store, record) => store.deleteRecord(resource, record));
 }
 
-/** Undoes a deletion. `mutateAsync` also works after the component has unmounted. */
-export function useRestoreRecord(): UseMutationResult<void, Error, RestorableRecord> {
-  return useStoreMutation((store, deleted) => store.restoreRecord(deleted));
-}
-
-export function useDiscardRejected(): UseMutationResult<void, Error, RecordReference> {
-  return useStoreMutation((store, { resource, id }) => store.discardRejected(resource, id));
+export function useDiscardRejected(): StoreWrite<RecordReference> {
+  return useStoreWrite((store, { resource, id }) => store.discardRejected(resource, id));
 }

@@ -1,4 +1,4 @@
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { getRemindersEnabledKey, PERMISSION_ANSWER_KEY } from '../lib/reminders/documents';
@@ -10,7 +10,7 @@ import {
 import type { NotificationPermission } from '../platform/services';
 import { useWriteDocument } from './useDocument';
 import { useServices } from './useServices';
-import { useStoreMutation, useStoreQuery } from './useStoreQuery';
+import { useStoreQuery, useStoreWrite, type StoreWrite } from './useStoreQuery';
 
 /** Follows changes that the user makes in the phone's settings. */
 export function useNotificationAccess(): UseQueryResult<NotificationAccess> {
@@ -30,13 +30,9 @@ export function useNotificationAccess(): UseQueryResult<NotificationAccess> {
   return query;
 }
 
-export function useRequestNotificationPermission(): UseMutationResult<
-  NotificationPermission,
-  Error,
-  void
-> {
+export function useRequestNotificationPermission(): StoreWrite<void, NotificationPermission> {
   const { notifications } = useServices();
-  return useStoreMutation((store) => requestNotificationPermission(store, notifications));
+  return useStoreWrite((store) => requestNotificationPermission(store, notifications));
 }
 
 export function useRemindersEnabled(profileId: string): UseQueryResult<boolean> {
@@ -50,8 +46,6 @@ export function useRemindersEnabled(profileId: string): UseQueryResult<boolean> 
   });
 }
 
-export function useSetRemindersEnabled(
-  profileId: string,
-): UseMutationResult<void, Error, boolean | null> {
+export function useSetRemindersEnabled(profileId: string): StoreWrite<boolean | null> {
   return useWriteDocument(getRemindersEnabledKey(profileId));
 }

@@ -1,11 +1,9 @@
 import {
   keepPreviousData,
   useInfiniteQuery,
-  useMutation,
   useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -29,12 +27,16 @@ interface StorePagesOptions<T> extends StoreDependency {
   readPage(store: Store, cursor: LocalDate | null): Promise<Page<T>>;
 }
 
+export function getStoreQueryKey(profileId: string | null, key: readonly unknown[]): unknown[] {
+  return [profileId, ...key];
+}
+
 /** Reads from the device store, and again whenever one of `topics` changes for `profileId`. */
 export function useStoreQuery<T>(options: StoreQueryOptions<T>): UseQueryResult<T> {
   const { key, read, enabled, topics, profileId, documentName } = options;
   const { store } = useSession();
   return useQuery({
-    queryKey: [profileId, ...key],
+    queryKey: getStoreQueryKey(profileId, key),
     queryFn: () => read(store),
     meta: { dependency: { topics, profileId, documentName } },
     staleTime: Infinity,
@@ -54,7 +56,7 @@ export function useStorePages<T>(options: StorePagesOptions<T>): UseInfiniteQuer
   const { key, readPage, topics, profileId } = options;
   const { store } = useSession();
   return useInfiniteQuery({
-    queryKey: [profileId, ...key],
+    queryKey: getStoreQueryKey(profileId, key),
     queryFn: ({ pageParam }) => readPage(store, pageParam),
     initialPageParam: null as LocalDate | null,
     getNextPageParam: (page) => page.nextCursor,
@@ -64,10 +66,16 @@ export function useStorePages<T>(options: StorePagesOptions<T>): UseInfiniteQuer
   });
 }
 
-/** Writes to the device store, which invalidates the affected queries and starts a sync. */
-export function useStoreMutation<T, Variables = void>(
-  write: (store: Store, variables: Variables) => Promise<T>,
-): UseMutationResult<T, Error, Variables> {
+/** Resolves after the commit, and rejects if the write failed. */
+export type StoreWrite<Variables, Result = void> = (variables: Variables) => Promise<Result>;
+
+/**
+ * Writes to the device store, which invalidates the affected queries and starts a sync. It is not a
+ * mutation, whose pending state would render the caller twice for a write of a few milliseconds.
+ */
+export function useStoreWrite<Variables = void, Result = void>(
+  write: (store: Store, variables: Variables) => Promise<Result>,
+): StoreWrite<Variables, Result> {
   const { store } = useSession();
-  return useMutation({ mutationFn: (variables) => write(store, variables) });
+  return (variables) => write(store, variables);
 }

@@ -1,5 +1,6 @@
-import { useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 
+import type { FieldIssue } from '../../server/src/domain/issues';
 import type { Resource } from '../../server/src/domain/records';
 import type { RecordSyncState } from '../lib/storage/types';
 import type { SyncStatus } from '../lib/sync/syncLoop';
@@ -22,4 +23,11 @@ export function useIsOffline(): boolean {
 export function useRecordSyncState(resource: Resource, id: string): RecordSyncState {
   const { store } = useSession();
   return useSyncExternalStore(store.subscribe, () => store.getRecordSyncState(resource, id));
+}
+
+/** The server's objections to a record as of the first render, for its form's `initialIssues`. */
+export function useRejectionIssues(resource: Resource, id: string): FieldIssue[] {
+  const { store } = useSession();
+  const [state] = useState(() => store.getRecordSyncState(resource, id));
+  return state.status === 'rejected' ? state.issues : [];
 }

@@ -1,12 +1,8 @@
-import type {
-  UseInfiniteQueryResult,
-  UseMutationResult,
-  UseQueryResult,
-} from '@tanstack/react-query';
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 
 import type { Vital, VitalType } from '../../server/src/domain/records';
 import type { DateRange, Draft } from '../lib/storage/types';
-import { useStoreMutation, useStorePages, useStoreQuery } from './useStoreQuery';
+import { useStorePages, useStoreQuery, useStoreWrite, type StoreWrite } from './useStoreQuery';
 
 export function useVitals(
   profileId: string,
@@ -40,6 +36,6 @@ export function useVitalPages(profileId: string, type: VitalType): UseInfiniteQu
 }
 
 /** Adds several vitals in one write, such as a blood pressure and its pulse. */
-export function useAddVitals(): UseMutationResult<number, Error, Draft<'vitals'>[]> {
-  return useStoreMutation((store, drafts) => store.saveRecords('vitals', drafts));
+export function useAddVitals(): StoreWrite<Draft<'vitals'>[], number> {
+  return useStoreWrite((store, drafts) => store.saveRecords('vitals', drafts));
 }

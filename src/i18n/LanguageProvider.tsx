@@ -1,10 +1,12 @@
 import { createInstance, type i18n as I18n } from 'i18next';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { I18nextProvider, useTranslation } from 'react-i18next';
+import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
 
 import { usePreferences } from '../hooks/usePreferences';
 import { useServices } from '../hooks/useServices';
 import { resources, type Language } from './resources';
+
+const LanguageContext = createContext<Language>('en');
 
 function isLanguage(code: string): code is Language {
   return code in resources;
@@ -24,7 +26,7 @@ function createI18n(language: Language): I18n {
 }
 
 export function useLanguage(): Language {
-  return useTranslation().i18n.language === 'ja' ? 'ja' : 'en';
+  return useContext(LanguageContext);
 }
 
 export function LanguageProvider({ children }: { children: ReactNode }): ReactElement {
@@ -33,5 +35,9 @@ export function LanguageProvider({ children }: { children: ReactNode }): ReactEl
   const language =
     setting === 'system' ? (locale.getLanguageCodes().find(isLanguage) ?? 'en') : setting;
   const i18n = useMemo(() => createI18n(language), [language]);
-  return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
+  return (
+    <LanguageContext.Provider value={language}>
+      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+    </LanguageContext.Provider>
+  );
 }

@@ -1,15 +1,20 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { startTransition, useEffect, useState, type ReactElement } from 'react';
 
 import { ChecksScreen } from '../screens/checks/ChecksScreen';
 import { ClinicalScreen } from '../screens/clinical/ClinicalScreen';
 import { ClinicalTriggers } from '../screens/clinical/ClinicalTriggers';
 import { HealthSyncTriggers } from '../screens/health/HealthSyncTriggers';
+import { HomePreloader } from '../screens/home/HomePreloader';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ReminderTriggers } from '../screens/medication/ReminderTriggers';
 import { RecordsScreen } from '../screens/records/RecordsScreen';
+import { TabProfileProvider } from '../screens/shell/TabProfileProvider';
 import type { TabParams } from './stack';
 import { TabBar } from './TabBar';
+
+/** Long enough for Home to fill, which the preloading must not delay. */
+export const PRELOAD_DELAY_MS = 1_000;
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -17,16 +22,36 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
+function renderTabLayout({ children }: { children: ReactElement }): ReactElement {
+  return <TabProfileProvider>{children}</TabProfileProvider>;
+}
+
+/** Becomes true in a transition, so that a tap can interrupt the render of the hidden tabs. */
+function useShouldPreload(): boolean {
+  const [shouldPreload, setShouldPreload] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setShouldPreload(true)), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return shouldPreload;
+}
+
 /** The bottom of the stack, so it stays mounted for as long as the account is signed in. */
 export function TabNavigator(): ReactElement {
+  const shouldPreload = useShouldPreload();
   return (
     <>
-      <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Navigator
+        tabBar={renderTabBar}
+        screenLayout={renderTabLayout}
+        screenOptions={{ headerShown: false, lazy: !shouldPreload }}
+      >
         <Tab.Screen name="Home" component={HomeScreen} />
         <Tab.Screen name="Records" component={RecordsScreen} />
         <Tab.Screen name="Checks" component={ChecksScreen} />
         <Tab.Screen name="Clinical" component={ClinicalScreen} />
       </Tab.Navigator>
+      {shouldPreload && <HomePreloader />}
       <HealthSyncTriggers />
       <ReminderTriggers />
       <ClinicalTriggers />

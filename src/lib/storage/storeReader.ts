@@ -57,6 +57,7 @@ export interface StoreReader {
   listChecks(profileId: string): Promise<CheckResult[]>;
   listAwards(profileId: string, range: DateRange): Promise<Award[]>;
   getAwardPage(profileId: string, cursor: LocalDate | null): Promise<Page<Award>>;
+  getPointTotal(profileId: string): Promise<number>;
   getPointsOverview(profileId: string): Promise<PointsOverview>;
 }
 
@@ -106,6 +107,11 @@ async function readMedications(transaction: Transaction, profileId: string): Pro
       compareStrings(left.name, right.name) ||
       compareStrings(left.id, right.id),
   );
+}
+
+async function readPointTotal(transaction: Transaction, profileId: string): Promise<number> {
+  const totals = await transaction.read(getMonthTotals(profileId));
+  return totals.reduce((sum, { points }) => sum + points, 0);
 }
 
 /** The items of `dates` from partitions that hold a month each. */
@@ -211,12 +217,14 @@ export function createStoreReader(database: Database): StoreReader {
         ),
       ),
 
+    getPointTotal: (profileId) =>
+      database.read((transaction) => readPointTotal(transaction, profileId)),
+
     getPointsOverview: (profileId) =>
       database.read(async (transaction) => {
         await transaction.prefetch([getMonthTotals(profileId), getAwardIndex(profileId)]);
-        const totals = await transaction.read(getMonthTotals(profileId));
         return {
-          total: totals.reduce((sum, { points }) => sum + points, 0),
+          total: await readPointTotal(transaction, profileId),
           awardDates: await listIndexedDates(transaction, getAwardIndex(profileId)),
         };
       }),

@@ -7,18 +7,18 @@ import { Card } from '../../components/Card';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Text } from '../../components/Text';
 import { useChecks } from '../../hooks/useChecks';
-import { useActiveProfile } from '../../hooks/useProfiles';
+import { useTabProfile } from '../shell/TabProfileProvider';
 import { TabScreen, TabScroll } from '../shell/TabScreen';
 import { CheckCard } from './CheckCard';
 
 export function ChecksScreen(): ReactElement {
   const { t } = useTranslation('checks');
-  const profile = useActiveProfile();
+  const profile = useTabProfile();
   const checksQuery = useChecks(profile.id);
   const { data: results } = checksQuery;
   return (
     <TabScreen>
-      <TabScroll key={profile.id}>
+      <TabScroll>
         <View className="min-h-touch justify-center pl-1">
           <Text role="heading" variant="title">
             {t('list.title')}

@@ -47,7 +47,7 @@ export function useCheckFlow(
     isSaving.current = true;
     try {
       const takenAt = formatTimestamp(clock.getTime());
-      const result = await saveCheck.mutateAsync({
+      const result = await saveCheck({
         draft: {
           ...draft,
           ...scoreCheck(kind, draft.answers),

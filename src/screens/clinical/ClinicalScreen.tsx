@@ -3,7 +3,7 @@ import { useCallback, type ReactElement } from 'react';
 
 import type { Profile } from '../../../server/src/domain/records';
 import { useClinicalCache, useClinicalRefresh } from '../../hooks/useClinical';
-import { useActiveProfile } from '../../hooks/useProfiles';
+import { useTabProfile } from '../shell/TabProfileProvider';
 import { TabScreen } from '../shell/TabScreen';
 import { ClinicalList } from './ClinicalList';
 import { FirstDownload } from './FirstDownload';
@@ -24,7 +24,7 @@ function ClinicalContent({ profile }: { profile: Profile }): ReactElement {
 }
 
 export function ClinicalScreen(): ReactElement {
-  const profile = useActiveProfile();
+  const profile = useTabProfile();
   return (
     <TabScreen>
       <ClinicalContent key={profile.id} profile={profile} />

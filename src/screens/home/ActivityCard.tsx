@@ -10,7 +10,7 @@ import { Card, RowCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { QueryFallback } from '../../components/QueryFallback';
 import { useIsImportingSteps } from '../../hooks/useHealthSync';
-import { useAwards, usePointsOverview } from '../../hooks/usePoints';
+import { useAwards, usePointTotal } from '../../hooks/usePoints';
 import { useToday } from '../../hooks/useToday';
 import { useVitalDays } from '../../hooks/useVitalDays';
 import { formatNumber } from '../../i18n/formatter';
@@ -26,13 +26,13 @@ export function ActivityCard({ profile }: { profile: Profile }): ReactElement {
   const isImportingSteps = useIsImportingSteps() && profile.isSelf;
   const stepDays = useVitalDays(profile.id, 'steps', getPeriodRange('week', today));
   const todayAwards = useAwards(profile.id, { from: today, to: today });
-  const overview = usePointsOverview(profile.id);
-  if (!stepDays.data || !todayAwards.data || !overview.data) {
-    return <QueryFallback queries={[stepDays, todayAwards, overview]} />;
+  const pointTotal = usePointTotal(profile.id);
+  if (!stepDays.data || !todayAwards.data || pointTotal.data === undefined) {
+    return <QueryFallback queries={[stepDays, todayAwards, pointTotal]} />;
   }
 
   const todayPoints = sumPoints(todayAwards.data);
-  const totalPoints = overview.data.total;
+  const totalPoints = pointTotal.data;
   const openPoints = (): void => navigation.navigate('Points', { profile });
 
   if (stepDays.data.length === 0) {

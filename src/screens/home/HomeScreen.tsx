@@ -3,23 +3,23 @@ import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useActiveProfile } from '../../hooks/useProfiles';
 import { useToday } from '../../hooks/useToday';
 import { HealthAccessBanner } from '../health/HealthAccessBanner';
 import { HealthSyncChip } from '../health/HealthSyncChip';
 import { TodayMealsCard } from '../meals/TodayMealsCard';
 import { TodayDosesCard } from '../medication/TodayDosesCard';
+import { useTabProfile } from '../shell/TabProfileProvider';
 import { TabScreen, TabScroll } from '../shell/TabScreen';
 import { ActivityCard } from './ActivityCard';
 import { BloodPressureCard } from './BloodPressureCard';
 
 export function HomeScreen(): ReactElement {
-  const profile = useActiveProfile();
+  const profile = useTabProfile();
   const today = useToday();
   const { formatDate } = useFormatter();
   return (
     <TabScreen>
-      <TabScroll key={profile.id}>
+      <TabScroll>
         <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-gap gap-y-1">
           <Text role="heading" variant="title" className="pl-1">
             {formatDate(today, 'dayWithWeekday')}
@@ -28,7 +28,7 @@ export function HomeScreen(): ReactElement {
         </View>
         {profile.isSelf && <HealthAccessBanner />}
         <ActivityCard profile={profile} />
-        <TodayDosesCard profile={profile} />
+        <TodayDosesCard key={profile.id} profile={profile} />
         <BloodPressureCard profile={profile} />
         <TodayMealsCard profile={profile} />
       </TabScroll>

@@ -8,7 +8,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useForm, type Form } from '../../hooks/useForm';
 import { useSaveRecord } from '../../hooks/useRecordMutations';
 import { useServices } from '../../hooks/useServices';
-import { useRecordSyncState } from '../../hooks/useSyncStatus';
+import { useRejectionIssues } from '../../hooks/useSyncStatus';
 import {
   createMealFormSchema,
   toMealFormValues,
@@ -35,7 +35,7 @@ export function useMealForm({ profile, meal, ...preset }: MealRouteParams['MealF
   const [isTimeChosen, setIsTimeChosen] = useState(meal !== undefined);
   const { date = getLocalDate(openedAt), mealType = getMealTypeAt(getLocalTime(openedAt)) } =
     preset;
-  const syncState = useRecordSyncState('meals', id);
+  const initialIssues = useRejectionIssues('meals', id);
   const form = useForm({
     initialValues: meal
       ? toMealFormValues(meal)
@@ -46,7 +46,7 @@ export function useMealForm({ profile, meal, ...preset }: MealRouteParams['MealF
           waterMl: '',
         },
     schema: createMealFormSchema(() => clock.getTime().getTime()),
-    initialIssues: syncState.status === 'rejected' ? syncState.issues : [],
+    initialIssues,
     onSubmit: saveEntry,
   });
   const hasEnteredText = form.values.description !== '' || form.values.waterMl !== '';
@@ -54,8 +54,7 @@ export function useMealForm({ profile, meal, ...preset }: MealRouteParams['MealF
 
   async function saveEntry(entry: MealEntry): Promise<void> {
     const draft = { ...entry, id, profileId: profile.id };
-    if (await saveWithFeedback(() => saveMeal.mutateAsync({ draft, previous: meal ?? null })))
-      close();
+    if (await saveWithFeedback(() => saveMeal({ draft, previous: meal ?? null }))) close();
   }
 
   return {

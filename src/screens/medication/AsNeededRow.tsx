@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -48,13 +48,17 @@ interface AsNeededRowProps {
   asksForTime: boolean;
 }
 
-export function AsNeededRow({ item, date, asksForTime }: AsNeededRowProps): ReactElement {
+export const AsNeededRow = memo(function AsNeededRow({
+  item,
+  date,
+  asksForTime,
+}: AsNeededRowProps): ReactElement {
   const { t } = useTranslation(['medication', 'common']);
   const { id: medicationId, profileId, name } = item.medication;
   const { clock } = useServices();
   const { formatDayAndTime, formatTime } = useFormatter();
   const { saveWithFeedback } = useFeedback(profileId);
-  const { mutateAsync: setStatus } = useSetDoseStatus(profileId);
+  const setStatus = useSetDoseStatus(profileId);
   const lastLog = useLastTakenLog(profileId, medicationId).data;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const getNow = (): Timestamp => formatTimestamp(clock.getTime());
@@ -105,4 +109,4 @@ export function AsNeededRow({ item, date, asksForTime }: AsNeededRowProps): Reac
       )}
     </View>
   );
-}
+});

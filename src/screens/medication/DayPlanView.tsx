@@ -1,4 +1,4 @@
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -39,15 +39,18 @@ export function DayPlanView({ profile, plan, isCompact, cardTop }: DayPlanViewPr
   const now = useNow();
   const hasLargeText = useTheme().textScale > 1;
   const { saveWithFeedback } = useFeedback(profile.id);
-  const { mutateAsync: setDoseStatus } = useSetDoseStatus(profile.id);
+  const setDoseStatus = useSetDoseStatus(profile.id);
   const [expandedTime, setExpandedTime] = useState<LocalTime | null>(null);
   const [changingDose, setChangingDose] = useState<NamedDose | null>(null);
   const isToday = plan.date === now.date;
-  const actions: DoseActions = {
-    setStatus: (doses, status) =>
-      void saveWithFeedback(() => setDoseStatus({ doses, status }), null),
-    openChangeDialog: setChangingDose,
-  };
+  const actions = useMemo(
+    (): DoseActions => ({
+      setStatus: (doses, status) =>
+        void saveWithFeedback(() => setDoseStatus({ doses, status }), null),
+      openChangeDialog: setChangingDose,
+    }),
+    [saveWithFeedback, setDoseStatus],
+  );
   const getTiming = (group: DoseGroup): DoseTiming | null =>
     isToday && !isFinished(group) ? getDoseTiming(group, now) : null;
 
@@ -77,7 +80,7 @@ export function DayPlanView({ profile, plan, isCompact, cardTop }: DayPlanViewPr
               <FinishedDoseGroup
                 group={group}
                 isExpanded={group.time === expandedTime}
-                onToggle={() => setExpandedTime(group.time === expandedTime ? null : group.time)}
+                onExpandedTimeChange={setExpandedTime}
                 actions={actions}
               />
             ) : (

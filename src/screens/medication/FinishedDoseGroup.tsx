@@ -3,10 +3,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Minus from 'lucide-react-native/icons/minus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import type { LocalTime } from '../../../server/src/domain/records';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import type { DoseGroup, NamedDose } from '../../lib/medication/dayPlan';
@@ -29,28 +30,30 @@ function OutcomeBadge({ doses }: { doses: NamedDose[] }): ReactElement {
 interface FinishedDoseGroupProps {
   group: DoseGroup;
   isExpanded: boolean;
-  onToggle(): void;
+  /** Receives the group's time to expand it, and `null` to collapse it. */
+  onExpandedTimeChange(time: LocalTime | null): void;
   actions: DoseActions;
 }
 
 /** One line, which leads to the correction of its doses. */
-export function FinishedDoseGroup({
+export const FinishedDoseGroup = memo(function FinishedDoseGroup({
   group: { time, doses },
   isExpanded,
-  onToggle,
+  onExpandedTimeChange,
   actions,
 }: FinishedDoseGroupProps): ReactElement {
   const { t } = useTranslation('medication');
   const { getChangeLabel } = useDoseText();
   const onlyDose = doses.length === 1 ? doses[0] : undefined;
   const toggleIcon = isExpanded ? ChevronUp : ChevronDown;
+  const toggleGroup = (): void => onExpandedTimeChange(isExpanded ? null : time);
   return (
     <View>
       <Pressable
         role="button"
         aria-label={onlyDose && getChangeLabel(onlyDose)}
         aria-expanded={onlyDose ? undefined : isExpanded}
-        onPress={onlyDose ? () => actions.openChangeDialog(onlyDose) : onToggle}
+        onPress={onlyDose ? () => actions.openChangeDialog(onlyDose) : toggleGroup}
         className={ROW_CLASS_NAME}
       >
         <View className="flex-1">
@@ -80,4 +83,4 @@ export function FinishedDoseGroup({
       )}
     </View>
   );
-}
+});

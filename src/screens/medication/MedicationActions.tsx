@@ -31,9 +31,9 @@ export function MedicationActions({
   const confirm = useConfirm();
   const showError = useShowError();
   const { saveWithFeedback } = useFeedback(profile.id);
-  const { mutateAsync: stopMedication } = useStopMedication();
-  const { mutateAsync: saveMedication } = useSaveRecord('medications');
-  const { mutateAsync: deleteMedication } = useDeleteRecord('medications');
+  const stopMedication = useStopMedication();
+  const saveMedication = useSaveRecord('medications');
+  const deleteMedication = useDeleteRecord('medications');
   const { id, name, startDate } = medication;
   const medications = useMedicationsByStatus(profile.id).data;
   const isCurrent = medications?.current.some((other) => other.id === id);

@@ -14,7 +14,7 @@ import { useDoses } from '../../hooks/useDoses';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useForm } from '../../hooks/useForm';
 import { useSaveMedication } from '../../hooks/useMedications';
-import { useRecordSyncState } from '../../hooks/useSyncStatus';
+import { useRejectionIssues } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import { applyEdit, type ChangeStart } from '../../lib/medication/scheduleChanges';
 import type { ScreenProps } from '../../navigation/stack';
@@ -32,15 +32,15 @@ export function MedicationFormScreen({ route }: ScreenProps<'MedicationForm'>): 
   const [id] = useState(() => medication?.id ?? createUuid());
   const [initialValues] = useState(() => createInitialValues(route.params, today));
   const [prescription, setPrescription] = useState<Prescription | null>(null);
-  const syncState = useRecordSyncState('medications', id);
+  const initialIssues = useRejectionIssues('medications', id);
   const { data: todayDoses = [] } = useDoses(profile.id, { from: today, to: today });
-  const { mutateAsync: saveMedication } = useSaveMedication({ id, profileId: profile.id });
+  const saveMedication = useSaveMedication({ id, profileId: profile.id });
   const { saveWithFeedback } = useFeedback(profile.id);
 
   const form = useForm({
     initialValues,
     schema: medicationSchema,
-    initialIssues: syncState.status === 'rejected' ? syncState.issues : [],
+    initialIssues,
     async onSubmit(fields) {
       const message = changeStart ? t(`form.changeSaved.${changeStart}`) : undefined;
       if (await saveWithFeedback(() => saveMedication(fields), message)) close();

@@ -16,7 +16,7 @@ export function NotificationAccessBanner(): ReactElement | null {
   const { notifications } = useServices();
   const showError = useShowError();
   const access = useNotificationAccess().data;
-  const { mutateAsync: requestPermission } = useRequestNotificationPermission();
+  const requestPermission = useRequestNotificationPermission();
   if (!access) return null;
 
   const renderButton = (label: string, runAction: () => Promise<unknown>): ReactElement => (

@@ -1,12 +1,13 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { formatTime } from '../../i18n/formatter';
 import { listPendingDoses, type DoseGroup } from '../../lib/medication/dayPlan';
 import type { DoseTiming } from '../../lib/medication/doseTiming';
 import { DoseRow, type DoseActions } from './DoseRow';
@@ -37,7 +38,11 @@ interface OpenDoseGroupProps {
   actions: DoseActions;
 }
 
-export function OpenDoseGroup({ group, timing, actions }: OpenDoseGroupProps): ReactElement {
+export const OpenDoseGroup = memo(function OpenDoseGroup({
+  group,
+  timing,
+  actions,
+}: OpenDoseGroupProps): ReactElement {
   const { t } = useTranslation('medication');
   const { time, doses } = group;
   const pendingDoses = listPendingDoses(doses);
@@ -59,7 +64,7 @@ export function OpenDoseGroup({ group, timing, actions }: OpenDoseGroupProps): R
       {!isAlone && pendingDoses.length > 0 && (
         <Button
           label={takeAllText}
-          accessibilityLabel={t('dose.groupLabel', { action: takeAllText, time })}
+          accessibilityLabel={t('dose.groupLabel', { action: takeAllText, time: formatTime(time) })}
           onPress={() => actions.setStatus(pendingDoses, 'taken')}
         />
       )}
@@ -74,4 +79,4 @@ export function OpenDoseGroup({ group, timing, actions }: OpenDoseGroupProps): R
       ))}
     </View>
   );
-}
+});

@@ -13,6 +13,7 @@ import { useShowError } from '../../hooks/useFeedback';
 import { useMedicationsByStatus } from '../../hooks/useMedications';
 import { useProfiles, useSelfProfile } from '../../hooks/useProfiles';
 import { useRemindersEnabled, useSetRemindersEnabled } from '../../hooks/useReminders';
+import { formatTime } from '../../i18n/formatter';
 import { NotificationAccessBanner } from './NotificationAccessBanner';
 
 const EXAMPLE_TIME = '08:00';
@@ -21,7 +22,7 @@ function ProfileSwitch({ profile }: { profile: Profile }): ReactElement | null {
   const { t } = useTranslation('medication');
   const showError = useShowError();
   const isEnabled = useRemindersEnabled(profile.id).data;
-  const { mutate: setEnabled } = useSetRemindersEnabled(profile.id);
+  const setEnabled = useSetRemindersEnabled(profile.id);
   const medications = useMedicationsByStatus(profile.id).data?.current;
   if (isEnabled === undefined || !medications) return null;
 
@@ -29,9 +30,9 @@ function ProfileSwitch({ profile }: { profile: Profile }): ReactElement | null {
   return (
     <SwitchRow
       title={profile.name}
-      subtitle={times.join(t('schedule.listSeparator')) || t('reminders.noTimes')}
+      subtitle={times.map(formatTime).join(t('schedule.listSeparator')) || t('reminders.noTimes')}
       isOn={isEnabled}
-      onChange={(isOn) => setEnabled(isOn, { onError: showError })}
+      onChange={(isOn) => void setEnabled(isOn).catch(showError)}
     />
   );
 }
@@ -49,7 +50,7 @@ function NotificationExample(): ReactElement {
         <View className="flex-1">
           <Text weight="medium">{t('reminders.notificationTitle')}</Text>
           <Text variant="caption" color="muted">
-            {t('reminders.notificationBody', { name, time: EXAMPLE_TIME })}
+            {t('reminders.notificationBody', { name, time: formatTime(EXAMPLE_TIME) })}
           </Text>
         </View>
       </View>

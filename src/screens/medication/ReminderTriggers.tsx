@@ -8,6 +8,7 @@ import { useShowError } from '../../hooks/useFeedback';
 import { useSetActiveProfile } from '../../hooks/useProfiles';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
+import { formatTime } from '../../i18n/formatter';
 import { startReminderScheduler } from '../../lib/reminders/scheduler';
 import { findTappedDate } from '../../lib/reminders/tappedDate';
 
@@ -29,7 +30,7 @@ function useReminderScheduler(): void {
           title: t('reminders.notificationTitle'),
           body: t(needsRenewal ? 'reminders.renewalBody' : 'reminders.notificationBody', {
             name,
-            time,
+            time: formatTime(time),
           }),
         }),
         onDenied: explainDenial,
@@ -42,7 +43,7 @@ function useReminderTaps(): void {
   const navigation = useNavigation();
   const { notifications, clock } = useServices();
   const { store } = useSession();
-  const { mutate: setActiveProfile } = useSetActiveProfile();
+  const setActiveProfile = useSetActiveProfile();
   const showError = useShowError();
 
   async function openDoses(profileId: string | null): Promise<void> {
@@ -51,7 +52,7 @@ function useReminderTaps(): void {
     const timestamp = formatTimestamp(clock.getTime());
     const now = { date: getLocalDate(timestamp), time: getLocalTime(timestamp) };
     const date = await findTappedDate(store, profile.id, now);
-    setActiveProfile(profile.id);
+    setActiveProfile(profile.id).catch(showError);
     navigation.navigate('DayDoses', { profile, date });
   }
 

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +22,7 @@ export function DeleteProfileButton({
   const { t } = useTranslation(['profiles', 'common']);
   const confirm = useConfirm();
   const showError = useShowError();
-  const deleteProfile = useDeleteRecord('profiles');
+  const deleteProfile = useMutation({ mutationFn: useDeleteRecord('profiles') });
 
   async function confirmAndDelete(): Promise<void> {
     const isConfirmed = await confirm({

@@ -13,20 +13,21 @@ import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useShowError } from '../../hooks/useFeedback';
-import { useActiveProfile, useProfiles, useSetActiveProfile } from '../../hooks/useProfiles';
+import { useProfiles, useSetActiveProfile } from '../../hooks/useProfiles';
+import { useTabProfile } from '../shell/TabProfileProvider';
 import { ProfileRow } from './ProfileRow';
 
 export function ProfileSwitcher(): ReactElement {
   const { t } = useTranslation('profiles');
   const navigation = useNavigation();
   const { data: profiles = [] } = useProfiles();
-  const activeProfile = useActiveProfile();
+  const activeProfile = useTabProfile();
   const setActiveProfile = useSetActiveProfile();
   const showError = useShowError();
   const sheetRef = useRef<BottomSheetModal>(null);
 
   function selectProfile(profile: Profile): void {
-    setActiveProfile.mutate(profile.id, { onError: showError });
+    setActiveProfile(profile.id).catch(showError);
     sheetRef.current?.dismiss();
   }
 

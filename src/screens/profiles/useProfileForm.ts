@@ -11,7 +11,7 @@ import { useForm, type Form } from '../../hooks/useForm';
 import { useMessages } from '../../hooks/useMessages';
 import { useSaveProfile, useSetActiveProfile } from '../../hooks/useProfiles';
 import { useServices } from '../../hooks/useServices';
-import { useRecordSyncState } from '../../hooks/useSyncStatus';
+import { useRejectionIssues } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import {
   createProfileFormSchema,
@@ -39,7 +39,7 @@ export function useProfileForm(profile: Profile | undefined): {
         createdAt: formatTimestamp(clock.getTime()),
       },
   );
-  const syncState = useRecordSyncState('profiles', identity.id);
+  const initialIssues = useRejectionIssues('profiles', identity.id);
 
   async function saveFields(fields: ProfileFields): Promise<void> {
     const outcome = await saveProfile.mutateAsync({
@@ -54,7 +54,7 @@ export function useProfileForm(profile: Profile | undefined): {
       case 'offline':
         return form.setError('clinicalLinkCode', t('form.linkCodeOffline'));
       case 'saved':
-        if (!profile) setActiveProfile.mutate(identity.id);
+        if (!profile) setActiveProfile(identity.id).catch(showError);
         haptics.playFeedback('success');
         showToast({
           message: profile ? t('common:feedback.saved') : t('form.added', { name: fields.name }),
@@ -65,7 +65,7 @@ export function useProfileForm(profile: Profile | undefined): {
 
   const form = useForm({
     initialValues: getProfileFormValues(profile),
-    initialIssues: syncState.status === 'rejected' ? syncState.issues : [],
+    initialIssues,
     schema: createProfileFormSchema(identity.isSelf, useToday()),
     onSubmit: (fields): Promise<void> => saveFields(fields).catch(showError),
   });

@@ -7,10 +7,10 @@ import { View } from 'react-native';
 
 import { IconButton } from '../../components/Button';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useActiveProfile } from '../../hooks/useProfiles';
 import type { TabParams } from '../../navigation/stack';
 import { MealList } from '../meals/MealList';
 import { MedicationList } from '../medication/MedicationList';
+import { useTabProfile } from '../shell/TabProfileProvider';
 import { TabScreen } from '../shell/TabScreen';
 import { VitalList } from '../vitals/VitalList';
 
@@ -27,7 +27,7 @@ export function RecordsScreen({
 }: BottomTabScreenProps<TabParams, 'Records'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const profile = useActiveProfile();
+  const profile = useTabProfile();
   const segment = route.params?.segment ?? 'vitals';
   const { List, formRoute } = SEGMENTS[segment];
   return (

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   FlatList,
   RefreshControl,
@@ -16,11 +16,12 @@ import { useSession } from '../../hooks/useSession';
 import { getTabBarOverlap } from '../../navigation/TabBar';
 import { useTheme } from '../../themes/ThemeProvider';
 import { TabHeader } from './TabHeader';
+import { useTabProfile } from './TabProfileProvider';
 
 const SCREEN_MARGIN = 14;
 
 /** Fades the content out behind the tab bar, so that none shows around the home bar. */
-function BottomFade(): ReactElement {
+const BottomFade = memo(function BottomFade(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const color = useTheme().screenGradient.at(-1) ?? 'transparent';
   return (
@@ -36,7 +37,7 @@ function BottomFade(): ReactElement {
       />
     </View>
   );
-}
+});
 
 /** The gradient and the profile header of a tab. Its content is a `TabScroll` or a `TabList`. */
 export function TabScreen({ children }: { children: ReactNode }): ReactElement {
@@ -88,12 +89,17 @@ function useContentStyle(): ViewStyle {
   };
 }
 
+/** Returns to the top on a profile switch. */
 export function TabScroll({
   onPull,
   children,
 }: RefreshProps & { children: ReactNode }): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
+  const profileId = useTabProfile().id;
   useScrollToTop(scrollRef);
+  useLayoutEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [profileId]);
   return (
     <ScrollView
       ref={scrollRef}

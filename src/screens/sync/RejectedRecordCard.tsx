@@ -32,7 +32,7 @@ export function RejectedRecordCard({ rejected }: { rejected: RejectedRecord }): 
       confirmLabel: t('sync.discard'),
       isDestructive: true,
     });
-    if (isConfirmed) await discardRejected.mutateAsync({ resource, id: record.id });
+    if (isConfirmed) await discardRejected({ resource, id: record.id });
   }
 
   return (

@@ -8,7 +8,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useForm, type Form } from '../../hooks/useForm';
 import { useSaveRecord } from '../../hooks/useRecordMutations';
 import { useServices } from '../../hooks/useServices';
-import { useRecordSyncState } from '../../hooks/useSyncStatus';
+import { useRejectionIssues } from '../../hooks/useSyncStatus';
 import { useAddVitals } from '../../hooks/useVitals';
 import { getVitalAdvice, type VitalAdvice } from '../../lib/vitals/advice';
 import {
@@ -58,11 +58,12 @@ export function useVitalForm({
       ? toVitalFormValues(vital)
       : createVitalFormValues(type, getInitialTimestamp(clock.getTime(), date)),
   );
-  const syncState = useRecordSyncState('vitals', ids.id);
+  const initialIssues = useRejectionIssues('vitals', ids.id);
+  const [schema] = useState(() => createVitalFormSchema(() => clock.getTime().getTime()));
   const form = useForm({
     initialValues,
-    schema: createVitalFormSchema(() => clock.getTime().getTime()),
-    initialIssues: syncState.status === 'rejected' ? syncState.issues : [],
+    schema,
+    initialIssues,
     onSubmit: saveEntry,
   });
   const close = useDiscardGuard(vital ? form.isEdited : hasEnteredText(form.values));
@@ -70,9 +71,7 @@ export function useVitalForm({
   async function saveEntry(entry: VitalEntry): Promise<void> {
     const drafts = createVitalDrafts(entry, ids);
     const isSaved = await saveWithFeedback(() =>
-      vital
-        ? editVital.mutateAsync({ draft: drafts[0], previous: vital })
-        : addVitals.mutateAsync(drafts),
+      vital ? editVital({ draft: drafts[0], previous: vital }) : addVitals(drafts),
     );
     if (!isSaved) return;
     const entryAdvice = getVitalAdvice(entry);
