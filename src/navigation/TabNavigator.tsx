@@ -14,7 +14,7 @@ import type { TabParams } from './stack';
 import { TabBar } from './TabBar';
 
 /** Long enough for Home to fill, which the preloading must not delay. */
-export const PRELOAD_DELAY_MS = 1_000;
+const PRELOAD_DELAY_MS = 1_000;
 
 const Tab = createBottomTabNavigator<TabParams>();
 

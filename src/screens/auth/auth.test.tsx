@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SIGN_IN_CODE, TEST_EMAIL } from '../../../test/api/inMemoryApi';
 import { renderApp } from '../../../test/renderApp';
@@ -11,7 +11,8 @@ async function enterEmail({ user, t }, email) {
 
 async function signIn(app, email) {
   await enterEmail(app, email);
-  fireEvent.changeText(await screen.findByLabelText(app.t('auth:code.label')), SIGN_IN_CODE);
+  const codeField = await screen.findByLabelText(app.t('auth:code.label'));
+  await act(async () => fireEvent.changeText(codeField, SIGN_IN_CODE));
 }
 
 describe('sign-in', () => {
