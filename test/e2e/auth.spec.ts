@@ -33,7 +33,7 @@ test('a returning user on a new phone gets the records without being asked for a
   await phone.launchApp();
   await signInByEmail(page, t, backend, account.email);
 
-  await expect(page.getByText('131/79')).toBeVisible();
+  await expect(getVisibleText(page, '131/79')).toBeVisible();
 });
 
 test('a code in full-width digits signs in', async ({ page, phone, backend, account, t }) => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, NOW, test, TODAY } from '../harness';
 import { connectHealthStore, openHealthIntroduction, openHealthSettings } from '../harness/health';
+import { getVisibleText } from '../harness/records';
 
 test.use({ language: 'en' });
 
@@ -36,7 +37,7 @@ test('a sync shows 9,000 steps and awards 20 points once', async ({ page, phone,
 
   await connectHealthStore(page, t);
 
-  await expect(page.getByText('9,000', { exact: true })).toBeVisible();
+  await expect(getVisibleText(page, '9,000')).toBeVisible();
   await expect.poll(() => getPointTotal(account)).toBe(20);
   const vitals = await listVitals(account);
   expect(vitals).toMatchObject([{ value1: 9_000, externalId: `steps:${TODAY}` }]);
@@ -90,7 +91,7 @@ test('access granted in the system settings takes effect on return', async ({
   await phone.updateHealthStore({ permission: 'granted' });
   await phone.enterForeground();
 
-  await expect(page.getByText('9,000', { exact: true })).toBeVisible();
+  await expect(getVisibleText(page, '9,000')).toBeVisible();
   await expect(page.getByText('not allowed to read')).toBeHidden();
 });
 
@@ -135,7 +136,7 @@ test('an import works offline and is uploaded on reconnect', async ({
   await phone.setAirplaneMode(true);
 
   await connectHealthStore(page, t);
-  await expect(page.getByText('9,000', { exact: true })).toBeVisible();
+  await expect(getVisibleText(page, '9,000')).toBeVisible();
   await phone.setAirplaneMode(false);
 
   await expect.poll(() => listVitals(account)).toHaveLength(1);
@@ -182,5 +183,5 @@ test('disconnecting keeps the steps and reads no more', async ({ page, phone, ac
   await phone.restartApp();
 
   await expect(page.getByText('Not connected')).toBeVisible();
-  await expect(page.getByText('9,000', { exact: true })).toBeVisible();
+  await expect(getVisibleText(page, '9,000')).toBeVisible();
 });

@@ -17,9 +17,10 @@ export function getField(page: Page, name: string): Locator {
   return page.getByRole('textbox', { name });
 }
 
-/** Screens under the frontmost one stay in the document, so plain text needs this filter. */
+/** Covered screens and the other tabs stay in the document, so plain text needs this filter. */
 export function getVisibleText(page: Page, text: string): Locator {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
+  const outsideHiddenScreen = page.locator(':not([aria-hidden="true"] *)');
+  return page.getByText(text, { exact: true }).and(outsideHiddenScreen).filter({ visible: true });
 }
 
 /** Stores each vital on the server. It is a blood pressure of this morning by default. */

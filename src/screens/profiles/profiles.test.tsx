@@ -14,10 +14,10 @@ describe('the profile switcher', () => {
     );
     await user.press(await screen.findByText('Hana'));
     expect(
-      await screen.findByLabelText(t('profiles:switcher.open', { name: 'Hana' }), {
+      await screen.findAllByLabelText(t('profiles:switcher.open', { name: 'Hana' }), {
         includeHiddenElements: true,
       }),
-    ).toBeOnTheScreen();
+    ).not.toHaveLength(0);
   });
 });
 
