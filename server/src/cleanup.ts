@@ -8,7 +8,9 @@ const STATEMENTS = [
   'DELETE FROM sign_in_codes WHERE expires_at <= $1',
   'DELETE FROM sessions WHERE expires_at <= $1',
   'DELETE FROM rate_limits WHERE expires_at <= $1',
-  'DELETE FROM request_counts WHERE expires_at <= $1',
+  // Requests lock several of these rows at once; never waiting for one rules out a deadlock.
+  `DELETE FROM request_counts WHERE account_id IN (
+     SELECT account_id FROM request_counts WHERE expires_at <= $1 FOR UPDATE SKIP LOCKED)`,
 ];
 
 /** Only reclaims storage: every reader ignores an expired row. Safe to run in several processes. */

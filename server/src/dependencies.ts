@@ -1,4 +1,4 @@
-import type { AccessTokenVerifier } from './auth/accessTokens.ts';
+import type { Authenticator } from './auth/authenticate.ts';
 import type { Keys } from './auth/keys.ts';
 import type { Config } from './config.ts';
 import type { Database } from './db/database.ts';
@@ -6,10 +6,10 @@ import type { Logger } from './logger.ts';
 import type { Mailer } from './mailer.ts';
 
 export interface Dependencies {
+  authenticate: Authenticator;
   config: Config;
   database: Database;
   keys: Keys;
   logger: Logger;
   mailer: Mailer;
-  verifyAccessToken: AccessTokenVerifier;
 }

@@ -1,5 +1,5 @@
 import { createApp } from './app.ts';
-import { createAccessTokenVerifier } from './auth/accessTokens.ts';
+import { createAuthenticator } from './auth/authenticate.ts';
 import { createKeys } from './auth/keys.ts';
 import { startCleanup } from './cleanup.ts';
 import type { Config } from './config.ts';
@@ -32,8 +32,8 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
   const database = createDatabase(config.databaseUrl, API_POOL_OPTIONS);
   const keys = await createKeys(config.jwtSecret);
   const mailer = createMailer(config.smtpUrl, config.mailFrom);
-  const verifyAccessToken = createAccessTokenVerifier(keys);
-  const dependencies = { config, database, keys, logger, mailer, verifyAccessToken };
+  const authenticate = createAuthenticator(database, keys, config.rateLimitPerMinute);
+  const dependencies = { authenticate, config, database, keys, logger, mailer };
   try {
     await checkDatabase(dependencies);
     const listener = await listen(createApp(dependencies), config.host, config.port);

@@ -35,9 +35,7 @@ export async function deleteAccountRow(
   email: string,
 ): Promise<string | undefined> {
   const [account] = await transaction.query<{ id: string }>(
-    `WITH account AS (DELETE FROM accounts WHERE email = $1 RETURNING id),
-       counter AS (DELETE FROM request_counts WHERE account_id = (SELECT id FROM account))
-     SELECT id FROM account`,
+    'DELETE FROM accounts WHERE email = $1 RETURNING id',
     [email],
   );
   return account?.id;

@@ -4,6 +4,7 @@ import { deleteCounters } from '../rateLimits.ts';
 import { deleteAccountRow, findAccountEmail, upsertAccount } from './accountRepository.ts';
 import { deleteCode } from './codeRepository.ts';
 import type { Keys } from './keys.ts';
+import { deleteRequestCount } from './requestCountRepository.ts';
 import { startSession, type TokenPair } from './sessions.ts';
 import { consumeCode } from './signInCodes.ts';
 
@@ -27,7 +28,10 @@ export async function deleteAccountByEmail(
   // The code is locked before the account, as in a sign-in, so that the two cannot deadlock.
   await deleteCode(transaction, emailHash);
   const accountId = await deleteAccountRow(transaction, email);
-  if (accountId !== undefined) await deleteCounters(transaction, [accountId, emailHash]);
+  if (accountId === undefined) return;
+  await deleteCounters(transaction, [accountId, emailHash]);
+  // Last, because other accounts' requests can wait behind this row's lock.
+  await deleteRequestCount(transaction, accountId);
 }
 
 export function deleteAccount({ database, keys }: Dependencies, accountId: string): Promise<void> {

@@ -57,3 +57,19 @@ test('a sign-out takes effect at once on another server', async () => {
 
   expect((await client.get('/profiles')).status).toBe(401);
 });
+
+test('requests that share one statement each get their own result', async () => {
+  const signedOutAccount = await server.createAccount();
+  await signedOutAccount.post('/auth/sign-out').expect(204);
+  // Verifies the token once, so that all four below arrive in the same iteration.
+  await account.get('/profiles').expect(200);
+  const getStatus = ({ accessToken }) =>
+    server.dependencies.authenticate(`Bearer ${accessToken}`).then(
+      () => 200,
+      ({ status }) => status,
+    );
+
+  const statuses = await Promise.all([account, signedOutAccount, account, account].map(getStatus));
+
+  expect(statuses).toEqual([200, 401, 429, 429]);
+});

@@ -1,24 +1,42 @@
-import type { Dependencies } from '../dependencies.ts';
+import DataLoader from 'dataloader';
+import type { Queryable } from '../db/database.ts';
 import { createRateLimitError, HttpError } from '../http/httpError.ts';
-import type { Session } from './accessTokens.ts';
-import { countSessionRequest } from './sessionRepository.ts';
+import { createAccessTokenVerifier, type Session } from './accessTokens.ts';
+import type { Keys } from './keys.ts';
+import { countRequests, type Admission } from './requestCountRepository.ts';
 
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
+
+/** Resolves the live session of an `Authorization` header, or rejects with a 401 or a 429. */
+export type Authenticator = (authorization: string | undefined) => Promise<Session>;
 
 export function createSessionEndedError(): HttpError {
   return new HttpError(401, 'The session has ended');
 }
 
-/** Returns the live session of an `Authorization` header, or throws a 401 or a 429. */
-export async function authenticate(
-  { config, database, verifyAccessToken }: Dependencies,
-  authorization = '',
-): Promise<Session> {
-  const token = BEARER_PATTERN.exec(authorization)?.[1];
-  const session = token === undefined ? null : await verifyAccessToken(token);
-  if (!session) throw new HttpError(401, 'The access token is missing, invalid or expired');
-  const counter = await countSessionRequest(database, session);
-  if (!counter) throw createSessionEndedError();
-  if (counter.count > config.rateLimitPerMinute) throw createRateLimitError(counter.expiresAt);
-  return session;
+export function createAuthenticator(
+  database: Queryable,
+  keys: Keys,
+  limitPerMinute: number,
+): Authenticator {
+  const verifyAccessToken = createAccessTokenVerifier(keys);
+  // The requests of one event loop iteration share one statement. Nothing is cached, so a sign-out
+  // on any process applies to the next request.
+  const admissions = new DataLoader<Session, Admission | undefined>(
+    async (sessions) => {
+      const rows = await countRequests(database, sessions, limitPerMinute);
+      const rowsByIndex = new Map(rows.map((row) => [row.index, row]));
+      return sessions.map((_session, index) => rowsByIndex.get(index));
+    },
+    { cache: false, batchScheduleFn: (dispatch) => setImmediate(dispatch) },
+  );
+  return async (authorization = '') => {
+    const token = BEARER_PATTERN.exec(authorization)?.[1];
+    const session = token === undefined ? null : await verifyAccessToken(token);
+    if (!session) throw new HttpError(401, 'The access token is missing, invalid or expired');
+    const admission = await admissions.load(session);
+    if (!admission) throw createSessionEndedError();
+    if (admission.retryAt) throw createRateLimitError(admission.retryAt);
+    return session;
+  };
 }

@@ -14,27 +14,6 @@ export async function insertSession(
   return getOnlyRow(rows);
 }
 
-/**
- * Counts one request against the account's current minute. Returns `undefined` if the session no
- * longer exists. Every request runs this, so both jobs share one statement.
- */
-export async function countSessionRequest(
-  database: Queryable,
-  { accountId, sessionId }: Session,
-): Promise<{ count: number; expiresAt: Date } | undefined> {
-  const [counter] = await database.query<{ count: number; expiresAt: Date }>(
-    `INSERT INTO request_counts AS counter (account_id, count, expires_at)
-     SELECT account_id, 1, $3::timestamptz + interval '1 minute'
-     FROM sessions WHERE account_id = $1 AND id = $2
-     ON CONFLICT (account_id) DO UPDATE SET
-       count = CASE WHEN counter.expires_at > $3 THEN counter.count + 1 ELSE 1 END,
-       expires_at = CASE WHEN counter.expires_at > $3 THEN counter.expires_at ELSE excluded.expires_at END
-     RETURNING count, expires_at AS "expiresAt"`,
-    [accountId, sessionId, new Date()],
-  );
-  return counter;
-}
-
 /** Extends and locks the unexpired session that a refresh token belongs to. */
 export async function extendSession(
   transaction: Queryable,

@@ -1,7 +1,6 @@
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
 import type { Session } from '../auth/accessTokens.ts';
-import { authenticate } from '../auth/authenticate.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { readJsonBody } from './jsonBody.ts';
 import { parseInput } from './validation.ts';
@@ -84,7 +83,7 @@ export function defineRoute<Params, Query, Body, Result = void>(
     ...definition,
     isPublic: false,
     async run(dependencies, request, response) {
-      const session = await authenticate(dependencies, request.headers.authorization);
+      const session = await dependencies.authenticate(request.headers.authorization);
       const context = await createContext(definition, dependencies, request, response);
       return definition.handle(Object.assign(context, session));
     },
