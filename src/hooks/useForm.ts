@@ -57,7 +57,7 @@ export function useForm<Values extends FormikValues, Output>({
   const formik = useFormik<Values>({
     initialValues,
     initialErrors: describeIssues(initialIssues),
-    validateOnChange: hasFailed,
+    validateOnChange: hasFailed || initialIssues.length > 0,
     validate(values) {
       const { error } = schema.safeParse(values);
       return describeIssues(error ? listFieldIssues(error) : []);
