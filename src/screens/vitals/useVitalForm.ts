@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
 import { createInstant, formatTimestamp, getLocalDate } from '../../../server/src/domain/dates';
@@ -42,7 +42,7 @@ export function useVitalForm({
   type = 'bpSys_bpDia',
   date,
 }: VitalRouteParams['VitalForm']): VitalForm {
-  const { clock } = useServices();
+  const { clock, lifecycle } = useServices();
   const { saveWithFeedback, deleteWithUndo } = useFeedback(profile.id);
   const addVitals = useAddVitals();
   const editVital = useSaveRecord('vitals');
@@ -67,6 +67,19 @@ export function useVitalForm({
     onSubmit: saveEntry,
   });
   const close = useDiscardGuard(vital ? form.isEdited : hasEnteredText(form.values));
+
+  // An untouched form that was left open overnight must not date the next reading yesterday.
+  const [suggestedTimestamp, setSuggestedTimestamp] = useState(initialValues.measuredAt);
+  const updateSuggestedTimestamp = useEffectEvent(() => {
+    if (hasEnteredText(form.values) || form.values.measuredAt !== suggestedTimestamp) return;
+    const timestamp = getInitialTimestamp(clock.getTime(), date);
+    setSuggestedTimestamp(timestamp);
+    form.setValue('measuredAt', timestamp);
+  });
+  useEffect(
+    () => (vital ? undefined : lifecycle.subscribeToForeground(updateSuggestedTimestamp)),
+    [lifecycle, vital],
+  );
 
   async function saveEntry(entry: VitalEntry): Promise<void> {
     const drafts = createVitalDrafts(entry, ids);
