@@ -21,7 +21,8 @@ export type RecordSegment = 'vitals' | 'medication' | 'meals';
 
 export type TabParams = {
   Home: undefined;
-  Records: { segment: RecordSegment } | undefined;
+  /** `mealDaysAgo` is relative to today, so that a list left open moves on at midnight. */
+  Records: { segment?: RecordSegment; mealDaysAgo?: number } | undefined;
   Checks: undefined;
   Clinical: undefined;
 };

@@ -67,6 +67,15 @@ test('an empty slot of a past day adds that meal on that day', async ({
     .toMatchObject([{ mealType: 'dinner', eatenAt: createTimestamp(YESTERDAY, '18:30') }]);
 });
 
+test('the add button opens the form on the selected day', async ({ page, phone, account, t }) => {
+  await phone.launchApp(account);
+  await openRecords(page, t, 'meals');
+  await page.getByRole('tab', { name: 'Yesterday' }).click();
+  await getButton(page, t('addRecord.meals')).click();
+
+  await expect(getButton(page, 'Date: Yesterday')).toBeVisible();
+});
+
 test('each invalid field shows its own message', async ({ page, phone, account, t }) => {
   await phone.launchApp(account);
   await getButton(page, 'Add a meal').click();

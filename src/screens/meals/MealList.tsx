@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addDays, countDaysBetween, getLocalDate } from '../../../server/src/domain/dates';
@@ -15,12 +15,17 @@ import { DayMealsCard } from './DayMealsCard';
 import { DayWaterCard } from './DayWaterCard';
 import { WeekStrip } from './WeekStrip';
 
-export function MealList({ profile }: { profile: Profile }): ReactElement {
+interface MealListProps {
+  profile: Profile;
+  /** The selected day. */
+  daysAgo: number;
+  onDaysAgoChange(daysAgo: number): void;
+}
+
+export function MealList({ profile, daysAgo, onDaysAgoChange }: MealListProps): ReactElement {
   const { t } = useTranslation('meals');
   const { formatDateRange } = useFormatter();
   const today = useToday();
-  // Relative to today, so that a list left open past midnight moves on to the new day.
-  const [daysAgo, setDaysAgo] = useState(0);
   const date = addDays(today, -daysAgo);
   const pageIndex = Math.floor(daysAgo / WEEK_LENGTH);
   const range = getPeriodRange('week', today, pageIndex);
@@ -31,10 +36,13 @@ export function MealList({ profile }: { profile: Profile }): ReactElement {
       <Card>
         <PeriodPager
           title={formatDateRange(range.from, range.to)}
-          previous={{ label: t('week.previous'), onPress: () => setDaysAgo(daysAgo + WEEK_LENGTH) }}
+          previous={{
+            label: t('week.previous'),
+            onPress: () => onDaysAgoChange(daysAgo + WEEK_LENGTH),
+          }}
           next={{
             label: t('week.next'),
-            onPress: () => setDaysAgo(daysAgo - WEEK_LENGTH),
+            onPress: () => onDaysAgoChange(daysAgo - WEEK_LENGTH),
             isDisabled: pageIndex === 0,
           }}
         />
@@ -42,7 +50,7 @@ export function MealList({ profile }: { profile: Profile }): ReactElement {
           range={range}
           meals={query.data ?? []}
           selectedDate={date}
-          onSelect={(newDate) => setDaysAgo(countDaysBetween(newDate, today))}
+          onSelect={(newDate) => onDaysAgoChange(countDaysBetween(newDate, today))}
         />
       </Card>
       {query.data ? (

@@ -5,8 +5,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { addDays } from '../../../server/src/domain/dates';
 import { IconButton } from '../../components/Button';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useToday } from '../../hooks/useToday';
 import type { TabParams } from '../../navigation/stack';
 import { MealList } from '../meals/MealList';
 import { MedicationList } from '../medication/MedicationList';
@@ -15,11 +17,6 @@ import { TabScreen } from '../shell/TabScreen';
 import { VitalList } from '../vitals/VitalList';
 
 const SEGMENT_NAMES = ['vitals', 'medication', 'meals'] as const;
-const SEGMENTS = {
-  vitals: { List: VitalList, formRoute: 'VitalForm' },
-  medication: { List: MedicationList, formRoute: 'MedicationForm' },
-  meals: { List: MealList, formRoute: 'MealForm' },
-} as const;
 
 export function RecordsScreen({
   route,
@@ -28,8 +25,15 @@ export function RecordsScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useTabProfile();
-  const segment = route.params?.segment ?? 'vitals';
-  const { List, formRoute } = SEGMENTS[segment];
+  const today = useToday();
+  const { segment = 'vitals', mealDaysAgo = 0 } = route.params ?? {};
+
+  function openForm(): void {
+    if (segment === 'vitals') navigation.navigate('VitalForm', { profile });
+    else if (segment === 'medication') navigation.navigate('MedicationForm', { profile });
+    else navigation.navigate('MealForm', { profile, date: addDays(today, -mealDaysAgo) });
+  }
+
   return (
     <TabScreen>
       <View className="flex-row items-center gap-gap px-screen pb-gap">
@@ -38,16 +42,25 @@ export function RecordsScreen({
           label={t('recordSegmentsLabel')}
           options={SEGMENT_NAMES.map((value) => ({ value, label: t(`recordSegments.${value}`) }))}
           value={segment}
-          onChange={(value) => tabNavigation.setParams({ segment: value })}
+          onChange={(value) => tabNavigation.setParams({ segment: value, mealDaysAgo: 0 })}
         />
         <IconButton
           icon={Plus}
           variant="primary"
           label={t(`addRecord.${segment}`)}
-          onPress={() => navigation.navigate(formRoute, { profile })}
+          onPress={openForm}
         />
       </View>
-      <List key={profile.id} profile={profile} />
+      {segment === 'vitals' && <VitalList key={profile.id} profile={profile} />}
+      {segment === 'medication' && <MedicationList key={profile.id} profile={profile} />}
+      {segment === 'meals' && (
+        <MealList
+          key={profile.id}
+          profile={profile}
+          daysAgo={mealDaysAgo}
+          onDaysAgoChange={(daysAgo) => tabNavigation.setParams({ mealDaysAgo: daysAgo })}
+        />
+      )}
     </TabScreen>
   );
 }
