@@ -1,5 +1,6 @@
 import { addDays } from '../../server/src/domain/dates';
 import { createTimestamp, expect, test, TODAY } from '../harness';
+import { getDoseButton, seedMedication } from '../harness/medication';
 import {
   fillBloodPressure,
   getButton,
@@ -70,4 +71,13 @@ test("a relative's steps are saved to that relative", async ({ page, phone, demo
       demoAccount.api.listRecords('vitals', { profileId: demoAccount.hanaId, from: TODAY }),
     )
     .toContainEqual(expect.objectContaining({ type: 'steps', value1: 4_321 }));
+});
+
+test("today's doses come before the prompt for steps", async ({ page, phone, account, t }) => {
+  await seedMedication(account);
+  await phone.launchApp(account);
+  const stepsButton = getButton(page, t('health:actions.enterSteps'));
+  const doseButton = getDoseButton({ page, t }, 'taken', '08:00');
+
+  await expect(doseButton.or(stepsButton)).toHaveText(['Taken', 'Enter steps']);
 });

@@ -16,7 +16,6 @@ import { useVitalDays } from '../../hooks/useVitalDays';
 import { formatNumber } from '../../i18n/formatter';
 import { getPeriodRange } from '../../lib/periods';
 import { sumPoints } from '../../lib/points/awardDays';
-import { StepsEmptyCard } from '../health/StepsEmptyCard';
 import { StepsSummary } from './StepsSummary';
 
 export function ActivityCard({ profile }: { profile: Profile }): ReactElement {
@@ -37,17 +36,14 @@ export function ActivityCard({ profile }: { profile: Profile }): ReactElement {
 
   if (stepDays.data.length === 0) {
     return (
-      <>
-        <RowCard>
-          <ListRow
-            icon={Award}
-            title={t('activity.points', { today: todayPoints, total: formatNumber(totalPoints) })}
-            subtitle={t(totalPoints === 0 ? 'activity.firstHint' : 'activity.historyHint')}
-            onPress={openPoints}
-          />
-        </RowCard>
-        <StepsEmptyCard profile={profile} />
-      </>
+      <RowCard>
+        <ListRow
+          icon={Award}
+          title={t('activity.points', { today: todayPoints, total: formatNumber(totalPoints) })}
+          subtitle={t(totalPoints === 0 ? 'activity.firstHint' : 'activity.historyHint')}
+          onPress={openPoints}
+        />
+      </RowCard>
     );
   }
 

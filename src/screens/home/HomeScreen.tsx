@@ -12,6 +12,7 @@ import { useTabProfile } from '../shell/TabProfileProvider';
 import { TabScreen, TabScroll } from '../shell/TabScreen';
 import { ActivityCard } from './ActivityCard';
 import { BloodPressureCard } from './BloodPressureCard';
+import { StepsPrompt } from './StepsPrompt';
 
 export function HomeScreen(): ReactElement {
   const profile = useTabProfile();
@@ -28,9 +29,11 @@ export function HomeScreen(): ReactElement {
         </View>
         {profile.isSelf && <HealthAccessBanner />}
         <ActivityCard profile={profile} />
+        <StepsPrompt profile={profile} position="top" />
         <TodayDosesCard key={profile.id} profile={profile} />
         <BloodPressureCard profile={profile} />
         <TodayMealsCard profile={profile} />
+        <StepsPrompt profile={profile} position="bottom" />
       </TabScroll>
     </TabScreen>
   );
