@@ -149,3 +149,25 @@ test('a mistaken result can be deleted', async ({ page, phone, account, t }) => 
 
   await expect.poll(() => listResults(account)).toMatchObject([{ score: 2 }]);
 });
+
+test('a double tap on the last button does not close the result', async ({
+  page,
+  phone,
+  account,
+  t,
+}) => {
+  await phone.launchApp(account);
+  await startCheck(page, t, 'frailty');
+  await answerQuestions(page, t, { kind: 'frailty', riskCount: 1, answerCount: 10 });
+  await page.getByRole('radio').first().click();
+
+  // Taps from inside the page, so that the test does not race against the guard's timer.
+  await getButton(page, t('checks:flow.finish')).evaluate(async (button: HTMLElement) => {
+    const { x, y, width, height } = button.getBoundingClientRect();
+    button.click();
+    while (button.isConnected) await new Promise(requestAnimationFrame);
+    (document.elementFromPoint(x + width / 2, y + height / 2) as HTMLElement).click();
+  });
+
+  await expect(getButton(page, t('checks:result.showAnswers'))).toBeVisible();
+});

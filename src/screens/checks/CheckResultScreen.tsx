@@ -5,6 +5,7 @@ import { EqualColumns } from '../../components/AdaptiveRow';
 import { Button } from '../../components/Button';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
+import { TapGuard } from '../../components/TapGuard';
 import { useChecks } from '../../hooks/useChecks';
 import { assessCheck } from '../../lib/checks/assessment';
 import type { ScreenProps } from '../../navigation/stack';
@@ -23,15 +24,18 @@ export function CheckResultScreen({ route, navigation }: ScreenProps<'CheckResul
       title={t('result.title')}
       profileName={profile.name}
       footer={
-        <EqualColumns>
-          <Button
-            isLarge
-            variant="surface"
-            label={t('result.showAnswers')}
-            onPress={() => navigation.replace('CheckAnswers', route.params)}
-          />
-          <Button isLarge label={t('common:actions.done')} onPress={navigation.goBack} />
-        </EqualColumns>
+        // Done appears under the finger that pressed the flow's last button.
+        <TapGuard layoutKey={result.id}>
+          <EqualColumns>
+            <Button
+              isLarge
+              variant="surface"
+              label={t('result.showAnswers')}
+              onPress={() => navigation.replace('CheckAnswers', route.params)}
+            />
+            <Button isLarge label={t('common:actions.done')} onPress={navigation.goBack} />
+          </EqualColumns>
+        </TapGuard>
       }
     >
       {checksQuery.data ? (

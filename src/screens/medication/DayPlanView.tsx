@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { LocalTime, Profile } from '../../../server/src/domain/records';
 import { Divider } from '../../components/Card';
+import { ScreenTapGuard } from '../../components/TapGuard';
 import { Text } from '../../components/Text';
 import { useSetDoseStatus } from '../../hooks/useDoses';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -22,7 +23,6 @@ import { DoseChangeDialog } from './DoseChangeDialog';
 import type { DoseActions } from './DoseRow';
 import { FinishedDoseGroup } from './FinishedDoseGroup';
 import { OpenDoseGroup } from './OpenDoseGroup';
-import { ScreenTapGuard } from './TapGuard';
 import { useNow } from './useNow';
 
 interface DayPlanViewProps {

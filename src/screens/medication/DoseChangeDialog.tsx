@@ -7,10 +7,10 @@ import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { Dialog } from '../../components/Dialog';
+import { TapGuard } from '../../components/TapGuard';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { NamedDose } from '../../lib/medication/dayPlan';
-import { TapGuard } from './TapGuard';
 
 const STATUSES = ['taken', 'skipped', 'pending'] as const;
 

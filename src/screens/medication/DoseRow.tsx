@@ -8,10 +8,10 @@ import type { DoseStatus } from '../../../server/src/domain/records';
 import { EqualColumns } from '../../components/AdaptiveRow';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
+import { TapGuard } from '../../components/TapGuard';
 import { Text } from '../../components/Text';
 import type { NamedDose } from '../../lib/medication/dayPlan';
 import { DoseTitle } from './DoseTitle';
-import { TapGuard } from './TapGuard';
 import { useDoseText } from './useDoseText';
 
 export interface DoseActions {

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createDoseLog, createMedication } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
-import { TAP_GUARD_DURATION_MS } from './TapGuard';
+import { TAP_GUARD_DURATION_MS } from '../../components/TapGuard';
 
 const TODAY = '2026-06-15';
 const AMLODIPINE = createMedication({ startDate: TODAY });
