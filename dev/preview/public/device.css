@@ -9,6 +9,7 @@ body,
 body {
   overflow: hidden;
   -webkit-font-smoothing: antialiased;
+  user-select: none;
 }
 #root {
   position: relative;
@@ -86,5 +87,6 @@ div:has(> input[role='switch']) {
   padding: 32px;
   font: 16px/1.5 system-ui;
   white-space: pre-wrap;
+  user-select: text;
   overflow-wrap: anywhere;
 }
