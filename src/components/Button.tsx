@@ -50,7 +50,7 @@ export function Button({
   isCancelable = true,
   className = '',
 }: ButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isStacked } = useTheme();
   const { background, foreground } = isDisabled ? DISABLED_COLORS : VARIANTS[variant];
   const height = isLarge ? 'min-h-14' : 'min-h-[52px]';
   return (
@@ -61,7 +61,7 @@ export function Button({
       disabled={isDisabled || isBusy}
       cancelable={isCancelable}
       onPress={onPress}
-      className={`flex-row items-center justify-center gap-2 rounded-control px-4 py-2 active:opacity-70 ${height} ${background} ${className}`}
+      className={`flex-row items-center justify-center gap-2 rounded-control py-2 active:opacity-70 ${isStacked ? 'px-2' : 'px-4'} ${height} ${background} ${className}`}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {!isBusy && icon && <Icon icon={icon} color={foreground} />}

@@ -35,7 +35,7 @@ export function TrendCard({
   const chartResults = results.slice(-MAX_CHART_RESULT_COUNT);
   const scores = chartResults.map(({ score }) => score);
   const times = chartResults.map(({ takenAt }) => Date.parse(takenAt));
-  const dates = chartResults.map(({ takenAt }) => formatDate(getLocalDate(takenAt), 'full'));
+  const dates = chartResults.map(({ takenAt }) => formatDate(getLocalDate(takenAt), 'axisMonth'));
   const trend = calculateTrend(scores);
   const bandRanges = listBandRanges(kind);
   const maxScore = Math.max(CHECK_DEFINITIONS[kind].frailFrom + 1, ...scores) + HEADROOM;

@@ -6,6 +6,9 @@ import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { VisitItem } from '../../lib/clinical/grouping';
 
+/** Keeps a full Japanese date on one line at a width of 320. */
+const DATE_MAX_SCALE = 1.5;
+
 interface VisitSliceProps {
   item: VisitItem<{ institution: string | null }>;
   children: ReactNode;
@@ -19,7 +22,7 @@ export function VisitSlice({ item, children }: VisitSliceProps): ReactElement {
     <CardSlice isFirst={isFirst} isLast={isLast}>
       {isFirst && (
         <View className="pt-2.5">
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" maxScale={DATE_MAX_SCALE}>
             {formatDate(date, 'full')}
           </Text>
           {record.institution !== null && (
