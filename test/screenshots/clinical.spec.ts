@@ -46,7 +46,7 @@ async function openPrescriptions({ page, t }: ScenarioContext) {
 
 async function openHistory({ page, t }: ScenarioContext, item: string) {
   await page.getByRole('button', { name: item }).first().click();
-  await expect(page.getByText(t('clinical:history.listTitle'))).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('clinical:history.listTitle') })).toBeVisible();
 }
 
 async function openWishes({ page, t }: ScenarioContext) {
