@@ -1,6 +1,6 @@
 import type { ClockStandIn } from '../dev/standIns/clock';
 import { createStorageStandIn, type StorageStandIn } from '../dev/standIns/storage';
-import { Database } from '../src/lib/storage/database';
+import { Database } from '../src/lib/storage/database/database';
 import { createStore, type Store } from '../src/lib/storage/store';
 import { createSyncStore, type SyncStore } from '../src/lib/storage/syncStore';
 import { createTestClock } from './createTestServices';

@@ -5,7 +5,7 @@ import { addDays } from '../../server/src/domain/dates';
 import type { Dose } from '../../server/src/domain/doses';
 import type { DoseLog, DoseStatus, LocalDate } from '../../server/src/domain/records';
 import { createDayPlan, type DayPlan } from '../lib/medication/dayPlan';
-import { createDoseLogDraft, type DoseSlot } from '../lib/storage/doseLogs';
+import { createDoseLogDraft, type DoseSlot } from '../lib/medication/doseLogs';
 import type { DateRange } from '../lib/storage/types';
 import { useServices } from './useServices';
 import { useSession } from './useSession';

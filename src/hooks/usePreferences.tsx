@@ -8,7 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 
-import { readPreferences, writePreferences, type Preferences } from '../lib/storage/preferences';
+import { readPreferences, writePreferences, type Preferences } from '../lib/preferences';
 import { useServices } from './useServices';
 
 interface PreferencesState {

@@ -8,7 +8,7 @@ import { z } from 'zod';
 
 import type { Profile } from '../../server/src/domain/records';
 import { saveProfile, type SaveProfileOutcome } from '../lib/session/profileWrites';
-import type { RecordSave } from '../lib/storage/localWrites';
+import type { RecordSave } from '../lib/storage/records/localWrites';
 import type { DocumentKey } from '../lib/storage/types';
 import { getDocumentQueryKey, useDocument, useWriteDocument } from './useDocument';
 import { useSession } from './useSession';

@@ -1,5 +1,5 @@
 import type { RecordByResource, Resource } from '../../server/src/domain/records';
-import type { RecordSave } from '../lib/storage/localWrites';
+import type { RecordSave } from '../lib/storage/records/localWrites';
 import type { DeletedRecord } from '../lib/storage/types';
 import { useStoreWrite, type StoreWrite } from './useStoreQuery';
 

@@ -7,7 +7,7 @@ import type {
   Resource,
   Timestamp,
 } from '../../server/src/domain/records';
-import { getProfileId, listParentIds } from '../../src/lib/storage/recordLocations';
+import { getProfileId, listParentIds } from '../../src/lib/storage/records/recordLocations';
 
 export type AnyRecord = RecordByResource[Resource];
 

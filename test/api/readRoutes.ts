@@ -8,7 +8,7 @@ import {
   type Award,
 } from '../../server/src/domain/points';
 import type { LocalDate, RecordByResource, Resource } from '../../server/src/domain/records';
-import { getProfileId } from '../../src/lib/storage/recordLocations';
+import { getProfileId } from '../../src/lib/storage/records/recordLocations';
 import { getRecordDate, type Account } from './account';
 import { createOkResponse, createProblem, selectPage, type ApiResponse } from './http';
 import type { ServerState } from './serverState';

@@ -1,4 +1,4 @@
-import { RESOURCES } from '../../src/lib/storage/recordSchemas';
+import { RESOURCES } from '../../src/lib/storage/records/recordSchemas';
 import type { AnyRecord } from './account';
 import { handlePublicRoute, handleSessionRoute } from './authRoutes';
 import { createProblem, type ApiRequest, type ApiResponse } from './http';

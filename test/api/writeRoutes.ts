@@ -6,7 +6,7 @@ import { validateMedication } from '../../server/src/domain/medications';
 import { validateProfile } from '../../server/src/domain/profiles';
 import type { Profile, Resource, Timestamp } from '../../server/src/domain/records';
 import { validateVital } from '../../server/src/domain/vitals';
-import { listParentIds } from '../../src/lib/storage/recordLocations';
+import { listParentIds } from '../../src/lib/storage/records/recordLocations';
 import type { Account, AnyRecord } from './account';
 import { createOkResponse, createProblem, NO_CONTENT, type ApiResponse } from './http';
 import type { ServerState } from './serverState';

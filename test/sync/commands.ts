@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import type { Resource } from '../../server/src/domain/records';
-import { RESOURCES } from '../../src/lib/storage/recordSchemas';
+import { RESOURCES } from '../../src/lib/storage/records/recordSchemas';
 
 export const DEVICE_COUNT = 3;
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import fc from 'fast-check';
 
 import { storeSignIn, createTokenStorage } from '../../src/lib/session/credentials';
-import { getProfileKeyPrefix } from '../../src/lib/storage/partitions';
+import { getProfileKeyPrefix } from '../../src/lib/storage/records/partitions';
 import type { Keychain } from '../../src/platform/services';
 import { createProfile } from '../factories';
 import { DEVICE_COUNT, sequence, type Command, type Sequence } from './commands';

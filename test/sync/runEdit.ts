@@ -1,5 +1,5 @@
-import { listParentIds } from '../../src/lib/storage/recordLocations';
-import { getEntryKey } from '../../src/lib/storage/writeQueue';
+import { getEntryKey } from '../../src/lib/storage/database/writeQueue';
+import { listParentIds } from '../../src/lib/storage/records/recordLocations';
 import type { EditCommand } from './commands';
 import { createBaseRecord, editRecord, invalidateRecord, select, type AnyRecord } from './drafts';
 import type { SimulatedDevice } from './simulatedDevice';

@@ -5,8 +5,8 @@ import { createDevice } from '../../dev/standIns/device';
 import { createState } from '../../dev/standIns/state';
 import type { Session, SessionServices } from '../../src/lib/session/session';
 import { createSessionManager, type SessionManager } from '../../src/lib/session/sessionManager';
-import { Database } from '../../src/lib/storage/database';
-import { readQueueEntries, type QueueEntries } from '../../src/lib/storage/writeQueue';
+import { Database } from '../../src/lib/storage/database/database';
+import { readQueueEntries, type QueueEntries } from '../../src/lib/storage/database/writeQueue';
 import type { Keychain } from '../../src/platform/services';
 
 /** What happens to one request. `whileInFlight` runs after the server has handled it. */

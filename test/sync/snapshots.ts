@@ -3,7 +3,7 @@ import type { AxiosInstance } from 'axios';
 import type { Award } from '../../server/src/domain/points';
 import type { LocalDate, Resource } from '../../server/src/domain/records';
 import type { ApiSchemas } from '../../src/api/types';
-import { RECORD_SCHEMAS } from '../../src/lib/storage/recordSchemas';
+import { RECORD_SCHEMAS } from '../../src/lib/storage/records/recordSchemas';
 import type { Store } from '../../src/lib/storage/store';
 import type { Page } from '../../src/lib/storage/types';
 import { DATE_RANGE, type AnyRecord } from './drafts';

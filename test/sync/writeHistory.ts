@@ -3,9 +3,9 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { isInFuture } from '../../server/src/domain/dates';
 import type { Resource } from '../../server/src/domain/records';
-import { listParentIds } from '../../src/lib/storage/recordLocations';
-import { RECORD_SCHEMAS } from '../../src/lib/storage/recordSchemas';
-import { isParentResource } from '../../src/lib/storage/tombstones';
+import { listParentIds } from '../../src/lib/storage/records/recordLocations';
+import { RECORD_SCHEMAS } from '../../src/lib/storage/records/recordSchemas';
+import { isParentResource } from '../../src/lib/storage/records/tombstones';
 import type { AnyRecord } from './drafts';
 import type { Change } from './snapshots';
 

@@ -1,7 +1,7 @@
 import { VITAL_TYPES, type Profile, type VitalType } from '../../../server/src/domain/records';
 import type { HealthStore } from '../../platform/healthStore';
 import type { Clock, Unsubscribe } from '../../platform/services';
-import { createMutex } from '../storage/mutex';
+import { createMutex } from '../mutex';
 import type { Store } from '../storage/store';
 import { getCursorKey, HEALTH_LINK_KEY, type HealthLink } from './documents';
 import { importType, type ImportScope } from './importType';

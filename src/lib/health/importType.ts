@@ -6,7 +6,7 @@ import type { LocalDate, Vital, VitalType } from '../../../server/src/domain/rec
 import { VITAL_UNITS } from '../../../server/src/domain/vitals';
 import type { HealthStore } from '../../platform/healthStore';
 import type { Clock } from '../../platform/services';
-import { splitIntoBatches } from '../storage/collections';
+import { splitIntoBatches } from '../collections';
 import type { Store } from '../storage/store';
 import type { Draft } from '../storage/types';
 import { getCursorKey, type ImportCursor, type OwnValues } from './documents';

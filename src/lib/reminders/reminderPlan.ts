@@ -6,9 +6,9 @@ import {
   getLocalDate,
 } from '../../../server/src/domain/dates';
 import type { LocalDate, Profile } from '../../../server/src/domain/records';
+import { removeDuplicates } from '../collections';
 import { listPendingDoses } from '../medication/dayPlan';
 import type { LocalDateTime } from '../medication/doseTiming';
-import { removeDuplicates } from '../storage/collections';
 import type { Store } from '../storage/store';
 import { getRemindersEnabledKey } from './documents';
 

@@ -1,5 +1,5 @@
 import type { LocalNotification, Services, Unsubscribe } from '../../platform/services';
-import { createMutex } from '../storage/mutex';
+import { createMutex } from '../mutex';
 import type { Store } from '../storage/store';
 import type { StoreChange, Topic } from '../storage/types';
 import { PERMISSION_ANSWER_KEY, REMINDERS_ENABLED_NAME } from './documents';

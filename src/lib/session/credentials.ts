@@ -3,8 +3,8 @@ import { z } from 'zod';
 import type { Tokens } from '../../api/auth';
 import { getAccountId, type TokenStorage } from '../../api/tokenManager';
 import type { Keychain, KeyValueStorage, Services } from '../../platform/services';
+import { parseJson } from '../parseJson';
 import { StoreError } from '../storage/errors';
-import { parseJson } from '../storage/parseJson';
 
 const ACCOUNT_RECORD_KEY = 'session';
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { createAuthenticatedClient } from '../../api/authenticatedClient';
 import type { Services } from '../../platform/services';
 import { createObservable } from '../observable';
-import { Database } from '../storage/database';
+import { Database } from '../storage/database/database';
 import { createStore, type Store } from '../storage/store';
 import { createSyncStore } from '../storage/syncStore';
 import type { DocumentKey } from '../storage/types';

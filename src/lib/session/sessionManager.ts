@@ -3,9 +3,9 @@ import * as authApi from '../../api/auth';
 import { createAuthenticatedClient } from '../../api/authenticatedClient';
 import { createClient } from '../../api/client';
 import type { Unsubscribe } from '../../platform/services';
+import { createMutex } from '../mutex';
 import { createObservable } from '../observable';
-import { eraseAllAccounts } from '../storage/database';
-import { createMutex } from '../storage/mutex';
+import { eraseAllAccounts } from '../storage/database/database';
 import {
   createTokenStorage,
   readAccountRecord,

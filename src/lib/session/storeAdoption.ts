@@ -4,7 +4,7 @@ import { getChanges } from '../../api/changes';
 import { createClient } from '../../api/client';
 import { hasStatus } from '../../api/errors';
 import { getAccountId } from '../../api/tokenManager';
-import { Database } from '../storage/database';
+import { Database } from '../storage/database/database';
 import { createSyncStore } from '../storage/syncStore';
 import type { AccountRecord } from './credentials';
 import type { SessionServices } from './session';

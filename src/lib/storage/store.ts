@@ -1,13 +1,14 @@
 import type { RecordByResource, Resource } from '../../../server/src/domain/records';
 import type { Clock, Unsubscribe } from '../../platform/services';
-import { splitIntoBatches } from './collections';
-import type { Database } from './database';
-import { discardEntry } from './discard';
+import { splitIntoBatches } from '../collections';
+import type { Database } from './database/database';
+import { getEntryKey } from './database/writeQueue';
 import { StoreError } from './errors';
-import { deleteRecords, saveRecords, type RecordSave } from './localWrites';
-import { getDocumentPartition } from './partitions';
+import { deleteRecords, saveRecords, type RecordSave } from './records/localWrites';
+import { getDocumentPartition } from './records/partitions';
+import { readDeletedParentIds } from './records/tombstones';
+import { discardEntry } from './replication/discard';
 import { createStoreReader, type StoreReader } from './storeReader';
-import { readDeletedParentIds } from './tombstones';
 import type {
   DeletedRecord,
   DocumentKey,
@@ -16,7 +17,6 @@ import type {
   RecordSyncState,
   StoreChange,
 } from './types';
-import { getEntryKey } from './writeQueue';
 
 // Each batch is one transaction. Rendering and the user's own saves run between two of them.
 const WRITE_BATCH_SIZE = 250;

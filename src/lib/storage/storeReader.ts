@@ -12,10 +12,11 @@ import type {
   Vital,
   VitalType,
 } from '../../../server/src/domain/records';
-import { compareStrings, removeDuplicates } from './collections';
-import type { Database } from './database';
-import { getMonth, listIndexedDates, listLatestDates } from './dateIndex';
-import { readPage } from './paging';
+import { compareStrings, removeDuplicates } from '../collections';
+import type { Database } from './database/database';
+import type { Partition, Transaction } from './database/transaction';
+import { getMonth, listIndexedDates, listLatestDates } from './derived/dateIndex';
+import { readPage } from './records/paging';
 import {
   getAwardIndex,
   getAwardMonth,
@@ -30,8 +31,7 @@ import {
   getVitalIndex,
   getVitalSummaryMonth,
   PROFILES,
-} from './partitions';
-import type { Partition, Transaction } from './transaction';
+} from './records/partitions';
 import type { DateRange, Page, PointsOverview, VitalDaySummary } from './types';
 
 /** Lists are oldest first, and pages newest first. */

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import type { Unsubscribe } from '../../platform/services';
-import type { Database } from './database';
-import { applyPulledChanges, type PulledChange } from './pulledChanges';
-import { applyPushResults, retryPrematureWrites, type PushResult } from './pushResults';
-import { listResendSources, queueSources, type ResendSource } from './resend';
-import type { Partition, Transaction } from './transaction';
-import type { QueueEntry } from './writeQueue';
+import type { Database } from './database/database';
+import type { Partition, Transaction } from './database/transaction';
+import type { QueueEntry } from './database/writeQueue';
+import { applyPulledChanges, type PulledChange } from './replication/pulledChanges';
+import { applyPushResults, retryPrematureWrites, type PushResult } from './replication/pushResults';
+import { listResendSources, queueSources, type ResendSource } from './replication/resend';
 
 const pullStateSchema = z.object({
   cursor: z.string().nullable(),

@@ -2,9 +2,9 @@ import type { AxiosInstance } from 'axios';
 
 import { ApiError, parseFieldErrors } from '../../api/errors';
 import { deleteRecord, putRecords } from '../../api/records';
-import type { PushResult } from '../storage/pushResults';
+import type { QueueEntry } from '../storage/database/writeQueue';
+import type { PushResult } from '../storage/replication/pushResults';
 import type { SyncStore } from '../storage/syncStore';
-import type { QueueEntry } from '../storage/writeQueue';
 import type { RequestSizer } from './requestSizer';
 
 // The server accepts 1 MB, and a UTF-16 code unit takes at most 3 bytes.

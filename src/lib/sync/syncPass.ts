@@ -3,7 +3,7 @@ import type { AxiosInstance } from 'axios';
 import { getChanges } from '../../api/changes';
 import { hasStatus } from '../../api/errors';
 import type { Clock } from '../../platform/services';
-import type { ResendSource } from '../storage/resend';
+import type { ResendSource } from '../storage/replication/resend';
 import type { PullState, SyncStore } from '../storage/syncStore';
 import { pushQueue } from './push';
 import { createRequestSizer } from './requestSizer';

@@ -1,6 +1,6 @@
 import { getLocalDate } from '../../../server/src/domain/dates';
 import type { Meal, Vital, VitalType } from '../../../server/src/domain/records';
-import { compareStrings } from '../storage/collections';
+import { compareStrings } from '../collections';
 import type { StoreReader } from '../storage/storeReader';
 import type { DateRange, VitalDaySummary } from '../storage/types';
 

@@ -13,7 +13,7 @@ import notifee, {
   type NotificationSettings,
 } from 'react-native-notify-kit';
 
-import { createMutex } from '../../lib/storage/mutex';
+import { createMutex } from '../../lib/mutex';
 import type { LocalNotification, NotificationPermission, Notifications } from '../services';
 
 const CHANNEL_ID = 'medication-reminders';

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { GradientFill } from '../../components/Gradient';
 import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
-import { COLOR_SCHEME_SETTINGS } from '../../lib/storage/preferences';
+import { COLOR_SCHEME_SETTINGS } from '../../lib/preferences';
 import { ACCENTS, getPalette, type Accent } from '../../themes/palettes';
 import { useTheme } from '../../themes/ThemeProvider';
 import { PreferenceChoices } from './PreferenceChoices';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/Screen';
 import { resources } from '../../i18n/resources';
-import { LANGUAGE_SETTINGS } from '../../lib/storage/preferences';
+import { LANGUAGE_SETTINGS } from '../../lib/preferences';
 import { PreferenceChoices } from './PreferenceChoices';
 
 export function LanguageScreen(): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { useShowError } from '../../hooks/useFeedback';
 import { usePreferences } from '../../hooks/usePreferences';
-import type { Preferences } from '../../lib/storage/preferences';
+import type { Preferences } from '../../lib/preferences';
 import { SettingsSection } from './SettingsSection';
 
 interface PreferenceChoicesProps<Name extends keyof Preferences> {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
-import { TEXT_SCALES } from '../../lib/storage/preferences';
+import { TEXT_SCALES } from '../../lib/preferences';
 import { PreferenceChoices } from './PreferenceChoices';
 
 export const TEXT_SIZE_NAMES = {

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import type { Resource } from '../../../server/src/domain/records';
+import type { Resource } from '../../../../server/src/domain/records';
+import type { Partition, Transaction } from '../database/transaction';
+import type { ParentResource } from '../types';
 import { RESOURCES } from './recordSchemas';
-import type { Partition, Transaction } from './transaction';
-import type { ParentResource } from './types';
 
 const tombstoneSchema = z.object({
   resource: z.enum(RESOURCES),

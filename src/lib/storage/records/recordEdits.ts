@@ -1,6 +1,6 @@
-import type { RecordByResource, Resource } from '../../../server/src/domain/records';
+import type { RecordByResource, Resource } from '../../../../server/src/domain/records';
+import type { Partition, Transaction } from '../database/transaction';
 import { getRecordPartition } from './recordLocations';
-import type { Partition, Transaction } from './transaction';
 
 /** `before` is `null` for an insertion and `after` for a removal. */
 export interface RecordEdit<T> {

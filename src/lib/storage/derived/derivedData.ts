@@ -1,5 +1,5 @@
-import { getLocalDate } from '../../../server/src/domain/dates';
-import { listScheduledTimes } from '../../../server/src/domain/doses';
+import { getLocalDate } from '../../../../server/src/domain/dates';
+import { listScheduledTimes } from '../../../../server/src/domain/doses';
 import type {
   CheckResult,
   DoseLog,
@@ -9,16 +9,9 @@ import type {
   RecordByResource,
   Resource,
   Vital,
-} from '../../../server/src/domain/records';
-import {
-  AWARDED_VITAL_TYPES,
-  updateCheckAwards,
-  updateDoseAwards,
-  updateMealAwards,
-  updateVitalAwards,
-} from './awards';
-import { removeDuplicates } from './collections';
-import { listIndexedDates, updateDateIndex } from './dateIndex';
+} from '../../../../server/src/domain/records';
+import { removeDuplicates } from '../../collections';
+import type { Transaction } from '../database/transaction';
 import {
   getDoseLogDay,
   getDoseLogIndex,
@@ -28,10 +21,17 @@ import {
   getVitalDay,
   getVitalIndex,
   getVitalSummaryMonth,
-} from './partitions';
-import type { RecordEdit } from './recordEdits';
-import { getRecordPartition } from './recordLocations';
-import type { Transaction } from './transaction';
+} from '../records/partitions';
+import type { RecordEdit } from '../records/recordEdits';
+import { getRecordPartition } from '../records/recordLocations';
+import {
+  AWARDED_VITAL_TYPES,
+  updateCheckAwards,
+  updateDoseAwards,
+  updateMealAwards,
+  updateVitalAwards,
+} from './awards';
+import { listIndexedDates, updateDateIndex } from './dateIndex';
 import { updateVitalSummary } from './vitalSummaries';
 
 type Updater<T> = (transaction: Transaction, edits: RecordEdit<T>[]) => Promise<void>;

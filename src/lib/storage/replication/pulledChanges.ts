@@ -3,22 +3,22 @@ import type {
   RecordByResource,
   Resource,
   Timestamp,
-} from '../../../server/src/domain/records';
-import { removeChildren } from './childRemoval';
-import type { WriteContext } from './database';
-import { updateDerivedData } from './derivedData';
-import { PROFILES } from './partitions';
-import { unblockChildren } from './pushResults';
-import { replaceRecord, type RecordEdit } from './recordEdits';
-import { listCandidatePartitions, listParentIds } from './recordLocations';
-import { RECORD_SCHEMAS, RESOURCES } from './recordSchemas';
+} from '../../../../server/src/domain/records';
+import type { WriteContext } from '../database/database';
+import type { Partition } from '../database/transaction';
+import { updateDerivedData } from '../derived/derivedData';
+import { removeChildren } from '../records/childRemoval';
+import { PROFILES } from '../records/partitions';
+import { replaceRecord, type RecordEdit } from '../records/recordEdits';
+import { listCandidatePartitions, listParentIds } from '../records/recordLocations';
+import { RECORD_SCHEMAS, RESOURCES } from '../records/recordSchemas';
 import {
   getTombstonePartition,
   isParentResource,
   readDeletedParentIds,
   setTombstone,
-} from './tombstones';
-import type { Partition } from './transaction';
+} from '../records/tombstones';
+import { unblockChildren } from './pushResults';
 
 /** An item of the server's change feed. */
 export interface PulledChange {

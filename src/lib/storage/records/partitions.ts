@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Award } from '../../../server/src/domain/points';
+import type { Award } from '../../../../server/src/domain/points';
 import {
   POINT_REASONS,
   type CheckResult,
@@ -11,11 +11,11 @@ import {
   type Profile,
   type Vital,
   type VitalType,
-} from '../../../server/src/domain/records';
-import { getMonth, indexedMonthSchema, type DateIndex } from './dateIndex';
+} from '../../../../server/src/domain/records';
+import type { Partition } from '../database/transaction';
+import { getMonth, indexedMonthSchema, type DateIndex } from '../derived/dateIndex';
+import type { DocumentKey, Topic, VitalDaySummary } from '../types';
 import { RECORD_SCHEMAS } from './recordSchemas';
-import type { Partition } from './transaction';
-import type { DocumentKey, Topic, VitalDaySummary } from './types';
 
 const vitalSummarySchema = z.object({
   date: z.string(),

@@ -1,11 +1,11 @@
-import type { Resource } from '../../../server/src/domain/records';
-import type { WriteContext } from './database';
-import { updateDerivedData } from './derivedData';
-import { getDocumentKeyPrefix, PENDING_ERASURES } from './partitions';
-import { replaceRecord } from './recordEdits';
-import { getRecordPartition } from './recordLocations';
-import { setTombstone } from './tombstones';
-import type { QueueEntry } from './writeQueue';
+import type { Resource } from '../../../../server/src/domain/records';
+import type { WriteContext } from '../database/database';
+import type { QueueEntry } from '../database/writeQueue';
+import { updateDerivedData } from '../derived/derivedData';
+import { getDocumentKeyPrefix, PENDING_ERASURES } from '../records/partitions';
+import { replaceRecord } from '../records/recordEdits';
+import { getRecordPartition } from '../records/recordLocations';
+import { setTombstone } from '../records/tombstones';
 
 async function restoreServerVersion<R extends Resource>(
   { transaction, queue }: WriteContext,

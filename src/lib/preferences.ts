@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { KeyValueStorage } from '../../platform/services';
-import { ACCENTS } from '../../themes/palettes';
+import type { KeyValueStorage } from '../platform/services';
+import { ACCENTS } from '../themes/palettes';
 
 export const PREFERENCES_KEY = 'preferences';
 export const LANGUAGE_SETTINGS = ['system', 'ja', 'en'] as const;

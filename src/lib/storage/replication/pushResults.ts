@@ -1,9 +1,9 @@
-import { isInFuture } from '../../../server/src/domain/dates';
-import type { WriteContext } from './database';
+import { isInFuture } from '../../../../server/src/domain/dates';
+import type { WriteContext } from '../database/database';
+import type { QueueEntry, WriteQueue } from '../database/writeQueue';
+import { isParentResource } from '../records/tombstones';
+import type { Rejection } from '../types';
 import { discardEntry } from './discard';
-import { isParentResource } from './tombstones';
-import type { Rejection } from './types';
-import type { QueueEntry, WriteQueue } from './writeQueue';
 
 /** The server's final answer for the version in `entry`. */
 export interface PushResult extends Rejection {

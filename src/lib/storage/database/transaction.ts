@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import type { KeyValueStorage } from '../../platform/services';
-import { removeDuplicates, splitIntoBatches } from './collections';
-import { StoreError } from './errors';
-import { parseJson } from './parseJson';
+import type { KeyValueStorage } from '../../../platform/services';
+import { removeDuplicates, splitIntoBatches } from '../../collections';
+import { parseJson } from '../../parseJson';
+import { StoreError } from '../errors';
+import type { StoreChange } from '../types';
 import type { LoadedPartition, PartitionCache } from './partitionCache';
 import { encodeValue, readValues, removeKeys } from './storedValues';
-import type { StoreChange } from './types';
 
 const FORMAT_VERSION = 1;
 // Parsing blocks rendering, which can run between two batches.

@@ -1,14 +1,14 @@
-import type { Resource } from '../../../server/src/domain/records';
-import type { WriteContext } from './database';
-import { listIndexedDates } from './dateIndex';
-import { updateDerivedData } from './derivedData';
+import type { Resource } from '../../../../server/src/domain/records';
+import type { WriteContext } from '../database/database';
+import type { Transaction } from '../database/transaction';
+import { listIndexedDates } from '../derived/dateIndex';
+import { updateDerivedData } from '../derived/derivedData';
 import {
   getDoseLogDay,
   getMedicationLogIndex,
   getProfileKeyPrefix,
   PENDING_ERASURES,
 } from './partitions';
-import type { Transaction } from './transaction';
 import { isParentResource } from './tombstones';
 
 async function removeDoseLogs(

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import type { LocalDate } from '../../../server/src/domain/records';
-import { compareStrings } from './collections';
-import type { Partition, Transaction } from './transaction';
+import type { LocalDate } from '../../../../server/src/domain/records';
+import { compareStrings } from '../../collections';
+import type { Partition, Transaction } from '../database/transaction';
 
 export const indexedMonthSchema = z.object({ month: z.string(), days: z.array(z.number()) });
 

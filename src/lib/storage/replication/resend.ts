@@ -3,9 +3,11 @@ import {
   type LocalDate,
   type RecordByResource,
   type Resource,
-} from '../../../server/src/domain/records';
-import type { WriteContext } from './database';
-import { listIndexedDates, type DateIndex } from './dateIndex';
+} from '../../../../server/src/domain/records';
+import type { WriteContext } from '../database/database';
+import type { Partition, Transaction } from '../database/transaction';
+import type { QueueEntry } from '../database/writeQueue';
+import { listIndexedDates, type DateIndex } from '../derived/dateIndex';
 import {
   getCheckList,
   getDoseLogDay,
@@ -16,10 +18,8 @@ import {
   getVitalDay,
   getVitalIndex,
   PROFILES,
-} from './partitions';
-import { TOMBSTONE_PARTITIONS, type Tombstone } from './tombstones';
-import type { Partition, Transaction } from './transaction';
-import type { QueueEntry } from './writeQueue';
+} from '../records/partitions';
+import { TOMBSTONE_PARTITIONS, type Tombstone } from '../records/tombstones';
 
 type StoredWrite = Pick<QueueEntry, 'resource' | 'id' | 'record' | 'editedAt'>;
 

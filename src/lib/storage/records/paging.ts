@@ -1,7 +1,7 @@
-import type { LocalDate } from '../../../server/src/domain/records';
-import { listIndexedDates, type DateIndex } from './dateIndex';
-import type { Transaction } from './transaction';
-import type { Page } from './types';
+import type { LocalDate } from '../../../../server/src/domain/records';
+import type { Transaction } from '../database/transaction';
+import { listIndexedDates, type DateIndex } from '../derived/dateIndex';
+import type { Page } from '../types';
 
 const MIN_PAGE_SIZE = 50;
 

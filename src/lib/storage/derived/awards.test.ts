@@ -1,4 +1,4 @@
-import { createTestStore } from '../../../test/createTestStore';
+import { createTestStore } from '../../../../test/createTestStore';
 import {
   createCheck,
   createDoseLog,
@@ -7,8 +7,8 @@ import {
   createVital,
   MEDICATION_ID,
   PROFILE_ID,
-} from '../../../test/factories';
-import { createDoseLogDraft } from './doseLogs';
+} from '../../../../test/factories';
+import { createDoseLogDraft } from '../../medication/doseLogs';
 
 async function listAwards(store) {
   const awards = await store.listAwards(PROFILE_ID, { from: '2026-01-01', to: '2026-12-31' });

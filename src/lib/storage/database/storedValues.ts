@@ -1,5 +1,5 @@
-import type { KeyValueStorage } from '../../platform/services';
-import { splitIntoBatches } from './collections';
+import type { KeyValueStorage } from '../../../platform/services';
+import { splitIntoBatches } from '../../collections';
 
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, so a chunk stays under 500 KB.
 const MAX_CHUNK_LENGTH = 160_000;

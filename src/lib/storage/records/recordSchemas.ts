@@ -11,7 +11,7 @@ import {
   VITAL_TYPES,
   type RecordByResource,
   type Resource,
-} from '../../../server/src/domain/records';
+} from '../../../../server/src/domain/records';
 
 /** Parents precede their children. */
 export const RESOURCES = [

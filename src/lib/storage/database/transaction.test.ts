@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createStorageStandIn } from '../../../dev/standIns/storage';
+import { createStorageStandIn } from '../../../../dev/standIns/storage';
 import { PartitionCache } from './partitionCache';
 import { Transaction } from './transaction';
 

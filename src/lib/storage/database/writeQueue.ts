@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { ISSUE_CODES } from '../../../server/src/domain/issues';
-import type { RecordByResource, Resource, Timestamp } from '../../../server/src/domain/records';
-import { listParentIds } from './recordLocations';
-import { RECORD_SCHEMAS, RESOURCES } from './recordSchemas';
+import { ISSUE_CODES } from '../../../../server/src/domain/issues';
+import type { RecordByResource, Resource, Timestamp } from '../../../../server/src/domain/records';
+import { listParentIds } from '../records/recordLocations';
+import { RECORD_SCHEMAS, RESOURCES } from '../records/recordSchemas';
+import type { Rejection } from '../types';
 import type { Partition, Transaction } from './transaction';
-import type { Rejection } from './types';
 
 const PARTITION_COUNT = 32;
 // Consecutive entries share a partition, so that a batch rewrites few of them.

@@ -1,20 +1,20 @@
-import { addDays, getLocalDate } from '../../../server/src/domain/dates';
-import { listDoses } from '../../../server/src/domain/doses';
+import { addDays, getLocalDate } from '../../../../server/src/domain/dates';
+import { listDoses } from '../../../../server/src/domain/doses';
 import {
   calculateCheckAwards,
   calculateDoseAwards,
   calculateMealAwards,
   calculateVitalAwards,
   type Award,
-} from '../../../server/src/domain/points';
+} from '../../../../server/src/domain/points';
 import {
   POINT_REASONS,
   type LocalDate,
   type PointReason,
   type VitalType,
-} from '../../../server/src/domain/records';
-import { compareStrings } from './collections';
-import { getMonth, updateDateIndex } from './dateIndex';
+} from '../../../../server/src/domain/records';
+import { compareStrings } from '../../collections';
+import type { Transaction } from '../database/transaction';
 import {
   getAwardIndex,
   getAwardMonth,
@@ -24,8 +24,8 @@ import {
   getMedicationList,
   getMonthTotals,
   getVitalDay,
-} from './partitions';
-import type { Transaction } from './transaction';
+} from '../records/partitions';
+import { getMonth, updateDateIndex } from './dateIndex';
 
 export const AWARDED_VITAL_TYPES: readonly VitalType[] = ['steps', 'bpSys_bpDia'];
 

@@ -1,8 +1,11 @@
-import type { RecordByResource, Resource, Timestamp } from '../../../server/src/domain/records';
+import type { RecordByResource, Resource, Timestamp } from '../../../../server/src/domain/records';
+import type { WriteContext } from '../database/database';
+import type { Partition } from '../database/transaction';
+import type { QueueEntry } from '../database/writeQueue';
+import { updateDerivedData } from '../derived/derivedData';
+import { StoreError } from '../errors';
+import type { Draft } from '../types';
 import { removeChildren } from './childRemoval';
-import type { WriteContext } from './database';
-import { updateDerivedData } from './derivedData';
-import { StoreError } from './errors';
 import { areRecordsEqual, findRecord, replaceRecord, type RecordEdit } from './recordEdits';
 import { getProfileId, getRecordPartition, listParentIds } from './recordLocations';
 import { RECORD_SCHEMAS } from './recordSchemas';
@@ -12,9 +15,6 @@ import {
   readDeletedParentIds,
   setTombstone,
 } from './tombstones';
-import type { Partition } from './transaction';
-import type { Draft } from './types';
-import type { QueueEntry } from './writeQueue';
 
 export interface RecordSave<R extends Resource> {
   draft: Draft<R>;

@@ -4,7 +4,7 @@ import { createInstant, formatTimestamp } from '../../../server/src/domain/dates
 import type { Dose } from '../../../server/src/domain/doses';
 import { getDoseIdName, ID_NAMESPACE } from '../../../server/src/domain/ids';
 import type { DoseStatus } from '../../../server/src/domain/records';
-import type { Draft } from './types';
+import type { Draft } from '../storage/types';
 
 export type DoseSlot = Pick<Dose, 'medicationId' | 'date' | 'time'>;
 

@@ -1,10 +1,11 @@
-import { getLocalDate } from '../../../server/src/domain/dates';
+import { getLocalDate } from '../../../../server/src/domain/dates';
 import {
   VITAL_TYPES,
   type LocalDate,
   type RecordByResource,
   type Resource,
-} from '../../../server/src/domain/records';
+} from '../../../../server/src/domain/records';
+import type { Partition } from '../database/transaction';
 import {
   getCheckList,
   getDoseLogDay,
@@ -13,7 +14,6 @@ import {
   getVitalDay,
   PROFILES,
 } from './partitions';
-import type { Partition } from './transaction';
 
 interface Locator<T> {
   getPartition(record: T): Partition<T>;

@@ -1,11 +1,11 @@
-import type { KeyValueStorage, Unsubscribe } from '../../platform/services';
-import { StoreError } from './errors';
-import { createMutex } from './mutex';
+import type { KeyValueStorage, Unsubscribe } from '../../../platform/services';
+import { createMutex } from '../../mutex';
+import { StoreError } from '../errors';
+import { PENDING_ERASURES } from '../records/partitions';
+import type { StoreChange } from '../types';
 import { PartitionCache } from './partitionCache';
-import { PENDING_ERASURES } from './partitions';
 import { removeKeysWithPrefix } from './storedValues';
 import { Transaction } from './transaction';
-import type { StoreChange } from './types';
 import { readQueueEntries, WriteQueue, type QueueEntries } from './writeQueue';
 
 const ACCOUNT_KEY_PREFIX = 'account/';
