@@ -1,7 +1,7 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { PROJECT_DIRECTORY } from './runner/paths';
+import { PROJECT_DIRECTORY, readProjectFile } from './runner/paths';
 
 const OUTPUT_FILE = 'src/assets/about.generated.json';
 const FONTS = [
@@ -21,10 +21,6 @@ interface LicenseSource {
   license: string;
   /** `null` for a package that names its license but ships no text. */
   text: string | null;
-}
-
-function readProjectFile(file: string): string {
-  return readFileSync(path.join(PROJECT_DIRECTORY, file), 'utf8');
 }
 
 function readManifest(directory: string): Manifest {

@@ -7,7 +7,7 @@ import {
 } from '../dev/standIns/dateTimePicker';
 import { createDevice, type Device, type DeviceOptions } from '../dev/standIns/device';
 
-export const TEST_TIME = '2026-06-15T12:30:00+09:00';
+const TEST_TIME = '2026-06-15T12:30:00+09:00';
 
 export interface TestServices extends Device {
   dateTimePicker: DateTimePickerStandIn;

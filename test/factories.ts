@@ -6,12 +6,14 @@ import { getDoseIdName, ID_NAMESPACE } from '../server/src/domain/ids';
 import type {
   CheckResult,
   DoseLog,
+  LocalDate,
   Meal,
   Medication,
   Profile,
   Vital,
 } from '../server/src/domain/records';
 import { VITAL_UNITS } from '../server/src/domain/vitals';
+import type { VitalDaySummary } from '../src/lib/storage/types';
 
 export const PROFILE_ID = '00000000-0000-4000-8000-000000000001';
 export const FAMILY_PROFILE_ID = '00000000-0000-4000-8000-000000000002';
@@ -129,4 +131,13 @@ export function createCheck(overrides: Partial<CheckResult> = {}): CheckResult {
     updatedAt: UPDATED_AT,
     ...overrides,
   };
+}
+
+/** A day with one reading, unless `overrides` says otherwise. */
+export function createDaySummary(
+  date: LocalDate,
+  value1: number,
+  overrides: Partial<VitalDaySummary> = {},
+): VitalDaySummary {
+  return { date, value1, value2: null, count: 1, min: value1, max: value1, ...overrides };
 }

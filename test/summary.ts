@@ -3,9 +3,9 @@ import type { Language } from '../src/i18n/resources';
 import { createSummary, type SummarySource } from '../src/lib/summary/createSummary';
 import { readSummaryRecords } from '../src/lib/summary/records';
 import type { SummarySection, VisitSummary } from '../src/lib/summary/types';
-import { createI18n } from './createI18n';
 import { createTestStore } from './createTestStore';
 import { createProfile, PROFILE_ID } from './factories';
+import { createTestI18n } from './translator';
 
 interface SummaryOptions extends Partial<Omit<SummarySource, 'records'>> {
   records?: { [R in Resource]?: RecordByResource[R][] };
@@ -15,7 +15,7 @@ interface SummaryOptions extends Partial<Omit<SummarySource, 'records'>> {
 /** The summary of the 30 days up to 12:30 on 2026-06-15, from a store that holds `records`. */
 export async function buildSummary(options: SummaryOptions = {}): Promise<VisitSummary> {
   const { records = {}, language = 'en', ...overrides } = options;
-  const { store } = await createTestStore();
+  const { store } = createTestStore();
   for (const [resource, list] of Object.entries({ profiles: [createProfile()], ...records })) {
     await store.saveRecords(resource as Resource, list);
   }
@@ -27,7 +27,7 @@ export async function buildSummary(options: SummaryOptions = {}): Promise<VisitS
     now: { date: '2026-06-15', time: '12:30' },
     ...overrides,
   };
-  return createSummary(source, createI18n(), language);
+  return createSummary(source, createTestI18n(), language);
 }
 
 export async function buildSection(

@@ -1,21 +1,20 @@
-import { createInstance } from 'i18next';
+import type { i18n as I18n } from 'i18next';
 
-import { resources, type Language } from '../src/i18n/resources';
+import { createI18n } from '../src/i18n/createI18n';
+import type { Language } from '../src/i18n/resources';
 
-/** Translates `namespace:key` as the app does, and throws if the key is absent. */
+/** Translates `namespace:key`. Its keys are untyped, so that a test can build them. */
 export type Translate = (key: string, values?: Record<string, unknown>) => string;
 
-export function createTranslator(language: Language): Translate {
-  const i18n = createInstance();
-  void i18n.init({
-    resources,
-    lng: language,
-    defaultNS: 'common',
-    initAsync: false,
-    interpolation: { escapeValue: false },
+/** The app's i18next instance, except that a missing key throws. */
+export function createTestI18n(language: Language = 'en'): I18n {
+  return createI18n(language, {
     parseMissingKeyHandler: (key) => {
-      throw new Error(`The ${language} locale has no key ${key}`);
+      throw new Error(`The locale has no key ${key}`);
     },
   });
-  return i18n.t as Translate;
+}
+
+export function createTranslator(language: Language): Translate {
+  return createTestI18n(language).t as Translate;
 }

@@ -1,8 +1,7 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { PROJECT_DIRECTORY } from '../runner/paths';
+import { PROJECT_DIRECTORY, readProjectFile } from '../runner/paths';
 import { runCheck } from './runCheck';
 
 const GENERATED_FILES = [
@@ -10,10 +9,6 @@ const GENERATED_FILES = [
   'src/api/schema.ts',
   'src/assets/about.generated.json',
 ];
-
-function readProjectFile(file: string): string {
-  return readFileSync(path.join(PROJECT_DIRECTORY, file), 'utf8');
-}
 
 void runCheck('Generated files', () => {
   const previousContents = GENERATED_FILES.map(readProjectFile);

@@ -3,8 +3,8 @@ import { v5 as createUuidV5 } from 'uuid';
 import {
   addDays,
   createInstant,
+  formatLocalDate,
   formatTimestamp,
-  getLocalDate,
   listDates,
 } from '../../server/src/domain/dates';
 import { ID_NAMESPACE } from '../../server/src/domain/ids';
@@ -32,7 +32,7 @@ export function deriveId(name: string): string {
 }
 
 export function createHistory(randomSeed: number, dayCount: number, now: Date): History {
-  const today = getLocalDate(formatTimestamp(now));
+  const today = formatLocalDate(now);
   let randomState = randomSeed;
   return {
     profileId: deriveId(`demo/${randomSeed}`),

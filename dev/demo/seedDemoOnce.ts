@@ -1,4 +1,4 @@
-import { formatTimestamp, getLocalDate } from '../../server/src/domain/dates';
+import { formatLocalDate } from '../../server/src/domain/dates';
 import { signIn } from '../runner/apiClient';
 import type { Backend } from '../runner/backend';
 import { queryDatabase } from '../runner/database';
@@ -15,7 +15,7 @@ export interface Demo {
 
 async function seedDemo(backend: Backend): Promise<Demo> {
   const now = new Date();
-  const today = getLocalDate(formatTimestamp(now));
+  const today = formatLocalDate(now);
   const [hanaLinkCode, spareLinkCode] = await Promise.all([
     seedPatient(backend, HANA_PATIENT, today),
     seedPatient(backend, SPARE_PATIENT, today),

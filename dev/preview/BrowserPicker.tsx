@@ -1,23 +1,17 @@
 import type { ChangeEvent, ReactElement } from 'react';
 
-import {
-  createInstant,
-  formatTimestamp,
-  getLocalDate,
-  getLocalTime,
-} from '../../server/src/domain/dates';
+import { createInstant, formatLocalDate, formatLocalTime } from '../../server/src/domain/dates';
 import type { DateTimePickerProps } from '../../src/platform/services';
 
 function formatDate(instant: Date | undefined): string | undefined {
-  return instant && getLocalDate(formatTimestamp(instant));
+  return instant && formatLocalDate(instant);
 }
 
 /** The browser's own date or time input, in place of a phone's picker. */
 export function BrowserPicker(props: DateTimePickerProps): ReactElement {
   const { mode, value, minimumDate, maximumDate, isDark, onChange } = props;
-  const timestamp = formatTimestamp(value);
-  const date = getLocalDate(timestamp);
-  const time = getLocalTime(timestamp);
+  const date = formatLocalDate(value);
+  const time = formatLocalTime(value);
 
   const handleChange = ({ target }: ChangeEvent<HTMLInputElement>): void => {
     // A half-typed or out-of-range value is one that a phone's picker cannot produce.

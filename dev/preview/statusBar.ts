@@ -1,4 +1,4 @@
-import { formatTimestamp, getLocalTime } from '../../server/src/domain/dates';
+import { formatLocalTime } from '../../server/src/domain/dates';
 import type { Device } from '../standIns/device';
 
 const REFRESH_INTERVAL_MS = 5_000;
@@ -19,7 +19,7 @@ function drawStatusBar(time: string, isConnected: boolean): string {
 /** Keeps the time and the airplane-mode icon of the simulated status bar current. */
 export function startStatusBar({ clock, network }: Device): void {
   const updateStatusBar = (): void => {
-    const time = getLocalTime(formatTimestamp(clock.getTime()));
+    const time = formatLocalTime(clock.getTime());
     const image = encodeURIComponent(drawStatusBar(time, network.isConnected()));
     document.body.style.setProperty('--status-bar-image', `url("data:image/svg+xml,${image}")`);
   };

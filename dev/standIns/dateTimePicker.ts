@@ -3,16 +3,12 @@ import { useEffect } from 'react';
 import type { DateTimePicker, DateTimePickerProps } from '../../src/platform/services';
 
 export interface DateTimePickerStandIn extends DateTimePicker {
-  /** The props of the open picker. Throws if none is open, as do the other two methods. */
-  getOpenPicker(): DateTimePickerProps;
+  /** Confirms `value` in the open picker. Throws if none is open. */
   selectValue(value: Date): void;
-  dismissPicker(): void;
 }
 
 /** A picker that renders nothing and is operated through its methods. */
-export function createDateTimePickerStandIn(
-  presentation: DateTimePicker['presentation'] = 'dialog',
-): DateTimePickerStandIn {
+export function createDateTimePickerStandIn(): DateTimePickerStandIn {
   let openPicker: DateTimePickerProps | null = null;
 
   function Picker(props: DateTimePickerProps): null {
@@ -25,16 +21,10 @@ export function createDateTimePickerStandIn(
     return null;
   }
 
-  function getOpenPicker(): DateTimePickerProps {
+  function selectValue(value: Date): void {
     if (!openPicker) throw new Error('No date or time picker is open');
-    return openPicker;
+    openPicker.onChange(value);
   }
 
-  return {
-    presentation,
-    Picker,
-    getOpenPicker,
-    selectValue: (value) => getOpenPicker().onChange(value),
-    dismissPicker: () => getOpenPicker().onDismiss(),
-  };
+  return { presentation: 'dialog', Picker, selectValue };
 }

@@ -4,7 +4,6 @@ import type { HealthStore } from '../../src/platform/healthStore';
 import type { FileRequest, KeyValueStorage, Services } from '../../src/platform/services';
 import type { ClockStandIn } from './clock';
 import { createFileSharingStandIn, type FileSharingStandIn } from './fileSharing';
-import { createHapticsStandIn, type HapticsStandIn } from './haptics';
 import {
   createFakeHealthStore,
   DEFAULT_HEALTH_STORE_STATE,
@@ -46,7 +45,6 @@ export interface Device extends Omit<Services, 'dateTimePicker'> {
   lifecycle: LifecycleStandIn;
   clock: ClockStandIn;
   locale: LocaleStandIn;
-  haptics: HapticsStandIn;
   screenReader: ScreenReaderStandIn;
   healthStore: HealthStoreStandIn;
   notifications: NotificationsStandIn;
@@ -85,7 +83,7 @@ export function createDevice({
     lifecycle: createLifecycleStandIn(),
     clock,
     locale: createLocaleStandIn(createDeviceState('languageCodes', ['ja'])),
-    haptics: createHapticsStandIn(),
+    haptics: { playFeedback: () => {} },
     screenReader: createScreenReaderStandIn(),
     // A spread would copy the current value of the `kind` getter.
     healthStore: Object.assign(createFakeHealthStore(healthStoreState.getValue, clock), {

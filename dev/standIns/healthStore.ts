@@ -1,4 +1,4 @@
-import { createInstant, formatTimestamp, getLocalDate } from '../../server/src/domain/dates';
+import { createInstant, formatLocalDate } from '../../server/src/domain/dates';
 import { VITAL_TYPES, type VitalType } from '../../server/src/domain/records';
 import type {
   HealthSample,
@@ -46,7 +46,7 @@ function listReadableTypes(state: FakeHealthStoreState): VitalType[] {
 
 function listSamples(state: FakeHealthStoreState, type: VitalType, now: Date): HealthSample[] {
   if (!ALLOWED_TYPES[state.permission].includes(type)) return [];
-  const today = getLocalDate(formatTimestamp(now));
+  const today = formatLocalDate(now);
   const samples = state.hasHistory ? createHistorySamples(type, today) : [];
   if (type === 'steps') {
     const measuredAt = createInstant(today, '00:00');

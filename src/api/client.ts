@@ -2,7 +2,7 @@ import axios, { isAxiosError, type AxiosAdapter, type AxiosInstance } from 'axio
 
 import { ApiError, convertAxiosError } from './errors';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface ClientOptions {
   apiBaseUrl: string;

@@ -62,6 +62,10 @@ export function parseFieldErrors(errors: unknown): FieldIssue[] {
   return fieldErrorsSchema.parse(errors);
 }
 
+export function classifyStatus(status: number): ApiErrorKind {
+  return GATEWAY_STATUSES.includes(status) ? 'unreachable' : 'http';
+}
+
 /** Converts an error of axios to an `ApiError`, and returns any other error unchanged. */
 export function convertAxiosError(error: unknown): unknown {
   if (isCancel(error)) return new ApiError('aborted');
@@ -69,7 +73,7 @@ export function convertAxiosError(error: unknown): unknown {
   if (!error.response?.status) return new ApiError('unreachable');
   const { status, data, headers } = error.response;
   const retryAfterSeconds = Number(headers['retry-after']);
-  return new ApiError(GATEWAY_STATUSES.includes(status) ? 'unreachable' : 'http', {
+  return new ApiError(classifyStatus(status), {
     status,
     problemType: data?.type,
     issues: parseFieldErrors(data?.errors),

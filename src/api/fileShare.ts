@@ -1,7 +1,7 @@
-import type { AxiosInstance } from 'axios';
-
 import type { FileRequest, Services } from '../platform/services';
-import { ApiError } from './errors';
+import { checkSession } from './auth';
+import type { AuthenticatedClient } from './authenticatedClient';
+import { ApiError, classifyStatus } from './errors';
 
 export interface FileShareRequest extends Pick<FileRequest, 'method' | 'fileName' | 'mimeType'> {
   /** Relative to the API address, with any query string. */
@@ -10,15 +10,10 @@ export interface FileShareRequest extends Pick<FileRequest, 'method' | 'fileName
   body?: object;
 }
 
-interface Credentials {
-  client: AxiosInstance;
-  getAccessToken(): Promise<string>;
-}
-
 /** Downloads a file of the API to the share sheet. A failure rejects with an `ApiError`. */
 export async function shareFile(
   { apiBaseUrl, fileSharing }: Pick<Services, 'apiBaseUrl' | 'fileSharing'>,
-  { client, getAccessToken }: Credentials,
+  { client, getAccessToken }: AuthenticatedClient,
   { path, body, ...file }: FileShareRequest,
 ): Promise<void> {
   async function downloadFile(): Promise<number> {
@@ -40,10 +35,8 @@ export async function shareFile(
   let status = await downloadFile();
   if (status === 401) {
     // A download bypasses `client`. Any request through it replaces the token or ends the session.
-    await client.get('/profiles');
+    await checkSession(client);
     status = await downloadFile();
   }
-  if (status !== 200) {
-    throw new ApiError(status >= 502 && status <= 504 ? 'unreachable' : 'http', { status });
-  }
+  if (status !== 200) throw new ApiError(classifyStatus(status), { status });
 }

@@ -8,9 +8,8 @@ import { Keyboard, Pressable, View } from 'react-native';
 
 import {
   createInstant,
-  formatTimestamp,
-  getLocalDate,
-  getLocalTime,
+  formatLocalDate,
+  formatLocalTime,
   MIN_DATE,
 } from '../../server/src/domain/dates';
 import type { LocalDate, LocalTime } from '../../server/src/domain/records';
@@ -119,7 +118,7 @@ export function DateRow({ label, value, maximumDate, ...props }: DateRowProps): 
         minimumDate: createInstant(MIN_DATE, '00:00'),
         maximumDate: maximumDate ? createInstant(maximumDate, '23:59') : undefined,
         prefersWheels: props.prefersWheels,
-        onConfirm: (date) => props.onChange(getLocalDate(formatTimestamp(date))),
+        onConfirm: (date) => props.onChange(formatLocalDate(date)),
       }}
     />
   );
@@ -146,7 +145,7 @@ export function TimeRow({ label, value, onChange, onClear, error }: TimeRowProps
       picker={{
         mode: 'time',
         value: createInstant(today, value),
-        onConfirm: (date) => onChange(getLocalTime(formatTimestamp(date))),
+        onConfirm: (date) => onChange(formatLocalTime(date)),
       }}
     />
   );

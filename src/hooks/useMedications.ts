@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { formatTimestamp, getLocalDate } from '../../server/src/domain/dates';
+import { formatLocalDate } from '../../server/src/domain/dates';
 import type { Medication } from '../../server/src/domain/records';
 import {
   saveMedication,
@@ -48,7 +48,7 @@ export function useMedicationsByStatus(profileId: string): UseQueryResult<Medica
 export function useSaveMedication(reference: MedicationReference): StoreWrite<MedicationFields> {
   const { clock } = useServices();
   return useStoreWrite((store, fields) =>
-    saveMedication(store, reference, fields, getLocalDate(formatTimestamp(clock.getTime()))),
+    saveMedication(store, reference, fields, formatLocalDate(clock.getTime())),
   );
 }
 
@@ -56,6 +56,6 @@ export function useSaveMedication(reference: MedicationReference): StoreWrite<Me
 export function useStopMedication(): StoreWrite<MedicationReference, Medication> {
   const { clock } = useServices();
   return useStoreWrite((store, reference) =>
-    stopMedication(store, reference, getLocalDate(formatTimestamp(clock.getTime()))),
+    stopMedication(store, reference, formatLocalDate(clock.getTime())),
   );
 }

@@ -1,28 +1,15 @@
-import { createInstance, type i18n as I18n } from 'i18next';
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import { usePreferences } from '../hooks/usePreferences';
 import { useServices } from '../hooks/useServices';
+import { createI18n } from './createI18n';
 import { resources, type Language } from './resources';
 
 const LanguageContext = createContext<Language>('en');
 
 function isLanguage(code: string): code is Language {
   return code in resources;
-}
-
-function createI18n(language: Language): I18n {
-  const i18n = createInstance();
-  void i18n.init({
-    resources,
-    lng: language,
-    defaultNS: 'common',
-    initAsync: false,
-    // React renders text, not HTML.
-    interpolation: { escapeValue: false },
-  });
-  return i18n;
 }
 
 export function useLanguage(): Language {

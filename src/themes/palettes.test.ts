@@ -14,21 +14,21 @@ function getContrast(first, second) {
   return (lighter + 0.05) / (darker + 0.05);
 }
 
-const combine = (foregrounds, backgrounds) =>
+const listPairs = (foregrounds, backgrounds) =>
   foregrounds.flatMap((foreground) => backgrounds.map((background) => [foreground, background]));
 
 const tints = Object.values(TONES).map((tone) => tone.background);
 const textPairs = [
-  ...combine(
+  ...listPairs(
     ['text', 'muted', 'accent', 'secondary', 'success', 'warning', 'danger'],
     ['surface', 'background'],
   ),
-  ...combine(['text', 'muted'], [...tints, 'border']),
+  ...listPairs(['text', 'muted'], [...tints, 'border']),
   ...Object.values(TONES).map((tone) => [tone.foreground, tone.background]),
-  ...combine(['onAccent'], ['accent', 'secondary', 'success', 'warning', 'danger', 'muted']),
+  ...listPairs(['onAccent'], ['accent', 'secondary', 'success', 'warning', 'danger', 'muted']),
 ];
 
-describe.each(combine(ACCENTS, ['light', 'dark']))('the %s %s palette', (accent, colorScheme) => {
+describe.each(listPairs(ACCENTS, ['light', 'dark']))('the %s %s palette', (accent, colorScheme) => {
   const { colors, screenGradient } = getPalette(accent, colorScheme);
 
   it('has 4.5:1 contrast for every text token pair', () => {

@@ -11,7 +11,7 @@ import {
 import { getOrCreateAccount, type ServerSession, type ServerState } from './serverState';
 
 export const SIGN_IN_CODE = '012345';
-export const MAIL_SENDER = 'no-reply@example.com';
+const MAIL_SENDER = 'no-reply@example.com';
 
 const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 

@@ -13,7 +13,7 @@ import { createProblem, type ApiRequest, type ApiResponse } from './http';
 import { handleRequest } from './router';
 import { getOrCreateAccount, type Patient, type ServerState } from './serverState';
 
-export { MAIL_SENDER, SIGN_IN_CODE } from './authRoutes';
+export { SIGN_IN_CODE } from './authRoutes';
 
 export const TEST_EMAIL = 'taro@example.com';
 

@@ -1,5 +1,5 @@
 import { validateAnswers } from '../../server/src/domain/checks';
-import { formatTimestamp, getLocalDate, isInFuture } from '../../server/src/domain/dates';
+import { formatLocalDate, isInFuture } from '../../server/src/domain/dates';
 import type { FieldIssue } from '../../server/src/domain/issues';
 import { validateMeal } from '../../server/src/domain/meals';
 import { validateMedication } from '../../server/src/domain/medications';
@@ -31,7 +31,7 @@ function validateRecord(state: ServerState, account: Account, record: AnyRecord)
   if ('startDate' in record) return validateMedication(record);
   if ('answers' in record) return validateAnswers(record.kind, record.answers);
   if (!('isSelf' in record)) return [];
-  const today = getLocalDate(formatTimestamp(now));
+  const today = formatLocalDate(now);
   return [...validateProfile(record, today), ...validateLinkCode(state, account, record)];
 }
 

@@ -4,7 +4,7 @@ import { CHECK_DEFINITIONS } from '../../server/src/domain/checks';
 import { addDays } from '../../server/src/domain/dates';
 import type { CheckKind } from '../../server/src/domain/records';
 import { createTimestamp } from '../../dev/demo/history';
-import { createAnswers, listFirstItems } from '../checkAnswers';
+import { createAnswersWithScore } from '../checkAnswers';
 import { createCheck } from '../factories';
 import type { Translate } from '../translator';
 import type { Account } from './accounts';
@@ -39,7 +39,7 @@ export async function answerQuestions(
     answerCount = Infinity,
   }: { kind: CheckKind; riskCount: number; answerCount?: number },
 ): Promise<void> {
-  const answers = createAnswers(kind, listFirstItems(riskCount)).slice(0, answerCount);
+  const answers = createAnswersWithScore(kind, riskCount).slice(0, answerCount);
   for (const [index, answer] of answers.entries()) {
     await page.getByRole('radio').nth(answer).click();
     const isLast = index === CHECK_DEFINITIONS[kind].items.length - 1;
@@ -58,7 +58,7 @@ export async function putChecks(
     createCheck({
       profileId: account.profileId,
       kind,
-      answers: createAnswers(kind, listFirstItems(score)),
+      answers: createAnswersWithScore(kind, score),
       takenAt: createTimestamp(
         addDays(TODAY, -daysAgo - 60 * (scores.length - 1 - index)),
         '10:00',

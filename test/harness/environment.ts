@@ -4,9 +4,8 @@ import { OUTPUT_DIRECTORY } from '../../dev/runner/paths';
 import {
   addDays,
   createInstant,
-  formatTimestamp,
+  formatLocalDate,
   getIsoWeekday,
-  getLocalDate,
 } from '../../server/src/domain/dates';
 
 export const TIME_ZONE = 'Asia/Tokyo';
@@ -18,7 +17,7 @@ const startedAtMs = Number((process.env.RUN_STARTED_AT_MS ??= String(Date.now())
 export const RUN_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'playwright', String(startedAtMs));
 export const BUNDLE_DIRECTORY = path.join(RUN_DIRECTORY, 'bundle');
 
-const startDate = getLocalDate(formatTimestamp(new Date(startedAtMs)));
+const startDate = formatLocalDate(new Date(startedAtMs));
 
 /**
  * The phone's date is Friday of last week. The server refuses future timestamps, so a past date

@@ -62,6 +62,16 @@ export function formatTimestamp(instant: Date): Timestamp {
   return `${wallClock}${sign}${hours}:${minutes}`;
 }
 
+/** The date of `instant` in the time zone of the running process. */
+export function formatLocalDate(instant: Date): LocalDate {
+  return getLocalDate(formatTimestamp(instant));
+}
+
+/** The time of day of `instant` in the time zone of the running process. */
+export function formatLocalTime(instant: Date): LocalTime {
+  return getLocalTime(formatTimestamp(instant));
+}
+
 /** The instant at which the clock of the running process shows `date` and `time`. */
 export function createInstant(date: LocalDate, time: LocalTime): Date {
   const [year = 0, month = 1, day = 1] = date.split('-').map(Number);

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { Rect, type RectProps } from 'react-native-svg';
 
 import { formatNumber } from '../../i18n/formatter';
+import { createScale } from '../../lib/chartScale';
 import { useTheme } from '../../themes/ThemeProvider';
 import { ChartFrame, type ChartFrameProps, type Plot } from './ChartFrame';
 import { CenteredLabel, useLabelSize } from './ChartLabel';
-import { createScale } from './scale';
 
 const BAR_WIDTH_RATIO = 0.68;
 const MAX_BAR_WIDTH = 36;

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 
 import { formatNumber } from '../../i18n/formatter';
+import { getFraction, type Scale } from '../../lib/chartScale';
 import type { ColorToken } from '../../themes/palettes';
 import { useTheme } from '../../themes/ThemeProvider';
 import { CenteredLabel, ChartLabel, useLabelSize } from './ChartLabel';
-import { getFraction, type Scale } from './scale';
 
 /** Leaves room for a marker and for half of a label at the edges of the plot. */
 export const PLOT_INSET = 8;

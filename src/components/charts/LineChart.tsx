@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Polyline } from 'react-native-svg';
 
+import { createScale, getFraction, type Scale } from '../../lib/chartScale';
 import type { ColorToken } from '../../themes/palettes';
 import { useTheme } from '../../themes/ThemeProvider';
 import { ChartFrame, PLOT_INSET, type ChartFrameProps, type Plot } from './ChartFrame';
-import { createScale, getFraction, type Scale } from './scale';
 
 /** Up to this many points, each one has a marker; above it only the last. */
 const MAX_MARKER_COUNT = 16;

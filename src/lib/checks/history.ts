@@ -1,4 +1,5 @@
 import type { CheckResult } from '../../../server/src/domain/records';
+import { calculateSum } from '../collections';
 
 /** The trend compares with the mean of this many earlier results, which smooths out noise. */
 const BASELINE_RESULT_COUNT = 3;
@@ -10,7 +11,7 @@ export function calculateTrend(scores: readonly number[]): Trend | null {
   const baselineScores = scores.slice(-1 - BASELINE_RESULT_COUNT, -1);
   const latestScore = scores.at(-1);
   if (latestScore === undefined || baselineScores.length === 0) return null;
-  const baseline = baselineScores.reduce((sum, score) => sum + score) / baselineScores.length;
+  const baseline = calculateSum(baselineScores) / baselineScores.length;
   if (latestScore >= baseline + 1) return 'rising';
   return latestScore <= baseline - 1 ? 'falling' : 'steady';
 }

@@ -1,10 +1,10 @@
 import { createCareWish } from '../../../test/clinicalFactories';
-import { createI18n } from '../../../test/createI18n';
+import { createTestI18n } from '../../../test/translator';
 import { createFormatter } from '../../i18n/formatter';
 import { describeDeputy, listWishTopics } from './careWishes';
 
 function describeDeputyOf(...wishes) {
-  const t = createI18n().getFixedT('en', 'clinical');
+  const t = createTestI18n().getFixedT('en', 'clinical');
   return describeDeputy(wishes.map(createCareWish), t, createFormatter('en', '2026-06-15'));
 }
 

@@ -1,18 +1,5 @@
 import type { LocalDate } from '../../../server/src/domain/records';
-
-export type Group<T> = [T, ...T[]];
-
-/** Groups keep the order of their first record. */
-export function groupRecords<T>(records: readonly T[], getKey: (record: T) => string): Group<T>[] {
-  const groups = new Map<string, Group<T>>();
-  for (const record of records) {
-    const key = getKey(record);
-    const group = groups.get(key);
-    if (group) group.push(record);
-    else groups.set(key, [record]);
-  }
-  return [...groups.values()];
-}
+import { groupItems, type Group } from '../collections';
 
 /** Institutions write one name in different widths and spacing, such as `ＨｂＡ１ｃ` and `HbA1c`. */
 export function normalizeName(name: string): string {
@@ -31,7 +18,7 @@ export function listRevisions<T>(
   getName: (record: T) => string,
   getDate: (record: T) => LocalDate,
 ): Revisions<T>[] {
-  return groupRecords(records, (record) => normalizeName(getName(record))).map(
+  return groupItems(records, (record) => normalizeName(getName(record))).map(
     ([newest, ...others]) => ({
       current: [newest, ...others.filter((record) => getDate(record) === getDate(newest))],
       earlier: others.filter((record) => getDate(record) !== getDate(newest)),
@@ -51,7 +38,7 @@ export function listVisitItems<T extends { institution: string | null }>(
   records: readonly T[],
   getDate: (record: T) => LocalDate,
 ): VisitItem<T>[] {
-  const visits = groupRecords(records, (record) => getDate(record) + (record.institution ?? ''));
+  const visits = groupItems(records, (record) => getDate(record) + (record.institution ?? ''));
   return visits.flatMap((visit) =>
     visit.map((record, index) => ({
       record,

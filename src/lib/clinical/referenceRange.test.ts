@@ -1,5 +1,5 @@
 import { createTestResult } from '../../../test/clinicalFactories';
-import { createI18n } from '../../../test/createI18n';
+import { createTestI18n } from '../../../test/translator';
 import { calculateRangePosition, formatRange } from './referenceRange';
 
 describe('formatRange', () => {
@@ -12,12 +12,12 @@ describe('formatRange', () => {
     [null, 0.014, '≤0.014'],
     [3300, 8600, '3,300–8,600'],
   ])('formats the bounds %s and %s as %s', (refLow, refHigh, expected) => {
-    const t = createI18n().getFixedT('en', 'clinical');
+    const t = createTestI18n().getFixedT('en', 'clinical');
     expect(formatRange({ refLow, refHigh }, t)).toBe(expected);
   });
 
   it('words a one-sided range in Japanese', () => {
-    const t = createI18n().getFixedT('ja', 'clinical');
+    const t = createTestI18n().getFixedT('ja', 'clinical');
     expect(formatRange({ refLow: null, refHigh: 0.3 }, t)).toBe('0.3以下');
   });
 });

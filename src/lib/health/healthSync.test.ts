@@ -9,7 +9,7 @@ let abortController;
 let healthSync;
 
 const getCondition = () => getHealthCondition(healthSync.getStatus());
-const getLatest = (type) => dependencies.store.getLatestVital(PROFILE_ID, type);
+const getLatestVital = (type) => dependencies.store.getLatestVital(PROFILE_ID, type);
 const getLinkedFlag = async () => (await dependencies.store.listProfiles())[0].healthStoreLinked;
 
 async function connectAndImport(state = {}) {
@@ -31,7 +31,7 @@ beforeEach(async () => {
 test('imports nothing before the user connects', async () => {
   await healthSync.syncFully();
 
-  expect(await getLatest('steps')).toBeNull();
+  expect(await getLatestVital('steps')).toBeNull();
 });
 
 test('connecting marks the self profile as linked', async () => {
@@ -112,7 +112,7 @@ test('stays connected across launches', async () => {
 
   await new HealthSync(dependencies).syncIfDue();
 
-  expect((await getLatest('steps')).value1).toBe(9_500);
+  expect((await getLatestVital('steps')).value1).toBe(9_500);
 });
 
 test.each([
@@ -125,7 +125,7 @@ test.each([
 
   await healthSync.syncIfDue();
 
-  expect((await getLatest('steps')).value1).toBe(expected);
+  expect((await getLatestVital('steps')).value1).toBe(expected);
 });
 
 test('a resume right after granting access in the system settings imports at once', async () => {
@@ -154,7 +154,12 @@ test('disconnecting keeps the records and stops the import', async () => {
 
   await new HealthSync(dependencies).syncFully();
 
-  expect((await getLatest('steps')).value1).toBe(9_000);
+  expect((await getLatestVital('steps')).value1).toBe(9_000);
+});
+
+test('disconnecting marks the self profile as unlinked', async () => {
+  await connectAndImport();
+  await healthSync.disconnect();
   expect(await getLinkedFlag()).toBe(false);
 });
 

@@ -2,6 +2,7 @@ import { VITAL_TYPES, type Profile, type VitalType } from '../../../server/src/d
 import type { HealthStore } from '../../platform/healthStore';
 import type { Clock, Unsubscribe } from '../../platform/services';
 import { createMutex } from '../mutex';
+import { createObservable } from '../observable';
 import type { Store } from '../storage/store';
 import { getCursorKey, HEALTH_LINK_KEY, type HealthLink } from './documents';
 import { importType, type ImportScope } from './importType';
@@ -26,29 +27,25 @@ export interface HealthSyncDependencies {
 /** The connection of one installation to the health store. It runs one import at a time. */
 export class HealthSync {
   private readonly dependencies: HealthSyncDependencies;
-  private readonly listeners = new Set<() => void>();
   private readonly runExclusively = createMutex();
   private readonly pointListeners = new Set<(points: number) => void>();
   private pendingTaskCount = 0;
-  private status: HealthSyncStatus = {
+  private readonly status = createObservable<HealthSyncStatus>({
     isLoaded: false,
     link: null,
     availability: 'available',
     progress: null,
     outcomes: {},
     lastSyncedAt: null,
-  };
+  });
 
   constructor(dependencies: HealthSyncDependencies) {
     this.dependencies = dependencies;
   }
 
-  getStatus = (): HealthSyncStatus => this.status;
+  getStatus = this.status.getValue;
 
-  subscribe = (listener: () => void): Unsubscribe => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  subscribe = this.status.subscribe;
 
   /** Calls `listener` after each import that earned points. */
   subscribeToPoints(listener: (points: number) => void): Unsubscribe {
@@ -86,12 +83,11 @@ export class HealthSync {
   }
 
   dismissPartialAccess(): Promise<void> {
-    return this.saveLink({ dismissedTypes: listTypesWithOutcome(this.status, 'unreadable') });
+    return this.saveLink({ dismissedTypes: listTypesWithOutcome(this.getStatus(), 'unreadable') });
   }
 
   private updateStatus(changes: Partial<HealthSyncStatus>): void {
-    this.status = { ...this.status, ...changes };
-    this.listeners.forEach((listener) => listener());
+    this.status.setValue({ ...this.getStatus(), ...changes });
   }
 
   private enqueueTask(task: () => Promise<void>): Promise<void> {
@@ -103,14 +99,14 @@ export class HealthSync {
 
   /** In any other condition, the user may be returning from the system settings. */
   private isUpToDate(): boolean {
-    const { lastSyncedAt } = this.status;
-    if (lastSyncedAt === null || getHealthCondition(this.status) !== 'connected') return false;
+    const { lastSyncedAt } = this.getStatus();
+    if (lastSyncedAt === null || getHealthCondition(this.getStatus()) !== 'connected') return false;
     const elapsedMs = this.dependencies.clock.getTime().getTime() - lastSyncedAt.getTime();
     return Math.abs(elapsedMs) < MIN_SYNC_INTERVAL_MS;
   }
 
   private isActive(): boolean {
-    return this.status.link !== null && !this.dependencies.signal.aborted;
+    return this.getStatus().link !== null && !this.dependencies.signal.aborted;
   }
 
   private async saveLink(link: HealthLink): Promise<void> {
@@ -138,7 +134,7 @@ export class HealthSync {
     const { healthStore, store, clock } = this.dependencies;
     let outcomes: HealthSyncStatus['outcomes'];
     try {
-      if (!this.status.isLoaded) {
+      if (!this.getStatus().isLoaded) {
         this.updateStatus({ isLoaded: true, link: await store.readDocument(HEALTH_LINK_KEY) });
       }
       if (this.isActive()) this.updateStatus({ progress: 0 });
@@ -151,7 +147,7 @@ export class HealthSync {
     }
     if (!this.isActive()) return;
     const hasFailed = Object.values(outcomes).includes('failed');
-    const lastSyncedAt = hasFailed ? this.status.lastSyncedAt : clock.getTime();
+    const lastSyncedAt = hasFailed ? this.getStatus().lastSyncedAt : clock.getTime();
     this.updateStatus({ progress: null, outcomes, lastSyncedAt });
   }
 

@@ -1,6 +1,6 @@
 import { v5 as uuidV5 } from 'uuid';
 
-import { addDays, formatTimestamp, getLocalDate } from '../../../server/src/domain/dates';
+import { addDays, formatLocalDate, formatTimestamp } from '../../../server/src/domain/dates';
 import { getImportedVitalIdName, ID_NAMESPACE } from '../../../server/src/domain/ids';
 import type { LocalDate, Vital, VitalType } from '../../../server/src/domain/records';
 import { VITAL_UNITS } from '../../../server/src/domain/vitals';
@@ -105,7 +105,7 @@ function getEarlierDate(left: LocalDate, right: LocalDate): LocalDate {
  */
 export async function importType(task: TypeImport): Promise<number> {
   const { healthStore, store, clock, profileId, type } = task;
-  const today = getLocalDate(formatTimestamp(clock.getTime()));
+  const today = formatLocalDate(clock.getTime());
   const fullReadDate = addDays(today, 1 - FULL_READ_DAY_COUNT);
   const overlapDate = addDays(today, -OVERLAP_DAY_COUNT);
   const cursor = await store.readDocument(getCursorKey(type));

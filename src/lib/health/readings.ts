@@ -1,7 +1,8 @@
-import { createInstant, formatTimestamp, getLocalDate } from '../../../server/src/domain/dates';
+import { createInstant, formatLocalDate } from '../../../server/src/domain/dates';
 import type { VitalType } from '../../../server/src/domain/records';
 import { validateVitalValues } from '../../../server/src/domain/vitals';
 import type { HealthSample } from '../../platform/healthStore';
+import { getFractionDigits } from '../vitals/vitalTypes';
 
 const HOUR_MS = 3_600_000;
 
@@ -19,7 +20,7 @@ export function isAggregatedType(type: VitalType): boolean {
 }
 
 function roundValue(type: VitalType, value: number): number {
-  const scale = type === 'bodyTemp' || type === 'weight' ? 10 : 1;
+  const scale = 10 ** getFractionDigits(type);
   return Math.round(value * scale) / scale;
 }
 
@@ -36,7 +37,7 @@ function selectStepTotals(readings: Reading[], now: Date): Reading[] {
   return readings
     .filter((reading) => reading.value1 > 0)
     .map((reading) => {
-      const date = getLocalDate(formatTimestamp(reading.measuredAt));
+      const date = formatLocalDate(reading.measuredAt);
       const dayEnd = createInstant(date, '23:59');
       return { ...reading, externalId: `steps:${date}`, measuredAt: dayEnd < now ? dayEnd : now };
     });

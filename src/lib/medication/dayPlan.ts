@@ -1,6 +1,7 @@
 import { addDays } from '../../../server/src/domain/dates';
 import { getScheduleOn, isActiveOn, type Dose } from '../../../server/src/domain/doses';
-import type { LocalDate, LocalTime, Medication } from '../../../server/src/domain/records';
+import type { LocalDate, Medication } from '../../../server/src/domain/records';
+import { groupItems } from '../collections';
 import { isDue, type LocalDateTime } from './doseTiming';
 
 export interface NamedDose extends Dose {
@@ -49,13 +50,12 @@ export function createDayPlan(
   date: LocalDate,
 ): DayPlan {
   const dayDoses = doses.filter((dose) => dose.date === date);
-  const dosesByTime = new Map<LocalTime, NamedDose[]>();
-  for (const dose of dayDoses) {
+  const namedDoses = dayDoses.flatMap((dose): NamedDose[] => {
     const medication = medications.find(({ id }) => id === dose.medicationId);
-    if (!medication || isAsNeededOn(medication, date)) continue;
-    const earlierDoses = dosesByTime.get(dose.time) ?? [];
-    dosesByTime.set(dose.time, [...earlierDoses, { ...dose, name: medication.name }]);
-  }
+    return medication && !isAsNeededOn(medication, date)
+      ? [{ ...dose, name: medication.name }]
+      : [];
+  });
   const asNeededItems = medications
     .filter((medication) => isAsNeededOn(medication, date))
     .map((medication) => ({
@@ -64,7 +64,11 @@ export function createDayPlan(
       uses: dayDoses.filter((dose) => dose.medicationId === medication.id),
     }))
     .filter(({ medication, uses }) => uses.length > 0 || isActiveOn(medication, date));
-  const groups = [...dosesByTime].map(([time, groupDoses]) => ({ date, time, doses: groupDoses }));
+  const groups = groupItems(namedDoses, (dose) => dose.time).map((groupDoses) => ({
+    date,
+    time: groupDoses[0].time,
+    doses: groupDoses,
+  }));
   const previousDate = addDays(date, -1);
   const previousDoses = listPendingDoses(doses).filter((dose) => dose.date === previousDate);
   return { date, groups, asNeededItems, previousPendingCount: previousDoses.length };

@@ -50,7 +50,7 @@ describe('saveMedication', () => {
     await editMedication({ times: ['09:00', '21:00'] });
 
     expect(await listDoses(YESTERDAY)).toEqual(['08:00 taken']);
-    expect((await store.getPointsOverview(PROFILE_ID)).total).toBe(30);
+    expect(await store.getPointTotal(PROFILE_ID)).toBe(30);
   });
 
   it('moves a pending dose today without doubling it', async () => {
@@ -158,7 +158,7 @@ describe('stopMedication', () => {
 
     await stopMedication(store, REFERENCE, TODAY);
 
-    expect((await store.getPointsOverview(PROFILE_ID)).total).toBe(10);
+    expect(await store.getPointTotal(PROFILE_ID)).toBe(10);
   });
 
   it('leaves no dose, and no end before the start, on the first day', async () => {

@@ -1,5 +1,6 @@
 import type { Award } from '../../../server/src/domain/points';
 import { POINT_REASONS, type LocalDate } from '../../../server/src/domain/records';
+import { calculateSum, groupItems } from '../collections';
 
 export interface AwardDay {
   date: LocalDate;
@@ -8,18 +9,14 @@ export interface AwardDay {
 }
 
 export function sumPoints(awards: readonly Award[]): number {
-  return awards.reduce((sum, award) => sum + award.points, 0);
+  return calculateSum(awards.map((award) => award.points));
 }
 
 /** Days keep the order of `awards`. */
 export function groupAwardsByDay(awards: readonly Award[]): AwardDay[] {
-  const awardsByDate = new Map<LocalDate, Award[]>();
-  for (const award of awards) {
-    awardsByDate.set(award.date, [...(awardsByDate.get(award.date) ?? []), award]);
-  }
   const getRuleIndex = (award: Award): number => POINT_REASONS.indexOf(award.reason);
-  return Array.from(awardsByDate, ([date, dayAwards]) => ({
-    date,
+  return groupItems(awards, (award) => award.date).map((dayAwards) => ({
+    date: dayAwards[0].date,
     awards: dayAwards.sort((left, right) => getRuleIndex(left) - getRuleIndex(right)),
   }));
 }

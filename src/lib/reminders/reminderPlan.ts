@@ -2,8 +2,7 @@ import {
   addDays,
   countDaysBetween,
   createInstant,
-  formatTimestamp,
-  getLocalDate,
+  formatLocalDate,
 } from '../../../server/src/domain/dates';
 import type { LocalDate, Profile } from '../../../server/src/domain/records';
 import { removeDuplicates } from '../collections';
@@ -13,7 +12,7 @@ import type { Store } from '../storage/store';
 import { getRemindersEnabledKey } from './documents';
 
 /** iOS keeps 64 pending notifications and Android about 50. */
-export const MAX_REMINDER_COUNT = 48;
+const MAX_REMINDER_COUNT = 48;
 /** More than `MAX_REMINDER_COUNT`, so that a daily medication uses every reminder. */
 const HORIZON_DAYS = 56;
 /** The plan is rebuilt after each marked dose, and a family's first few days usually fill it. */
@@ -70,7 +69,7 @@ async function listUpcomingReminders(
   lastDate: LocalDate,
 ): Promise<Reminder[]> {
   const reminders: Reminder[] = [];
-  let from = getLocalDate(formatTimestamp(now));
+  let from = formatLocalDate(now);
   while (from <= lastDate && reminders.length <= MAX_REMINDER_COUNT) {
     const to = addDays(from, Math.min(READ_BATCH_DAYS - 1, countDaysBetween(from, lastDate)));
     const remindersByProfile = await Promise.all(
@@ -84,7 +83,7 @@ async function listUpcomingReminders(
 
 /** The next reminders after `now` of every profile that has them turned on, in order of time. */
 export async function planReminders(store: Store, now: Date): Promise<Reminder[]> {
-  const today = getLocalDate(formatTimestamp(now));
+  const today = formatLocalDate(now);
   const lastDate = addDays(today, HORIZON_DAYS);
   const profiles = await listEnabledProfiles(store);
   const reminders = await listUpcomingReminders(store, profiles, now, lastDate);

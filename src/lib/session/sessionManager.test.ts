@@ -93,12 +93,17 @@ describe('sign-out', () => {
     expect(await app.services.keychain.readSecret()).toBeNull();
   });
 
-  it('cancels notifications and deletes downloads', async () => {
+  it('cancels the notifications', async () => {
     const { manager, services } = await startTestApp(createSeededApi());
     const cancelAll = jest.spyOn(services.notifications, 'cancelAll');
-    const deleteDownloads = jest.spyOn(services.fileSharing, 'deleteDownloads');
     await manager.signOut();
     expect(cancelAll).toHaveBeenCalled();
+  });
+
+  it('deletes the downloads', async () => {
+    const { manager, services } = await startTestApp(createSeededApi());
+    const deleteDownloads = jest.spyOn(services.fileSharing, 'deleteDownloads');
+    await manager.signOut();
     expect(deleteDownloads).toHaveBeenCalled();
   });
 

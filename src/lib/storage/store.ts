@@ -33,11 +33,7 @@ export interface Store extends StoreReader {
     previous: RecordByResource[R] | null,
   ): Promise<RecordByResource[R]>;
   /** Matches each draft by id within its own date, and returns the number that changed. */
-  saveRecords<R extends Resource>(
-    resource: R,
-    drafts: Draft<R>[],
-    onProgress?: (processedCount: number) => void,
-  ): Promise<number>;
+  saveRecords<R extends Resource>(resource: R, drafts: Draft<R>[]): Promise<number>;
   deleteRecord<R extends Resource>(
     resource: R,
     record: RecordByResource[R],
@@ -78,9 +74,7 @@ export function createStore(database: Database, editClock: Clock): Store {
   async function saveInBatches<R extends Resource>(
     resource: R,
     drafts: Draft<R>[],
-    onProgress?: (processedCount: number) => void,
   ): Promise<number> {
-    let processedCount = 0;
     let changedCount = 0;
     for (const batch of splitIntoBatches(drafts, WRITE_BATCH_SIZE)) {
       const saves = batch.map((draft): RecordSave<R> => ({ draft, previous: null }));
@@ -88,8 +82,6 @@ export function createStore(database: Database, editClock: Clock): Store {
         saveRecords(context, resource, saves, getNowMs()),
       );
       changedCount += results.filter(({ isChanged }) => isChanged).length;
-      processedCount += batch.length;
-      onProgress?.(processedCount);
     }
     return changedCount;
   }

@@ -12,7 +12,7 @@ import type {
   Vital,
   VitalType,
 } from '../../../server/src/domain/records';
-import { compareStrings, removeDuplicates } from '../collections';
+import { calculateSum, compareStrings, removeDuplicates } from '../collections';
 import type { Database } from './database/database';
 import type { Partition, Transaction } from './database/transaction';
 import { getMonth, listIndexedDates, listLatestDates } from './derived/dateIndex';
@@ -111,7 +111,7 @@ async function readMedications(transaction: Transaction, profileId: string): Pro
 
 async function readPointTotal(transaction: Transaction, profileId: string): Promise<number> {
   const totals = await transaction.read(getMonthTotals(profileId));
-  return totals.reduce((sum, { points }) => sum + points, 0);
+  return calculateSum(totals.map(({ points }) => points));
 }
 
 /** The items of `dates` from partitions that hold a month each. */

@@ -166,7 +166,7 @@ describe('a rejected record', () => {
     expect(await store.listMeals(PROFILE_ID, JUNE)).toEqual([]);
   });
 
-  it('takes its unsent children with it when it is discarded', async () => {
+  it('removes its unsent children when it is discarded', async () => {
     const { store, syncStore } = createTestStore();
     await store.saveRecord('profiles', createFamilyProfile(), null);
     await answerQueue(syncStore, 422);

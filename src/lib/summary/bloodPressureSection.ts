@@ -1,4 +1,5 @@
 import { VITAL_UNITS } from '../../../server/src/domain/vitals';
+import { calculateSum } from '../collections';
 import {
   BLOOD_PRESSURE_REFERENCE,
   calculateBloodPressureMeans,
@@ -24,7 +25,7 @@ export function createBloodPressureSection(
   const heading = { kind: 'bloodPressure', title: t('bloodPressure.title') } as const;
   const means = calculateBloodPressureMeans(bloodPressures);
   const pulse = calculateStatistics('heartRate', pulseDays);
-  const pulseCount = pulseDays.reduce((total, day) => total + day.count, 0);
+  const pulseCount = calculateSum(pulseDays.map((day) => day.count));
   const pulseFigure: SummaryFigure = {
     label: t('bloodPressure.pulse'),
     value: pulse ? String(pulse.mean.value1) : NO_VALUE,

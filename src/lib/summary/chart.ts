@@ -1,7 +1,7 @@
 import { addDays, countDaysBetween } from '../../../server/src/domain/dates';
 import type { LocalDate } from '../../../server/src/domain/records';
-import { createScale } from '../../components/charts/scale';
 import type { Formatter } from '../../i18n/formatter';
+import { createScale } from '../chartScale';
 import type { DateRange } from '../storage/types';
 import type { SummaryChart } from './types';
 

@@ -1,6 +1,7 @@
 import { addDays } from '../../../server/src/domain/dates';
 import { getScheduleOn, isActiveOn } from '../../../server/src/domain/doses';
 import type { LocalDate, Medication, Schedule } from '../../../server/src/domain/records';
+import { compareStrings } from '../collections';
 import type { DateRange } from '../storage/types';
 
 export interface MedicationChange {
@@ -45,5 +46,5 @@ export function listMedicationChanges(
   return medications
     .flatMap(listChanges)
     .filter(({ kind, date }) => date >= from && date <= (kind === 'ended' ? to : addDays(to, 1)))
-    .sort((left, right) => Number(left.date < right.date) - Number(left.date > right.date));
+    .sort((left, right) => compareStrings(right.date, left.date));
 }

@@ -1,6 +1,6 @@
 import { getScheduleOn, isActiveOn, type Dose } from '../../../server/src/domain/doses';
 import type { LocalDate, Medication, Schedule } from '../../../server/src/domain/records';
-import { groupRecords } from '../clinical/grouping';
+import { groupItems } from '../collections';
 import { calculateAdherence } from '../medication/adherence';
 import { createScheduleText } from '../medication/scheduleText';
 import { listMedicationChanges } from './medicationChanges';
@@ -76,7 +76,7 @@ export function createAsNeededSection(
   const t = i18n.getFixedT(language, 'summary');
 
   function describeDates(uses: Dose[]): string {
-    const dates = groupRecords(uses, (use) => use.date).map((dayUses) => {
+    const dates = groupItems(uses, (use) => use.date).map((dayUses) => {
       const date = formatter.formatDate(dayUses[0].date, 'day');
       const count = dayUses.length;
       return count > 1 ? t('asNeeded.dateWithCount', { date, count }) : date;

@@ -1,20 +1,18 @@
 import type { i18n as I18n } from 'i18next';
 
-import type { components } from '../../api/schema';
+import type { ApiSchemas } from '../../api/types';
 import type { Formatter } from '../../i18n/formatter';
 import type { Language } from '../../i18n/resources';
 import type { LocalDateTime } from '../medication/doseTiming';
 
-type Schemas = components['schemas'];
-
 /** The display-ready document that the screen renders and the server lays out as a PDF. */
-export type VisitSummary = Schemas['VisitSummary'];
-export type SummarySection = Schemas['SummarySection'];
-export type SummaryFigure = Schemas['SummaryFigure'];
-export type SummaryChart = Schemas['SummaryChart'];
-export type SummaryColumn = Schemas['SummaryColumn'];
-export type SummaryRow = Schemas['SummaryRow'];
-export type SummaryCell = Schemas['SummaryCell'];
+export type VisitSummary = ApiSchemas['VisitSummary'];
+export type SummarySection = ApiSchemas['SummarySection'];
+export type SummaryFigure = ApiSchemas['SummaryFigure'];
+export type SummaryChart = ApiSchemas['SummaryChart'];
+export type SummaryColumn = ApiSchemas['SummaryColumn'];
+export type SummaryRow = ApiSchemas['SummaryRow'];
+export type SummaryCell = ApiSchemas['SummaryCell'];
 
 export interface SummaryContext {
   /** The language of the document, which can differ from the current language of `i18n`. */

@@ -1,10 +1,10 @@
 import { createVital } from '../../../test/factories';
-import { calculateBloodPressureMeans, getDayPeriod } from './bloodPressure';
+import { calculateBloodPressureMeans, getMeasurementPeriod } from './bloodPressure';
 
 const createReading = (time, value1, value2) =>
   createVital({ measuredAt: `2026-06-15T${time}:00+09:00`, value1, value2 });
 
-describe('getDayPeriod', () => {
+describe('getMeasurementPeriod', () => {
   it.each([
     ['03:59', 'evening'],
     ['04:00', 'morning'],
@@ -13,11 +13,11 @@ describe('getDayPeriod', () => {
     ['17:59', null],
     ['18:00', 'evening'],
   ])('classifies %s as %s', (time, expected) => {
-    expect(getDayPeriod(`2026-06-15T${time}:00+09:00`)).toBe(expected);
+    expect(getMeasurementPeriod(`2026-06-15T${time}:00+09:00`)).toBe(expected);
   });
 
   it('uses the time at the location of the measurement', () => {
-    expect(getDayPeriod('2026-06-15T07:00:00-07:00')).toBe('morning');
+    expect(getMeasurementPeriod('2026-06-15T07:00:00-07:00')).toBe('morning');
   });
 });
 

@@ -1,5 +1,6 @@
 import type { VitalType } from '../../../server/src/domain/records';
 import type { VitalValues } from '../../../server/src/domain/vitals';
+import { calculateSum } from '../collections';
 import type { VitalDaySummary } from '../storage/types';
 import { isDailyTotal, roundVitalValue } from './vitalTypes';
 
@@ -21,8 +22,8 @@ export function calculateStatistics(
 
   function calculateMean(field: 'value1' | 'value2'): number {
     const getWeight = (day: VitalDaySummary): number => (isTotal ? 1 : day.count);
-    const weightSum = days.reduce((sum, day) => sum + getWeight(day), 0);
-    const valueSum = days.reduce((sum, day) => sum + (day[field] ?? 0) * getWeight(day), 0);
+    const weightSum = calculateSum(days.map((day) => getWeight(day)));
+    const valueSum = calculateSum(days.map((day) => (day[field] ?? 0) * getWeight(day)));
     return roundVitalValue(type, valueSum / weightSum);
   }
 
@@ -39,5 +40,5 @@ export function calculateStatistics(
 
 /** The total of a period, for a type whose days are totals. */
 export function sumDayValues(days: readonly VitalDaySummary[]): number {
-  return days.reduce((sum, day) => sum + day.value1, 0);
+  return calculateSum(days.map((day) => day.value1));
 }

@@ -17,8 +17,7 @@ import {
 import {
   addDays,
   createInstant,
-  formatTimestamp,
-  getLocalDate,
+  formatLocalDate,
   listDates,
 } from '../../../server/src/domain/dates';
 import { VITAL_TYPES, type LocalDate, type VitalType } from '../../../server/src/domain/records';
@@ -75,7 +74,7 @@ function createReader<T extends RecordType>(
 /** One request per day: the grouped aggregations of react-native-health-connect 4 are faulty. */
 async function readStepTotals(firstDate: LocalDate): Promise<HealthSample[]> {
   const totals: HealthSample[] = [];
-  for (const date of listDates(firstDate, getLocalDate(formatTimestamp(new Date())))) {
+  for (const date of listDates(firstDate, formatLocalDate(new Date()))) {
     const startTime = formatDayStart(date);
     const endTime = formatDayStart(addDays(date, 1));
     const result = await aggregateRecord({

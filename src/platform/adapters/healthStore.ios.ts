@@ -12,7 +12,7 @@ import {
 } from '@kingstinct/react-native-healthkit';
 import { Linking } from 'react-native';
 
-import { createInstant, formatTimestamp, getLocalDate } from '../../../server/src/domain/dates';
+import { createInstant, formatLocalDate } from '../../../server/src/domain/dates';
 import { VITAL_TYPES, type LocalDate, type VitalType } from '../../../server/src/domain/records';
 import type { HealthDeletions, HealthSample, HealthStore, HealthStoreStatus } from '../healthStore';
 
@@ -120,7 +120,7 @@ async function readStepTotals(firstDayStart: Date): Promise<HealthSample[]> {
   return days.flatMap(({ startDate, sumQuantity }) => {
     // A sample that spans the first midnight adds a partial total for the day before.
     if (!startDate || !sumQuantity || startDate < firstDayStart) return [];
-    const id = getLocalDate(formatTimestamp(startDate));
+    const id = formatLocalDate(startDate);
     return [{ id, measuredAt: startDate, value1: sumQuantity.quantity, value2: null }];
   });
 }

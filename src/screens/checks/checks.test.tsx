@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { CHECK_DEFINITIONS } from '../../../server/src/domain/checks';
 import { CHECK_KINDS } from '../../../server/src/domain/records';
-import { createAnswers, listFirstItems } from '../../../test/checkAnswers';
+import { createAnswersWithScore } from '../../../test/checkAnswers';
 import { createCheck } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
 import { resources } from '../../i18n/resources';
@@ -55,7 +55,7 @@ describe('the flow', () => {
 
 describe('a past result', () => {
   it('leads from the history through its answers to the advice', async () => {
-    const answers = createAnswers('frailty', listFirstItems(8));
+    const answers = createAnswersWithScore('frailty', 8);
     const { user, t } = await openChecks([createCheck({ kind: 'frailty', answers })]);
     await user.press(await screen.findByText(t('checks:list.history')));
     await user.press(await screen.findByText('8 of 11 to watch'));

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { addDays, countDaysBetween } from '../../../server/src/domain/dates';
 import type { TestResult } from '../../../server/src/domain/clinical';
+import { addDays, countDaysBetween } from '../../../server/src/domain/dates';
 import { LineChart } from '../../components/charts/LineChart';
-import { createScale } from '../../components/charts/scale';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
+import { createScale } from '../../lib/chartScale';
 import { formatRange } from '../../lib/clinical/referenceRange';
 import { formatValueWithUnit, listChartedResults } from '../../lib/clinical/testHistory';
 import { FLAG_STYLES } from './testFlags';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatTimestamp, getLocalTime } from '../../../server/src/domain/dates';
+import { formatLocalTime } from '../../../server/src/domain/dates';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 import { getHealthCondition, type HealthSyncStatus } from '../../lib/health/status';
@@ -18,5 +18,5 @@ export function useStatusLabel(status: HealthSyncStatus): string {
   if (progress !== null) return t('status.syncing', { percent: Math.round(progress * 100) });
   if (condition !== 'connected' && condition !== 'partial') return t(`status.${condition}`);
   if (lastSyncedAt === null) return t('status.syncing', { percent: 0 });
-  return t('status.synced', { time: formatTime(getLocalTime(formatTimestamp(lastSyncedAt))) });
+  return t('status.synced', { time: formatTime(formatLocalTime(lastSyncedAt)) });
 }

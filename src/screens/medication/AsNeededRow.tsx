@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import {
   createInstant,
+  formatLocalTime,
   formatTimestamp,
   getLocalDate,
   getLocalTime,
@@ -103,7 +104,7 @@ export const AsNeededRow = memo(function AsNeededRow({
           onDismiss={() => setIsPickerOpen(false)}
           onConfirm={(value) => {
             setIsPickerOpen(false);
-            logUse(formatTimestamp(createInstant(date, getLocalTime(formatTimestamp(value)))));
+            logUse(formatTimestamp(createInstant(date, formatLocalTime(value))));
           }}
         />
       )}

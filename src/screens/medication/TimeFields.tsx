@@ -7,7 +7,7 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, View } from 'react-native';
 
-import { createInstant, formatTimestamp, getLocalTime } from '../../../server/src/domain/dates';
+import { createInstant, formatLocalTime } from '../../../server/src/domain/dates';
 import { MAX_TIME_COUNT } from '../../../server/src/domain/medications';
 import type { LocalTime } from '../../../server/src/domain/records';
 import { Button } from '../../components/Button';
@@ -123,7 +123,7 @@ export function TimeFields({ times, error, onChange }: TimeFieldsProps): ReactEl
           onDismiss={() => setIsPickerOpen(false)}
           onConfirm={(value) => {
             setIsPickerOpen(false);
-            setTimes([...times, getLocalTime(formatTimestamp(value))]);
+            setTimes([...times, formatLocalTime(value)]);
           }}
         />
       )}

@@ -1,4 +1,4 @@
-import type { Scale } from '../../components/charts/scale';
+import type { Scale } from '../../lib/chartScale';
 import { BLOOD_PRESSURE_REFERENCE } from '../../lib/vitals/bloodPressure';
 
 const { systolic, diastolic } = BLOOD_PRESSURE_REFERENCE;

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
-import { createInstant, formatTimestamp, getLocalDate } from '../../../server/src/domain/dates';
+import { createInstant, formatLocalDate, formatTimestamp } from '../../../server/src/domain/dates';
 import type { LocalDate, Timestamp } from '../../../server/src/domain/records';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -32,7 +32,7 @@ interface VitalForm {
 
 /** `now`, or noon of `date` if that is another day. */
 function getInitialTimestamp(now: Date, date: LocalDate | undefined): Timestamp {
-  const isToday = date === undefined || date === getLocalDate(formatTimestamp(now));
+  const isToday = date === undefined || date === formatLocalDate(now);
   return formatTimestamp(isToday ? now : createInstant(date, '12:00'));
 }
 

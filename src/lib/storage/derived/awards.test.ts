@@ -15,7 +15,7 @@ async function listAwards(store) {
   return awards.map(({ date, reason }) => `${date} ${reason}`);
 }
 
-const getTotal = async (store) => (await store.getPointsOverview(PROFILE_ID)).total;
+const getTotal = (store) => store.getPointTotal(PROFILE_ID);
 
 async function createStoreWithTakenDay() {
   const { store } = createTestStore();

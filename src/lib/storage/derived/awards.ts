@@ -14,6 +14,7 @@ import {
   type VitalType,
 } from '../../../../server/src/domain/records';
 import { compareStrings } from '../../collections';
+import { sumPoints } from '../../points/awardDays';
 import type { Transaction } from '../database/transaction';
 import {
   getAwardIndex,
@@ -29,7 +30,7 @@ import { getMonth, updateDateIndex } from './dateIndex';
 
 export const AWARDED_VITAL_TYPES: readonly VitalType[] = ['steps', 'bpSys_bpDia'];
 
-const VITAL_REASONS: PointReason[] = ['steps5000', 'steps8000', 'bpMeasured'];
+export const VITAL_REASONS: PointReason[] = ['steps5000', 'steps8000', 'bpMeasured'];
 
 function compareAwards(left: Award, right: Award): number {
   return (
@@ -55,7 +56,7 @@ async function replaceAwards(
   await transaction.update(partition, () => awards);
 
   const month = getMonth(date);
-  const points = awards.reduce((sum, award) => sum + award.points, 0);
+  const points = sumPoints(awards);
   await transaction.update(getMonthTotals(profileId), (totals) =>
     [...totals.filter((total) => total.month !== month), { month, points }]
       .filter((total) => total.points > 0)

@@ -1,13 +1,9 @@
 import type { LocalDate, Vital, VitalType } from '../../../../server/src/domain/records';
 import { selectDaySteps } from '../../../../server/src/domain/vitals';
-import { compareStrings } from '../../collections';
+import { calculateSum, compareStrings } from '../../collections';
 import type { Transaction } from '../database/transaction';
 import { getVitalDay, getVitalSummaryMonth } from '../records/partitions';
 import type { VitalDaySummary } from '../types';
-
-function calculateSum(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
 
 function calculateDayValue(type: VitalType, vitals: readonly Vital[]): number {
   if (type === 'steps') return selectDaySteps(vitals)?.value1 ?? 0;

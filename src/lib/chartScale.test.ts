@@ -1,4 +1,4 @@
-import { createScale, getFraction } from './scale';
+import { createScale, getFraction } from './chartScale';
 
 describe('createScale', () => {
   it('gives round ticks that contain the values', () => {
