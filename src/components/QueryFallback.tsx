@@ -11,7 +11,7 @@ interface QueryState {
   refetch(): unknown;
 }
 
-export function SkeletonCard(): ReactElement {
+function SkeletonCard(): ReactElement {
   const { t } = useTranslation();
   return (
     <View

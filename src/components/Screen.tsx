@@ -11,7 +11,8 @@ import { ErrorScrollingContext, useErrorScrolling } from './errorScrolling';
 import { ScreenGradient } from './Gradient';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-const SCREEN_MARGIN = 14;
+/** The `screen` spacing of tailwind.config.js, for styles that cannot use a class. */
+export const SCREEN_MARGIN = 14;
 /** Keeps a field's error or hint visible under the caret. */
 const CARET_MARGIN = 56;
 

@@ -8,9 +8,6 @@ import { ErrorScrollingContext } from './errorScrolling';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** Opens the Latin layout instead of the kana one. */
-export const LATIN_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
-
 export function FieldLabel({ label }: { label: string }): ReactElement {
   return (
     <Text variant="caption" color="muted">

@@ -17,7 +17,7 @@ interface ClinicalCacheState {
 
 /** Holds the code that the server last refused, in memory only. */
 function getRefusedCodeKey(profileId: string): string[] {
-  return [profileId, 'clinical-refused-code'];
+  return [profileId, 'clinicalRefusedCode'];
 }
 
 /** Reads the device only. */
@@ -50,7 +50,7 @@ export function useClinicalRefresh({ id, clinicalLinkCode }: Profile): ClinicalR
 
   const getQueryOptions = useCallback(
     () => ({
-      queryKey: [id, 'clinical-refresh', clinicalLinkCode],
+      queryKey: [id, 'clinicalRefresh', clinicalLinkCode],
       async queryFn(): Promise<null> {
         const setRefusedCode = (code: string | null): void =>
           void queryClient.setQueryData(getRefusedCodeKey(id), code);

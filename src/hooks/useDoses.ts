@@ -27,7 +27,7 @@ export function useDoses(profileId: string, range: DateRange): UseQueryResult<Do
 
 export function useDayPlan(profileId: string, date: LocalDate): UseQueryResult<DayPlan> {
   return useStoreQuery({
-    key: ['day-plan', date],
+    key: ['dayPlan', date],
     profileId,
     topics: ['medications', 'dose-logs'],
     read: async (store) =>
@@ -44,7 +44,7 @@ export function useLastTakenLog(
   medicationId: string,
 ): UseQueryResult<DoseLog | null> {
   return useStoreQuery({
-    key: ['last-taken-log', medicationId],
+    key: ['lastTakenLog', medicationId],
     profileId,
     topics: ['dose-logs'],
     read: (store) => store.getLastTakenLog(profileId, medicationId),

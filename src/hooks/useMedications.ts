@@ -31,7 +31,7 @@ export function useMedications(profileId: string): UseQueryResult<Medication[]> 
 export function useMedicationsByStatus(profileId: string): UseQueryResult<MedicationsByStatus> {
   const today = useToday();
   return useStoreQuery({
-    key: ['medications-by-status', today],
+    key: ['medicationsByStatus', today],
     profileId,
     topics: ['medications', 'dose-logs'],
     keepPreviousData: true,

@@ -16,7 +16,7 @@ import { useStoreQuery, useStoreWrite, type StoreWrite } from './useStoreQuery';
 export function useNotificationAccess(): UseQueryResult<NotificationAccess> {
   const { notifications, lifecycle } = useServices();
   const query = useStoreQuery({
-    key: ['notification-access'],
+    key: ['notificationAccess'],
     profileId: null,
     topics: ['documents'],
     documentName: PERMISSION_ANSWER_KEY.name,
@@ -38,7 +38,7 @@ export function useRequestNotificationPermission(): StoreWrite<void, Notificatio
 export function useRemindersEnabled(profileId: string): UseQueryResult<boolean> {
   const key = getRemindersEnabledKey(profileId);
   return useStoreQuery({
-    key: ['reminders-enabled'],
+    key: ['remindersEnabled'],
     profileId,
     topics: ['documents'],
     documentName: key.name,

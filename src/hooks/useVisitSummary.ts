@@ -29,7 +29,7 @@ export function useSummarySource(
   const time = useCurrentTime();
   const range = { from: addDays(date, 1 - dayCount), to: date };
   const recordQuery = useStoreQuery({
-    key: ['summary-records', range],
+    key: ['summaryRecords', range],
     profileId: profile.id,
     topics: ['medications', 'dose-logs', 'vitals', 'checks'],
     read: (store) => readSummaryRecords(store, profile.id, range),

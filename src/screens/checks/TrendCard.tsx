@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { CHECK_DEFINITIONS } from '../../../server/src/domain/checks';
 import { getLocalDate } from '../../../server/src/domain/dates';
@@ -8,11 +7,10 @@ import type { CheckKind, CheckResult } from '../../../server/src/domain/records'
 import { Card } from '../../components/Card';
 import { ChartLegend } from '../../components/charts/ChartLegend';
 import { LineChart } from '../../components/charts/LineChart';
-import { IconTile } from '../../components/IconTile';
+import { IconHeading } from '../../components/IconHeading';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
 import { calculateTrend } from '../../lib/checks/history';
-import { useTheme } from '../../themes/ThemeProvider';
 import { TONES } from '../../themes/tones';
 import { listBandRanges } from './bandRanges';
 import { BAND_TONES, KIND_ICONS, TREND_ICONS } from './checkIcons';
@@ -30,7 +28,6 @@ export function TrendCard({
   results: CheckResult[];
 }): ReactElement {
   const { t } = useTranslation('checks');
-  const { isStacked } = useTheme();
   const { formatDate } = useFormatter();
   const chartResults = results.slice(-MAX_CHART_RESULT_COUNT);
   const scores = chartResults.map(({ score }) => score);
@@ -41,12 +38,10 @@ export function TrendCard({
   const maxScore = Math.max(CHECK_DEFINITIONS[kind].frailFrom + 1, ...scores) + HEADROOM;
   return (
     <Card className="gap-gap">
-      <View className="flex-row items-center gap-3">
-        {!isStacked && <IconTile {...(trend ? TREND_ICONS[trend] : { icon: KIND_ICONS[kind] })} />}
-        <Text role="heading" variant="heading" className="flex-1">
-          {t(`history.trends.${trend ?? 'none'}.title`)}
-        </Text>
-      </View>
+      <IconHeading
+        {...(trend ? TREND_ICONS[trend] : { icon: KIND_ICONS[kind] })}
+        title={t(`history.trends.${trend ?? 'none'}.title`)}
+      />
       <Text color="muted">{t(`history.trends.${trend ?? 'none'}.message`)}</Text>
       <LineChart
         height={170}

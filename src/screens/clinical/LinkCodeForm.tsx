@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { normalizeLinkCode } from '../../../server/src/domain/linkCodes';
 import type { Profile } from '../../../server/src/domain/records';
 import { Button } from '../../components/Button';
-import { TextField, LATIN_KEYBOARD_TYPE } from '../../components/TextField';
+import { LinkCodeField } from '../../components/LinkCodeField';
 import { showToast } from '../../components/Toast';
 import { useShowError } from '../../hooks/useFeedback';
 import { useForm } from '../../hooks/useForm';
@@ -14,7 +14,6 @@ import { useMessages } from '../../hooks/useMessages';
 import { useSaveProfile } from '../../hooks/useProfiles';
 import { useServices } from '../../hooks/useServices';
 import { createNormalizedText } from '../../lib/forms/normalizedText';
-import { useTheme } from '../../themes/ThemeProvider';
 
 const linkCodeFormSchema = z.object({
   code: createNormalizedText(normalizeLinkCode, 'unknownLinkCode'),
@@ -22,7 +21,6 @@ const linkCodeFormSchema = z.object({
 
 export function LinkCodeForm({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation(['clinical', 'common']);
-  const { isStacked } = useTheme();
   const { haptics } = useServices();
   const { describeRateLimit } = useMessages();
   const showError = useShowError();
@@ -56,17 +54,12 @@ export function LinkCodeForm({ profile }: { profile: Profile }): ReactElement {
 
   return (
     <>
-      <TextField
+      <LinkCodeField
         label={t('link.label', { name: profile.name })}
-        placeholder={isStacked ? undefined : 'XXXX-XXXX-XXXX'}
         value={form.values.code}
         error={form.getError('code')}
         onChangeText={(text) => form.setValue('code', text)}
         onSubmitEditing={form.submit}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        keyboardType={LATIN_KEYBOARD_TYPE}
         returnKeyType="done"
       />
       <Button

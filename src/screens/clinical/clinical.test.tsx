@@ -78,14 +78,20 @@ describe('the Clinical tab', () => {
 });
 
 describe('the visit summary', () => {
-  it('shares a PDF in the chosen language, without care wishes', async () => {
+  async function shareJapanesePdf() {
     const { user, services } = await openLinkedTab();
     await user.press(screen.getByRole('button', { name: 'Visit summary' }));
     await user.press(await screen.findByRole('button', { name: 'Share or print a PDF' }));
     await user.press(screen.getByRole('radio', { name: '日本語' }));
     await user.press(screen.getByRole('button', { name: 'Create the PDF' }));
-    const [file] = services.fileSharing.listSharedFiles();
-    expect(file.fileName).toBe('受診用まとめ_2026-06-15.pdf');
-    expect(file.body).not.toContain('Place of care');
+    return services.fileSharing.listSharedFiles()[0];
+  }
+
+  it('shares a PDF in the chosen language', async () => {
+    expect((await shareJapanesePdf()).fileName).toBe('受診用まとめ_2026-06-15.pdf');
+  });
+
+  it('shares no care wishes by default', async () => {
+    expect((await shareJapanesePdf()).body).not.toContain('Place of care');
   });
 });

@@ -25,7 +25,7 @@ import { useVitalText } from '../vitals/useVitalText';
 import { HEALTH_DISPLAY_ORDER } from './displayOrder';
 import { HealthNotice } from './HealthNotice';
 import { InstallButton } from './SystemButtons';
-import { useStoreName } from './useHealthLabels';
+import { useHealthStoreName } from './useHealthLabels';
 
 const ASSURANCES = [
   { key: 'readOnly', icon: Eye, tone: 'accent' },
@@ -53,7 +53,7 @@ export function HealthIntroductionScreen({
   const { availability } = useHealthSyncStatus();
   const healthSync = useHealthSync();
   const { getName } = useVitalText();
-  const store = useStoreName();
+  const storeName = useHealthStoreName();
   const confirm = useConfirm();
   const connection = useMutation({
     mutationFn: () => healthSync.connect(),
@@ -84,7 +84,7 @@ export function HealthIntroductionScreen({
   }[availability];
 
   return (
-    <Screen title={store} dismissal="close" profileName={name} footer={footer}>
+    <Screen title={storeName} dismissal="close" profileName={name} footer={footer}>
       {availability !== 'available' && <HealthNotice condition={availability} />}
       <Card className="gap-2">
         <Illustration />
@@ -92,7 +92,7 @@ export function HealthIntroductionScreen({
           {t('introduction.heading')}
         </Text>
         <Text color="muted" className="text-center">
-          {t('introduction.message', { store })}
+          {t('introduction.message', { store: storeName })}
         </Text>
         <View
           role="list"
@@ -113,7 +113,7 @@ export function HealthIntroductionScreen({
             icon={icon}
             tone={tone}
             title={t(`introduction.${key}`)}
-            subtitle={t(`introduction.${key}Detail`, { store })}
+            subtitle={t(`introduction.${key}Detail`, { store: storeName })}
           />
         ))}
       </RowCard>

@@ -12,7 +12,7 @@ import { useTheme } from '../../themes/ThemeProvider';
 import { useVitalText } from '../vitals/useVitalText';
 import { HEALTH_DISPLAY_ORDER } from './displayOrder';
 import { GrantSteps } from './GrantSteps';
-import { useStoreName } from './useHealthLabels';
+import { useHealthStoreName } from './useHealthLabels';
 
 interface HealthNoticeProps {
   condition: Exclude<HealthCondition, 'connected' | 'disconnected'>;
@@ -26,7 +26,7 @@ export function HealthNotice({ condition, children }: HealthNoticeProps): ReactE
   const { isStacked } = useTheme();
   const { kind } = useServices().healthStore;
   const { getName } = useVitalText();
-  const store = useStoreName();
+  const storeName = useHealthStoreName();
   const { outcomes } = useHealthSyncStatus();
   const types = HEALTH_DISPLAY_ORDER.filter((type) => outcomes[type] === 'unreadable')
     .map((type) => getName(type))
@@ -42,7 +42,7 @@ export function HealthNotice({ condition, children }: HealthNoticeProps): ReactE
       <View className="flex-row items-center gap-gap">
         {!isStacked && <Icon icon={CircleAlert} color="warning" size={26} />}
         <Text weight="bold" color="warning" className="flex-1">
-          {t(`banner.${condition}`, { store })}
+          {t(`banner.${condition}`, { store: storeName })}
         </Text>
       </View>
       <Text>{detail}</Text>

@@ -16,14 +16,14 @@ import { HealthNotice } from './HealthNotice';
 import { StepsEmptyCard } from './StepsEmptyCard';
 import { InstallButton, OpenSettingsButton } from './SystemButtons';
 import { TypeOutcomeList } from './TypeOutcomeList';
-import { useStoreName } from './useHealthLabels';
+import { useHealthStoreName } from './useHealthLabels';
 
 export function HealthSettingsScreen({ navigation }: ScreenProps<'HealthSettings'>): ReactElement {
   const { t } = useTranslation('health');
   const profile = useSelfProfile();
   const healthSync = useHealthSync();
   const status = useHealthSyncStatus();
-  const store = useStoreName();
+  const storeName = useHealthStoreName();
   const confirm = useConfirm();
   const showError = useShowError();
   const condition = getHealthCondition(status);
@@ -32,7 +32,7 @@ export function HealthSettingsScreen({ navigation }: ScreenProps<'HealthSettings
 
   async function confirmAndDisconnect(): Promise<void> {
     const isConfirmed = await confirm({
-      title: t('settings.disconnectTitle', { store }),
+      title: t('settings.disconnectTitle', { store: storeName }),
       message: t('settings.disconnectMessage'),
       confirmLabel: t('actions.disconnect'),
       cancelLabel: t('settings.stayConnected'),
@@ -42,7 +42,7 @@ export function HealthSettingsScreen({ navigation }: ScreenProps<'HealthSettings
   }
 
   return (
-    <Screen title={store} profileName={profile.name}>
+    <Screen title={storeName} profileName={profile.name}>
       {condition === 'disconnected' && (
         <EmptyState
           icon={HeartPulse}

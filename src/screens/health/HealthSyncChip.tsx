@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { useHealthSync, useHealthSyncStatus } from '../../hooks/useHealthSync';
 import { getHealthCondition, needsAttention } from '../../lib/health/status';
 import { useTheme } from '../../themes/ThemeProvider';
-import { useStatusLabel, useStoreName } from './useHealthLabels';
+import { useStatusLabel, useHealthStoreName } from './useHealthLabels';
 
 export function HealthSyncChip(): ReactElement | null {
   const { t } = useTranslation('health');
@@ -19,7 +19,7 @@ export function HealthSyncChip(): ReactElement | null {
   const healthSync = useHealthSync();
   const status = useHealthSyncStatus();
   const label = useStatusLabel(status);
-  const store = useStoreName();
+  const storeName = useHealthStoreName();
   const condition = getHealthCondition(status);
   if (!status.isLoaded || condition === 'unsupported') return null;
 
@@ -36,7 +36,7 @@ export function HealthSyncChip(): ReactElement | null {
   return (
     <Pressable
       role="button"
-      aria-label={t(`chipLabel.${action}`, { status: label, store })}
+      aria-label={t(`chipLabel.${action}`, { status: label, store: storeName })}
       aria-busy={isSyncing}
       disabled={isSyncing}
       onPress={handlePress}

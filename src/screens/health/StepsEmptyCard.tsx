@@ -10,14 +10,14 @@ import { EmptyState } from '../../components/EmptyState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useHealthSyncStatus } from '../../hooks/useHealthSync';
 import { getHealthCondition } from '../../lib/health/status';
-import { useStoreName } from './useHealthLabels';
+import { useHealthStoreName } from './useHealthLabels';
 
 export function StepsEmptyCard({ profile }: { profile: Profile }): ReactElement | null {
   const { t } = useTranslation('health');
   const navigation = useNavigation();
   const { formatNumber } = useFormatter();
   const status = useHealthSyncStatus();
-  const store = useStoreName();
+  const storeName = useHealthStoreName();
   if (profile.isSelf && !status.isLoaded) return null;
 
   // The health store holds the phone owner's data, so a family profile enters steps by hand.
@@ -25,8 +25,8 @@ export function StepsEmptyCard({ profile }: { profile: Profile }): ReactElement 
   const canConnect = condition === 'disconnected';
 
   function getMessage(): string {
-    if (canConnect) return t('stepsCard.connect', { store });
-    if (condition === 'connected') return t('stepsCard.waiting', { store });
+    if (canConnect) return t('stepsCard.connect', { store: storeName });
+    if (condition === 'connected') return t('stepsCard.waiting', { store: storeName });
     return t('stepsCard.manual', { steps: formatNumber(STEP_GOALS[0].steps) });
   }
 
@@ -34,7 +34,7 @@ export function StepsEmptyCard({ profile }: { profile: Profile }): ReactElement 
     <EmptyState icon={Footprints} title={t('stepsCard.title')} message={getMessage()}>
       {canConnect && (
         <Button
-          label={t('actions.connect', { store })}
+          label={t('actions.connect', { store: storeName })}
           onPress={() => navigation.navigate('HealthIntroduction')}
         />
       )}

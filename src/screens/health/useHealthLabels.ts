@@ -5,7 +5,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 import { getHealthCondition, type HealthSyncStatus } from '../../lib/health/status';
 
-export function useStoreName(): string {
+export function useHealthStoreName(): string {
   const { t } = useTranslation('health');
   return t(`storeNames.${useServices().healthStore.kind}`);
 }

@@ -25,7 +25,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 import type { AsNeededItem } from '../../lib/medication/dayPlan';
 
-function UseRow({ name, log }: { name: string; log: DoseLog }): ReactElement {
+function LoggedUseRow({ name, log }: { name: string; log: DoseLog }): ReactElement {
   const { t } = useTranslation('medication');
   const { deleteWithUndo } = useFeedback(log.profileId);
   const time = useFormatter().formatTime(getLocalTime(log.scheduledAt));
@@ -95,7 +95,7 @@ export const AsNeededRow = memo(function AsNeededRow({
           onPress={() => (asksForTime ? setIsPickerOpen(true) : logUse(getNow()))}
         />
       </AdaptiveRow>
-      {item.uses.map(({ log }) => log && <UseRow key={log.id} name={name} log={log} />)}
+      {item.uses.map(({ log }) => log && <LoggedUseRow key={log.id} name={name} log={log} />)}
       {isPickerOpen && (
         <PickerDialog
           title={t('asNeeded.timeOfUse')}

@@ -8,8 +8,9 @@ import { Card, RowCard } from '../../components/Card';
 import { ChipGroup } from '../../components/Chip';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { DateRow } from '../../components/DateTimeRows';
+import { LinkCodeField } from '../../components/LinkCodeField';
 import { Screen } from '../../components/Screen';
-import { FieldError, FieldLabel, TextField, LATIN_KEYBOARD_TYPE } from '../../components/TextField';
+import { FieldError, FieldLabel, TextField } from '../../components/TextField';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/stack';
 import { DeleteProfileButton } from './DeleteProfileButton';
@@ -97,12 +98,8 @@ export function ProfileFormScreen({ route }: ScreenProps<'ProfileForm'>): ReactE
         />
       </Card>
       <Card>
-        <TextField
+        <LinkCodeField
           label={markOptional(t('form.linkCode'))}
-          placeholder="XXXX-XXXX-XXXX"
-          keyboardType={LATIN_KEYBOARD_TYPE}
-          autoCapitalize="characters"
-          autoCorrect={false}
           value={values.clinicalLinkCode}
           error={form.getError('clinicalLinkCode')}
           hint={t('form.linkCodeHint')}

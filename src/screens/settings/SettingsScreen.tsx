@@ -16,7 +16,7 @@ import { useHealthSyncStatus } from '../../hooks/useHealthSync';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/stack';
-import { useStatusLabel, useStoreName } from '../health/useHealthLabels';
+import { useStatusLabel, useHealthStoreName } from '../health/useHealthLabels';
 import { getSyncSummary } from '../sync/syncSummary';
 import { AccountCard } from './AccountCard';
 import { AccountSection } from './AccountSection';
@@ -25,7 +25,7 @@ import { TEXT_SIZE_NAMES } from './TextSizeScreen';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation(['settings', 'medication', 'common']);
-  const healthStoreName = useStoreName();
+  const healthStoreName = useHealthStoreName();
   const healthStatusLabel = useStatusLabel(useHealthSyncStatus());
   const { accent, textScale } = usePreferences().preferences;
   const syncSummary = getSyncSummary(useSyncStatus());

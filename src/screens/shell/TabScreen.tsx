@@ -12,13 +12,12 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GradientFill, ScreenGradient } from '../../components/Gradient';
+import { SCREEN_MARGIN } from '../../components/Screen';
 import { useSession } from '../../hooks/useSession';
 import { getTabBarOverlap } from '../../navigation/TabBar';
 import { useTheme } from '../../themes/ThemeProvider';
 import { TabHeader } from './TabHeader';
 import { useTabProfile } from './TabProfileProvider';
-
-const SCREEN_MARGIN = 14;
 
 /** Fades the content out behind the tab bar, so that none shows around the home bar. */
 const BottomFade = memo(function BottomFade(): ReactElement {

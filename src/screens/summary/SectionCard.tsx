@@ -6,14 +6,12 @@ import Hospital from 'lucide-react-native/icons/hospital';
 import Pill from 'lucide-react-native/icons/pill';
 import Tablets from 'lucide-react-native/icons/tablets';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import type { IconComponent } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
+import { IconHeading } from '../../components/IconHeading';
 import { Text } from '../../components/Text';
 import type { SummarySection } from '../../lib/summary/types';
-import { useTheme } from '../../themes/ThemeProvider';
 import type { Tone } from '../../themes/tones';
 import { VITAL_ICONS } from '../vitals/vitalIcons';
 import { FigureGrid } from './FigureGrid';
@@ -34,15 +32,9 @@ const SECTION_ICONS: Record<SummarySection['kind'], { icon: IconComponent; tone:
 
 export function SectionCard({ section }: { section: SummarySection }): ReactElement {
   const { kind, title, figures, chart, table, notes } = section;
-  const { isStacked } = useTheme();
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
-        {!isStacked && <IconTile {...SECTION_ICONS[kind]} />}
-        <Text role="heading" variant="heading" className="flex-1">
-          {title}
-        </Text>
-      </View>
+      <IconHeading {...SECTION_ICONS[kind]} title={title} />
       {figures.length > 0 && <FigureGrid figures={figures} />}
       {chart && <SectionChart chart={chart} />}
       {table?.rows.map((row, index) => (

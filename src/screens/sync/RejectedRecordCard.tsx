@@ -11,6 +11,7 @@ import { useShowError } from '../../hooks/useFeedback';
 import { useMessages } from '../../hooks/useMessages';
 import { useProfiles } from '../../hooks/useProfiles';
 import { useDiscardRejected } from '../../hooks/useRecordMutations';
+import { getProfileId } from '../../lib/storage/records/recordLocations';
 import type { RejectedRecord } from '../../lib/storage/types';
 import { useRejectedRecordDetails } from './useRejectedRecordDetails';
 
@@ -22,8 +23,7 @@ export function RejectedRecordCard({ rejected }: { rejected: RejectedRecord }): 
   const showError = useShowError();
   const discardRejected = useDiscardRejected();
   const { description, openForm } = useRejectedRecordDetails(rejected);
-  const profileId = 'profileId' in record ? record.profileId : record.id;
-  const profile = useProfiles().data?.find(({ id }) => id === profileId);
+  const profile = useProfiles().data?.find(({ id }) => id === getProfileId(record));
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirm({
