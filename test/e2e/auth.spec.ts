@@ -6,7 +6,7 @@ test.use({ language: 'en' });
 
 const addMinutes = (minuteCount) => new Date(NOW.getTime() + minuteCount * 60_000);
 
-test('acceptance 1: a new account has a self profile, empty states and zero points', async ({
+test('a new account has a self profile, empty states and zero points', async ({
   page,
   phone,
   backend,

@@ -22,7 +22,7 @@ async function leaveDraft(page, t) {
   await expect(page.getByText('3 of 11 answered')).toBeVisible();
 }
 
-test('acceptance 7: nine risk answers give score 9, frail, a history entry and 20 points', async ({
+test('nine risk answers give score 9, frail, a history entry and 20 points', async ({
   page,
   phone,
   account,

@@ -9,11 +9,11 @@ import {
   openHanaClinical,
   openLinkedClinical,
   submitLinkCode,
-  switchProfile,
   updateSelfProfile,
   waitForClinicalData,
 } from '../harness/clinical';
 import { getButton, getVisibleText } from '../harness/records';
+import { selectProfile } from '../harness/userSteps';
 
 test.use({ language: 'en' });
 
@@ -156,7 +156,7 @@ test("a relative's data is there offline although her tab was never opened", asy
   await expect.poll(() => readStorageText(phone), { timeout: 30_000 }).toContain('ヘモグロビン');
   await phone.setAirplaneMode(true);
   await phone.restartApp();
-  await switchProfile(page, t, { from: '太郎', to: '花' });
+  await selectProfile(page, '花');
   await openClinicalTab(page, t);
 
   await waitForClinicalData(page, t);
@@ -170,7 +170,7 @@ test("switching to an unlinked profile hides the relative's data", async ({
   demoAccount,
 }) => {
   await openHanaClinical({ page, phone, t }, demoAccount);
-  await switchProfile(page, t, { from: '花', to: '太郎' });
+  await selectProfile(page, '太郎');
 
   await expect(page.getByText(t('clinical:link.title'))).toBeVisible();
   await expect(page.getByText('山田 花')).toHaveCount(0);

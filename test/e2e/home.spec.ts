@@ -10,6 +10,7 @@ import {
   putVitals,
   submitForm,
 } from '../harness/records';
+import { selectProfile } from '../harness/userSteps';
 
 test.use({ language: 'en' });
 
@@ -61,8 +62,7 @@ test("steps entered from Home replace the day's earlier number", async ({
 
 test("a relative's steps are saved to that relative", async ({ page, phone, demoAccount, t }) => {
   await phone.launchApp(demoAccount);
-  await getButton(page, t('profiles:switcher.open', { name: '太郎' })).click();
-  await getVisibleText(page, '花').last().click();
+  await selectProfile(page, '花');
   await getButton(page, 'Enter today’s steps').click();
   await getField(page, 'Steps').fill('4321');
   await submitForm(page, t);

@@ -2,7 +2,6 @@ import { addDays } from '../../server/src/domain/dates';
 import { createFormatter } from '../../src/i18n/formatter';
 import { createTimestamp, expect, test, TODAY } from '../harness';
 import {
-  getButton,
   getDoseButton,
   getRecordedDose,
   MEDICATION_NAME,
@@ -12,6 +11,8 @@ import {
   seedDoseLog,
   seedMedication,
 } from '../harness/medication';
+import { getButton, listPointEvents } from '../harness/records';
+import { confirmDialog, selectProfile } from '../harness/userSteps';
 
 const YESTERDAY = addDays(TODAY, -1);
 const TOMORROW = addDays(TODAY, 1);
@@ -22,12 +23,7 @@ async function listServerDoses({ api, profileId }, date = TODAY) {
   return doses.map(({ scheduledAt, status }) => `${scheduledAt.slice(11, 16)} ${status}`);
 }
 
-async function listServerPoints({ api, profileId }) {
-  const { items } = await api.sendRequest('GET', `/points?profileId=${profileId}`);
-  return items.map(({ date, reason, points }) => ({ date, reason, points }));
-}
-
-const createAward = (date) => ({ date, reason: 'medAllTaken', points: 10 });
+const formatDoseAward = (date) => `${date} medAllTaken 10`;
 
 async function changeDose(ui, time, from, to) {
   await getRecordedDose(ui, from, time).click();
@@ -65,7 +61,7 @@ test('taking both doses of a day marks it on the calendar and earns 10 points', 
   const mark = t('medication:calendar.marks.all');
   const day = getButton(page, t('medication:calendar.dayLabel', { date, mark }));
   await expect(day.locator('circle')).toHaveAttribute('fill', '#0B7038');
-  await expect.poll(() => listServerPoints(account)).toEqual([createAward(TODAY)]);
+  await expect.poll(() => listPointEvents(account)).toEqual([formatDoseAward(TODAY)]);
 });
 
 test('a late dose marked after midnight belongs to its scheduled day', async ({
@@ -84,7 +80,7 @@ test('a late dose marked after midnight belongs to its scheduled day', async ({
   ).toBeVisible();
   await getDoseButton({ page, t }, 'taken', '23:30').last().click();
 
-  await expect.poll(() => listServerPoints(account)).toEqual([createAward(YESTERDAY)]);
+  await expect.poll(() => listPointEvents(account)).toEqual([formatDoseAward(YESTERDAY)]);
   expect(await listServerDoses(account)).toEqual(['23:30 pending']);
 });
 
@@ -116,10 +112,10 @@ test('changing a dose to skipped and back removes and restores one award', async
   await phone.launchApp(account);
 
   await changeDose({ page, t }, '20:00', 'taken', 'skipped');
-  await expect.poll(() => listServerPoints(account)).toEqual([]);
+  await expect.poll(() => listPointEvents(account)).toEqual([]);
   await changeDose({ page, t }, '20:00', 'skipped', 'taken');
 
-  await expect.poll(() => listServerPoints(account)).toEqual([createAward(TODAY)]);
+  await expect.poll(() => listPointEvents(account)).toEqual([formatDoseAward(TODAY)]);
 });
 
 test('a tap right after the next dose moved up marks nothing', async ({
@@ -201,10 +197,7 @@ test('Stop taking keeps the recorded dose and drops the rest of the day', async 
   await openMedicationForm({ page, t });
 
   await getButton(page, t('medication:stop.action')).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t('medication:stop.action') })
-    .click();
+  await confirmDialog(page, t('medication:stop.action'));
 
   await expect(getButton(page, t('medication:list.ended', { total: 1 }))).toBeVisible();
   await expect.poll(() => listServerDoses(account)).toEqual(['08:00 taken']);
@@ -221,10 +214,7 @@ test('deleting a medication asks first and removes its doses', async ({
   await openMedicationForm({ page, t });
 
   await getButton(page, t('actions.delete')).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t('actions.delete') })
-    .click();
+  await confirmDialog(page, t('actions.delete'));
 
   await expect(page.getByText(t('medication:empty.listMessage'))).toBeVisible();
   await expect.poll(() => listServerDoses(account)).toEqual([]);
@@ -244,14 +234,13 @@ test('an as-needed use is logged at the time of use and earns nothing', async ({
   await expect
     .poll(() => listServerDoses(account))
     .toEqual([expect.stringMatching(/^12:3\d taken$/)]);
-  expect(await listServerPoints(account)).toEqual([]);
+  expect(await listPointEvents(account)).toEqual([]);
 });
 
 test.describe('with a linked prescription', () => {
   test.beforeEach(async ({ page, phone, demoAccount, t }) => {
     await phone.launchApp(demoAccount);
-    await getButton(page, t('profiles:switcher.open', { name: '太郎' })).click();
-    await page.getByText('花', { exact: true }).last().click();
+    await selectProfile(page, '花');
     await openNewMedicationForm({ page, t });
     await getButton(page, t('medication:prescription.choose')).click();
   });

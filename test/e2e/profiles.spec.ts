@@ -24,7 +24,7 @@ async function fillFamilyForm(page, t) {
   await page.getByRole('radio', { name: t('profiles:relations.parent') }).click();
 }
 
-test('acceptance 2: an added parent is listed in the switcher and has no records', async ({
+test('an added parent is listed in the switcher and has no records', async ({
   page,
   phone,
   account,
@@ -56,7 +56,7 @@ test('a relative is not added without the confirmation of consent', async ({
   await expect(page.getByText(t('profiles:form.consentRequired'))).toBeVisible();
 });
 
-test('acceptance 11: a deleted profile and its records are gone after a reload', async ({
+test('a deleted profile and its records are gone after a reload', async ({
   page,
   phone,
   account,

@@ -1,12 +1,12 @@
 import { createTimestamp, expect, test, TODAY } from '../harness';
 import {
-  getButton,
   getDoseButton,
   MEDICATION_NAME,
   openNewMedicationForm,
   openReminderSettings,
   seedMedication,
 } from '../harness/medication';
+import { getButton } from '../harness/records';
 
 const countReminders = async (phone) => (await phone.listScheduledNotifications()).length;
 

@@ -7,6 +7,7 @@ import {
   getVisibleText,
   getVitalCard,
   listPointEvents,
+  listVitals,
   openPoints,
   openRecords,
   openVitalForm,
@@ -14,16 +15,9 @@ import {
   putVitals,
   submitForm,
 } from '../harness/records';
+import { addBloodPressure } from '../harness/userSteps';
 
 test.use({ language: 'en' });
-
-const listVitals = ({ api, profileId }) => api.listRecords('vitals', { profileId });
-
-async function addBloodPressure(page, t, systolic, diastolic) {
-  await getButton(page, 'Add blood pressure').click();
-  await fillBloodPressure(page, t, systolic, diastolic);
-  await submitForm(page, t);
-}
 
 test.describe('from an account without records', () => {
   test.beforeEach(({ phone, account }) => phone.launchApp(account));

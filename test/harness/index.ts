@@ -1,7 +1,7 @@
 export { expect } from '@playwright/test';
 
 export { createTimestamp } from '../../dev/demo/history';
-export { createAccount, createEmail, type Account, type DemoAccount } from './accounts';
+export { createEmail } from './accounts';
 export { NOW, TODAY } from './environment';
 export { test } from './fixtures';
 export type { Phone } from './phone';

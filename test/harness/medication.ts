@@ -8,6 +8,7 @@ import { createDoseLog, createMedication } from '../factories';
 import type { Translate } from '../translator';
 import type { Account } from './accounts';
 import { TODAY } from './environment';
+import { getButton, openRecords } from './records';
 
 interface Ui {
   page: Page;
@@ -40,10 +41,6 @@ export async function seedDoseLog(
   ]);
 }
 
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 export function getDoseButton(
   { page, t }: Ui,
   status: DoseStatus,
@@ -69,8 +66,7 @@ export function getRecordedDose(
 }
 
 export async function openMedicationList({ page, t }: Ui): Promise<void> {
-  await page.getByRole('tab', { name: t('tabs.Records') }).click();
-  await page.getByRole('tab', { name: t('recordSegments.medication') }).click();
+  await openRecords(page, t, 'medication');
 }
 
 export async function openNewMedicationForm(ui: Ui): Promise<void> {

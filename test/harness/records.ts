@@ -35,6 +35,10 @@ export async function putVitals(
   );
 }
 
+export function listVitals({ api, profileId }: Account): Promise<Vital[]> {
+  return api.listRecords('vitals', { profileId });
+}
+
 /** Stores each meal on the server. It is today's breakfast by default. */
 export async function putMeals({ api, profileId }: Account, meals: Partial<Meal>[]): Promise<void> {
   const eatenAt = createTimestamp(TODAY, '07:30');

@@ -63,10 +63,15 @@ export async function confirmDialog(page: Page, label: string): Promise<void> {
   await page.getByRole('dialog').getByRole('button', { name: label, exact: true }).click();
 }
 
-/** Saves 128/82 from Home. */
-export async function addBloodPressure(page: Page, t: Translate): Promise<void> {
+/** Starts on Home. */
+export async function addBloodPressure(
+  page: Page,
+  t: Translate,
+  systolic = '128',
+  diastolic = '82',
+): Promise<void> {
   await getButton(page, t('vitals:addType.bpSys_bpDia')).click();
-  await fillBloodPressure(page, t, '128', '82');
+  await fillBloodPressure(page, t, systolic, diastolic);
   await submitForm(page, t);
 }
 

@@ -2,7 +2,6 @@ import { addDays } from '../../server/src/domain/dates';
 import { createVital } from '../factories';
 import { createTimestamp, defineScenarios, expect, TODAY } from '../harness';
 import {
-  getButton,
   getDoseButton,
   getRecordedDose,
   openMedicationForm,
@@ -12,6 +11,8 @@ import {
   seedDoseLog,
   seedMedication,
 } from '../harness/medication';
+import { getButton } from '../harness/records';
+import { openSwitcher, selectProfile } from '../harness/userSteps';
 
 const YESTERDAY = addDays(TODAY, -1);
 const LONG_NAME =
@@ -26,14 +27,14 @@ const SEVEN_DRUGS = [
   { name: 'デエビゴ錠 2.5mg', times: ['22:00'] },
 ];
 
-async function showText({ page, t }, key, values = {}) {
+async function waitForText({ page, t }, key, values = {}) {
   const text = page.getByText(t(key, values)).filter({ visible: true }).first();
   await expect(text).toBeVisible();
   return text;
 }
 
-async function showTodayCard(context) {
-  const title = await showText(context, 'medication:today.title');
+async function scrollToTodayCard(context) {
+  const title = await waitForText(context, 'medication:today.title');
   await title.evaluate((element) => {
     let scroller = element;
     while (getComputedStyle(scroller).overflowY !== 'auto') scroller = scroller.parentElement;
@@ -59,57 +60,51 @@ async function launchWithDrugs(context, drugs, time, takenUntil = '') {
   await context.phone.launchApp(account);
 }
 
-async function openSwitcher({ page, t }) {
-  await getButton(page, t('profiles:switcher.open', { name: '太郎' })).click();
-}
-
 async function launchAsHana(context) {
   await context.phone.launchApp(await context.createDemoAccount());
-  await openSwitcher(context);
-  await context.page.getByText('花', { exact: true }).last().click();
-  await expect(context.page.getByText(context.t('profiles:switcher.title'))).toBeHidden();
+  await selectProfile(context.page, '花');
 }
 
 async function openPrescriptions(context) {
   await launchAsHana(context);
   await openNewMedicationForm(context);
   await getButton(context.page, context.t('medication:prescription.choose')).click();
-  await showText(context, 'medication:prescription.listed');
+  await waitForText(context, 'medication:prescription.listed');
 }
 
-const homeScenario = (name, isFilled, ...launchArguments) => ({
+const createHomeScenario = (name, isFilled, ...launchArguments) => ({
   name,
   isFilled,
   async setUp(context) {
     await launchWithDrugs(context, ...launchArguments);
-    await showTodayCard(context);
+    await scrollToTodayCard(context);
   },
 });
 
-const reminderScenario = (name, notificationState, key) => ({
+const createReminderScenario = (name, notificationState, key) => ({
   name,
   isFilled: name === 'reminders-denied',
   async setUp(context) {
     await context.phone.updateNotifications(notificationState);
     await context.phone.launchApp(await context.createDemoAccount());
     await openReminderSettings(context);
-    await showText(context, key);
+    await waitForText(context, key);
   },
 });
 
 defineScenarios('medication', [
-  homeScenario('home-one-drug', true, [{}], '09:41', '08:00'),
-  homeScenario('home-seven-drugs-due', false, SEVEN_DRUGS, '08:05'),
-  homeScenario('home-seven-drugs-overdue', true, SEVEN_DRUGS, '19:45', '12:00'),
-  homeScenario('home-finished', true, SEVEN_DRUGS, '22:10', '22:00'),
-  homeScenario(
+  createHomeScenario('home-one-drug', true, [{}], '09:41', '08:00'),
+  createHomeScenario('home-seven-drugs-due', false, SEVEN_DRUGS, '08:05'),
+  createHomeScenario('home-seven-drugs-overdue', true, SEVEN_DRUGS, '19:45', '12:00'),
+  createHomeScenario('home-finished', true, SEVEN_DRUGS, '22:10', '22:00'),
+  createHomeScenario(
     'home-yesterday-unmarked',
     true,
     [{ startDate: YESTERDAY, times: ['23:30'] }],
     '00:10',
   ),
-  homeScenario('home-nothing-scheduled', false, [{ weekdays: [1] }], '12:30'),
-  homeScenario(
+  createHomeScenario('home-nothing-scheduled', false, [{ weekdays: [1] }], '12:30'),
+  createHomeScenario(
     'home-long-text',
     true,
     [{ name: LONG_NAME, doseText: '1吸入（吸入のあとは必ずうがいをする）' }],
@@ -128,20 +123,20 @@ defineScenarios('medication', [
         '08:00',
       );
       await getButton(context.page, context.t('medication:asNeeded.logLabel', { name })).click();
-      await showText(context, 'medication:asNeeded.remove');
-      await showTodayCard(context);
+      await waitForText(context, 'medication:asNeeded.remove');
+      await scrollToTodayCard(context);
     },
   },
   {
     name: 'home-offline',
     async setUp(context) {
       await launchWithDrugs(context, SEVEN_DRUGS.slice(0, 3), '08:05');
-      await showTodayCard(context);
+      await scrollToTodayCard(context);
       await context.phone.setAirplaneMode(true);
       await getDoseButton(context, 'taken', '08:00', SEVEN_DRUGS[0].name).click();
       await getDoseButton(context, 'skipped', '08:00', SEVEN_DRUGS[1].name).click();
-      await showText(context, 'sync.pending');
-      await showTodayCard(context);
+      await waitForText(context, 'sync.pending');
+      await scrollToTodayCard(context);
     },
   },
   {
@@ -150,16 +145,16 @@ defineScenarios('medication', [
     async setUp(context) {
       await launchWithDrugs(context, [{}], '09:41', '08:00');
       await getRecordedDose(context, 'taken', '08:00').click();
-      await showText(context, 'medication:dose.actions.pending');
+      await waitForText(context, 'medication:dose.actions.pending');
     },
   },
   {
     name: 'switcher',
     async setUp(context) {
       await context.phone.launchApp(await context.createDemoAccount());
-      await openSwitcher(context);
+      await openSwitcher(context.page);
       const period = context.t('medication:periods.noon');
-      await showText(context, 'medication:summary.unrecorded', { period });
+      await waitForText(context, 'medication:summary.unrecorded', { period });
     },
   },
   {
@@ -167,7 +162,7 @@ defineScenarios('medication', [
     async setUp(context) {
       await launchWithDrugs(context, [], '12:30');
       await openMedicationList(context);
-      await showText(context, 'medication:empty.listMessage');
+      await waitForText(context, 'medication:empty.listMessage');
     },
   },
   {
@@ -177,7 +172,7 @@ defineScenarios('medication', [
       await context.phone.launchApp(await context.createDemoAccount());
       await openMedicationList(context);
       await getButton(context.page, context.t('medication:calendar.previous')).click();
-      await (await showText(context, 'medication:list.ended', { total: 1 })).click();
+      await (await waitForText(context, 'medication:list.ended', { total: 1 })).click();
     },
   },
   {
@@ -192,7 +187,7 @@ defineScenarios('medication', [
       await context.phone.updateNotifications({ permission: 'denied' });
       await launchWithDrugs(context, drugs, '12:30');
       await openMedicationList(context);
-      await showText(context, 'medication:reminders.statuses.blocked');
+      await waitForText(context, 'medication:reminders.statuses.blocked');
     },
   },
   {
@@ -212,8 +207,8 @@ defineScenarios('medication', [
       await seedDoseLog(account, first, YESTERDAY, '08:00');
       await seedDoseLog(account, second, YESTERDAY, '08:00', 'skipped');
       await context.phone.launchApp(account);
-      await (await showText(context, 'medication:today.yesterday', { count: 1 })).click();
-      await showText(context, 'medication:day.title');
+      await (await waitForText(context, 'medication:today.yesterday', { count: 1 })).click();
+      await waitForText(context, 'medication:day.title');
     },
   },
   {
@@ -224,7 +219,7 @@ defineScenarios('medication', [
       await openNewMedicationForm(context);
       await page.getByRole('radio', { name: t('medication:form.frequencies.weekly') }).click();
       await getButton(page, t('actions.save')).click();
-      await showText(context, 'issues.timesRequired');
+      await waitForText(context, 'issues.timesRequired');
     },
   },
   {
@@ -234,7 +229,7 @@ defineScenarios('medication', [
       await launchWithDrugs(context, [{}], '12:30', '08:00');
       await openMedicationForm(context);
       await context.page.getByLabel(context.t('medication:form.doseText')).fill('2錠');
-      await showText(context, 'medication:form.changeNotice.tomorrow');
+      await waitForText(context, 'medication:form.changeNotice.tomorrow');
     },
   },
   {
@@ -243,7 +238,7 @@ defineScenarios('medication', [
       await launchWithDrugs(context, [{}], '12:30');
       await openMedicationForm(context);
       await getButton(context.page, context.t('actions.delete')).click();
-      await showText(context, 'medication:delete.message');
+      await waitForText(context, 'medication:delete.message');
     },
   },
   { name: 'form-prescriptions', isFilled: true, setUp: openPrescriptions },
@@ -253,12 +248,16 @@ defineScenarios('medication', [
     async setUp(context) {
       await openPrescriptions(context);
       await context.page.getByRole('dialog').getByText('酸化マグネシウム錠').click();
-      await showText(context, 'medication:prescription.doseNotCopied', { dose: '1日3錠' });
+      await waitForText(context, 'medication:prescription.doseNotCopied', { dose: '1日3錠' });
     },
   },
-  reminderScenario('reminders', {}, 'medication:reminders.example'),
-  reminderScenario('reminders-denied', { promptAnswer: 'denied' }, 'medication:reminders.denied'),
-  reminderScenario(
+  createReminderScenario('reminders', {}, 'medication:reminders.example'),
+  createReminderScenario(
+    'reminders-denied',
+    { promptAnswer: 'denied' },
+    'medication:reminders.denied',
+  ),
+  createReminderScenario(
     'reminders-inexact',
     { allowsExactAlarms: false },
     'medication:reminders.inexact',

@@ -5,14 +5,13 @@ import { OUTPUT_DIRECTORY } from '../../dev/runner/paths';
 import { defineScenarios, expect, test, TODAY, type ScenarioContext } from '../harness';
 import {
   downloadSummary,
-  LONG_NAME,
-  LONG_PATIENT,
   openClinicalTab,
   openHanaClinical,
   openLinkedClinical,
   openVisitSummary,
   updateSelfProfile,
 } from '../harness/clinical';
+import { LONG_NAME, LONG_PATIENT } from '../harness/longTexts';
 
 async function openDemo(context: ScenarioContext) {
   await openHanaClinical(context, await context.createDemoAccount());
