@@ -32,7 +32,7 @@ it('leaves a skipped dose skipped when the rest of its group is taken', async ()
   };
   const { user } = await renderApp({ records });
 
-  await pressDoseButton(user, 'Mark the rest as taken: 08:00');
+  await pressDoseButton(user, 'Mark the rest as taken: 8:00');
 
   expect(await screen.findByText('1 of 2 taken')).toBeOnTheScreen();
 });
