@@ -64,7 +64,7 @@ export function Button({
       className={`flex-row items-center justify-center gap-2 rounded-control py-2 active:opacity-70 ${isStacked ? 'px-2' : 'px-4'} ${height} ${background} ${className}`}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isBusy && icon && <Icon icon={icon} color={foreground} />}
+      {!isBusy && !isStacked && icon && <Icon icon={icon} color={foreground} />}
       <Text
         variant={isLarge ? 'heading' : 'body'}
         weight="medium"

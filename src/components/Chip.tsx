@@ -35,7 +35,7 @@ export function Chip({
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      className={`min-h-touch min-w-touch max-w-full flex-row items-center justify-center gap-1.5 rounded-3xl px-4 py-1.5 active:opacity-70 ${isSelected ? 'bg-accent' : idleBackground}`}
+      className={`min-h-touch min-w-touch max-w-full flex-row items-center justify-center gap-1.5 rounded-3xl px-3 py-1.5 active:opacity-70 ${isSelected ? 'bg-accent' : idleBackground}`}
     >
       {icon && <Icon icon={icon} color={color} size={18} />}
       <Text color={color} weight={isSelected ? 'medium' : 'regular'} className="shrink">

@@ -4,6 +4,9 @@ import { Pressable, View } from 'react-native';
 import type { Option } from './Chip';
 import { Text } from './Text';
 
+/** Fits the Japanese labels on one line at a width of 320. */
+const MAX_LABEL_SCALE = 1.4;
+
 interface SegmentedControlProps<T> {
   label: string;
   options: readonly Option<T>[];
@@ -36,7 +39,12 @@ export function SegmentedControl<T extends string | number>({
             onPress={() => onChange(option.value)}
             className={`min-h-touch max-w-full grow items-center justify-center rounded-3xl px-2 active:opacity-70 ${isSelected ? 'bg-accent' : 'bg-transparent'}`}
           >
-            <Text color={isSelected ? 'onAccent' : 'muted'} weight="medium" className="text-center">
+            <Text
+              color={isSelected ? 'onAccent' : 'muted'}
+              weight="medium"
+              maxScale={MAX_LABEL_SCALE}
+              className="text-center"
+            >
               {option.label}
             </Text>
           </Pressable>

@@ -23,7 +23,11 @@ export function DoseTitle({ time, title, isOverdue, children }: DoseTitleProps):
   return (
     <View className={isStacked ? 'gap-1' : `flex-row gap-gap ${canShareRow ? 'items-center' : ''}`}>
       {time && (
-        <Text weight="bold" color={isOverdue ? 'warning' : 'accent'} className="min-w-12 py-0.5">
+        <Text
+          weight="bold"
+          color={isOverdue ? 'warning' : 'accent'}
+          className="min-w-[52px] py-0.5"
+        >
           {formatTime(time)}
         </Text>
       )}
