@@ -2,7 +2,7 @@ import { createInstant } from '../server/src/domain/dates';
 import { VITAL_TYPES, type VitalType } from '../server/src/domain/records';
 import type { HealthSample, HealthStore } from '../src/platform/healthStore';
 
-export interface ScriptedHealthStore extends HealthStore {
+interface ScriptedHealthStore extends HealthStore {
   /** Adds a sample, or replaces the one with the same id. */
   putSample(type: VitalType, id: string, time: string, value1: number, value2?: number): void;
   /** Removes a sample and reports its deletion. */

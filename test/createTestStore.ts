@@ -5,7 +5,7 @@ import { createStore, type Store } from '../src/lib/storage/store';
 import { createSyncStore, type SyncStore } from '../src/lib/storage/syncStore';
 import { createTestClock } from './createTestServices';
 
-export interface TestStore {
+interface TestStore {
   store: Store;
   syncStore: SyncStore;
   storage: StorageStandIn;

@@ -9,17 +9,17 @@ import { createProfile } from './factories';
 import { signIn } from './signIn';
 import { createTranslator, type Translate } from './translator';
 
-export interface AppEnvironment {
+interface AppEnvironment {
   api: InMemoryApi;
   services: TestServices;
 }
 
-export interface RenderedApp extends AppEnvironment {
+interface RenderedApp extends AppEnvironment {
   user: ReturnType<typeof userEvent.setup>;
   t: Translate;
 }
 
-export interface RenderAppOptions {
+interface RenderAppOptions {
   /** The account's records. `profiles` defaults to the self profile of `createProfile`. */
   records?: { [R in Resource]?: RecordByResource[R][] };
   language?: Language;

@@ -7,7 +7,7 @@ import { createProfile } from './factories';
 import { signIn } from './signIn';
 
 /** The data layer of one process of the app, without React. */
-export interface TestApp extends Session {
+interface TestApp extends Session {
   manager: SessionManager;
   services: TestServices;
 }

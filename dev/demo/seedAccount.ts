@@ -12,13 +12,13 @@ const DEMO_DAY_COUNT = 90;
 const DAYS_PER_YEAR = 365.25;
 const DAYS_SINCE_BIRTHDAY = 100;
 
-export interface PersonOptions {
+interface PersonOptions {
   now: Date;
   dayCount: number;
   clinicalLinkCode?: string;
 }
 
-export interface DemoProfileIds {
+interface DemoProfileIds {
   taroId: string;
   hanaId: string;
 }

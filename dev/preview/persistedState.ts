@@ -2,7 +2,7 @@ import type { DeviceState } from '../standIns/device';
 import { createState, type State } from '../standIns/state';
 
 /** The contents of localStorage: one JSON value per key. */
-export interface PersistedState extends DeviceState {
+interface PersistedState extends DeviceState {
   clockOffsetMs: number;
 }
 

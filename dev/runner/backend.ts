@@ -15,7 +15,7 @@ const LOCAL_ENVIRONMENT: Environment = {
   LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
 };
 
-export interface BackendOptions {
+interface BackendOptions {
   databaseName: string;
   apiPort: number;
   /** Additional settings of the server. */

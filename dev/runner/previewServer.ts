@@ -7,14 +7,14 @@ import { pipeline } from 'node:stream';
 import { PROJECT_DIRECTORY } from './paths';
 import { listenOnLoopback } from './ports';
 
-export interface PreviewServerOptions {
+interface PreviewServerOptions {
   port: number;
   apiUrl: string;
   /** Serves at least app.js and app.css. */
   handlers: RequestHandler[];
 }
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   stop(): Promise<void>;
 }

@@ -7,7 +7,7 @@ export interface State<T> {
   subscribe(listener: (value: T) => void): Unsubscribe;
 }
 
-export interface Emitter<T> {
+interface Emitter<T> {
   emit(value: T): void;
   subscribe(listener: (value: T) => void): Unsubscribe;
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { ISSUE_CODES, type FieldIssue } from '../../server/src/domain/issues';
 
 /** `unreachable` covers a network failure, a timeout and the statuses 502 to 504. */
-export type ApiErrorKind = 'unreachable' | 'aborted' | 'http';
+type ApiErrorKind = 'unreachable' | 'aborted' | 'http';
 
 const GATEWAY_STATUSES = [502, 503, 504];
 

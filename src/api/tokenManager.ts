@@ -13,7 +13,7 @@ export interface TokenStorage {
   writeTokens(tokens: Tokens): Promise<void>;
 }
 
-export interface TokenManager {
+interface TokenManager {
   /** A token that is valid for at least another minute. */
   getAccessToken(): Promise<string>;
   /** A token other than `rejectedToken`. Concurrent callers share one refresh. */

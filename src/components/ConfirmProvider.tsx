@@ -13,7 +13,7 @@ import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Text } from './Text';
 
-export interface ConfirmOptions {
+interface ConfirmOptions {
   title: string;
   message: string;
   confirmLabel: string;

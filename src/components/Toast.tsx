@@ -24,7 +24,7 @@ const ACTION_DURATION_MS = 10_000;
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 92;
 
-export interface ToastOptions {
+interface ToastOptions {
   message: string;
   kind?: keyof typeof KINDS;
   earnedPoints?: number;

@@ -9,7 +9,7 @@ import { useSession } from './useSession';
 import { useStoreQuery } from './useStoreQuery';
 import { useSyncSelector } from './useSyncStatus';
 
-export type AccountSetup =
+type AccountSetup =
   | { status: 'loading' }
   | { status: 'pulling'; pulledCount: number; hasFailed: boolean; retry(): void }
   | { status: 'needsSelfProfile' }

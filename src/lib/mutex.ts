@@ -1,4 +1,4 @@
-export type Mutex = <T>(task: () => Promise<T>) => Promise<T>;
+type Mutex = <T>(task: () => Promise<T>) => Promise<T>;
 
 /** Returns a function that runs its tasks one at a time, in call order. */
 export function createMutex(): Mutex {

@@ -9,7 +9,7 @@ import { MAX_TEXT_SCALE } from './typography';
 /** Below this width in points per unit of text scale, side-by-side content no longer fits. */
 const MIN_ROW_LAYOUT_WIDTH = 290;
 
-export interface Theme extends Palette {
+interface Theme extends Palette {
   isDark: boolean;
   /** The system's text scale times the app's own setting. */
   textScale: number;

@@ -1,7 +1,7 @@
 export const ACCENTS = ['blue', 'purple', 'green', 'red'] as const;
 
 export type Accent = (typeof ACCENTS)[number];
-export type ColorScheme = 'light' | 'dark';
+type ColorScheme = 'light' | 'dark';
 
 const BASE_COLORS = {
   light: {

@@ -8,11 +8,12 @@ import type {
   Timestamp,
 } from '../../server/src/domain/records';
 import { getProfileId, listParentIds } from '../../src/lib/storage/records/recordLocations';
+import { isParentResource } from '../../src/lib/storage/records/tombstones';
 
 export type AnyRecord = RecordByResource[Resource];
 
 /** A record or a tombstone, in the shape of the change feed. */
-export interface Row {
+interface Row {
   resource: Resource;
   id: string;
   record: AnyRecord | null;
@@ -22,15 +23,11 @@ export interface Row {
   sequence: number;
 }
 
-export function getRecordDate(record: AnyRecord): LocalDate | null {
+function getRecordDate(record: AnyRecord): LocalDate | null {
   if ('measuredAt' in record) return getLocalDate(record.measuredAt);
   if ('scheduledAt' in record) return getLocalDate(record.scheduledAt);
   if ('eatenAt' in record) return getLocalDate(record.eatenAt);
   return 'takenAt' in record ? getLocalDate(record.takenAt) : null;
-}
-
-function isParent(resource: Resource): boolean {
-  return resource === 'profiles' || resource === 'medications';
 }
 
 /** One account's rows, with last write wins and a change sequence. */
@@ -61,7 +58,7 @@ export class Account {
     const date = getRecordDate(record);
     row.profileId = getProfileId(record);
     if (date && !row.dates.includes(date)) row.dates = [...row.dates, date];
-    const isFinallyDeleted = isParent(resource) && row.deletedAt !== null;
+    const isFinallyDeleted = isParentResource(resource) && row.deletedAt !== null;
     if (!isFinallyDeleted && !this.isNewerThan(row, record.updatedAt)) {
       Object.assign(row, { record, deletedAt: null });
     }
@@ -70,7 +67,7 @@ export class Account {
 
   deleteRecord(resource: Resource, id: string, deletedAt: Timestamp): void {
     const row = this.advanceRow(resource, id);
-    if (!isParent(resource) && this.isNewerThan(row, deletedAt)) return;
+    if (!isParentResource(resource) && this.isNewerThan(row, deletedAt)) return;
     Object.assign(row, { record: null, deletedAt });
     for (const { record } of this.rows.values()) {
       if (record && listParentIds(record).includes(id)) this.rows.delete(record.id);

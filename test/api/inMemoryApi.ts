@@ -28,7 +28,7 @@ interface Failure extends RequestFilter {
   errors?: FieldIssue[];
 }
 
-/** The API in memory. Every address signs in with `SIGN_IN_CODE`. */
+/** The routes that the app calls, in memory. Every address signs in with `SIGN_IN_CODE`. */
 export interface InMemoryApi {
   adapter: AxiosAdapter;
   /** Every request that reached the API. */

@@ -1,7 +1,13 @@
 import { RESOURCES } from '../../src/lib/storage/records/recordSchemas';
 import type { AnyRecord } from './account';
 import { handlePublicRoute, handleSessionRoute } from './authRoutes';
-import { createProblem, type ApiRequest, type ApiResponse } from './http';
+import {
+  createOkResponse,
+  createProblem,
+  selectPage,
+  type ApiRequest,
+  type ApiResponse,
+} from './http';
 import { listChanges, listClinicalRows, listRecords } from './readRoutes';
 import { getOrCreateAccount, type ServerState } from './serverState';
 import { deleteRecord, putBatch, putRecord } from './writeRoutes';
@@ -15,8 +21,8 @@ function handleDataRoute(state: ServerState, email: string, request: ApiRequest)
   if (method === 'GET') {
     if (name === 'changes') return listChanges(state, account, query);
     if (name === 'clinical') return listClinicalRows(state, account, parameters, query);
-    if (name === 'points') return listRecords(account, name, query);
-    if (resource && !id) return listRecords(account, resource, query);
+    if (path === '/profiles')
+      return createOkResponse(selectPage(account.listRecords('profiles'), query));
   }
   if (method === 'PUT' && resource) {
     return id

@@ -16,7 +16,7 @@ const START_TIMEOUT_MS = 180_000;
 // Chromium logs every response with an error status, including those that the app handles.
 const FAILED_REQUEST_PATTERN = /^Failed to load resource/;
 
-export interface WorkerFixtures {
+interface WorkerFixtures {
   serverEnvironment: Environment;
   backend: Backend;
   previewUrl: string;
@@ -24,7 +24,7 @@ export interface WorkerFixtures {
   getHanaLinkCode(): Promise<string>;
 }
 
-export interface TestFixtures extends PhoneSettings {
+interface TestFixtures extends PhoneSettings {
   /** An error of the page that is not removed from this list fails the test. */
   consoleErrors: string[];
   phone: Phone;

@@ -35,7 +35,7 @@ export interface ScenarioContext {
   createDemoAccount(): Promise<DemoAccount>;
 }
 
-export interface Scenario {
+interface Scenario {
   /** The base of the file names, such as `list-empty`. */
   name: string;
   /** A filled screen is also captured in English, in dark, and 320 wide with 200% text. */

@@ -1,12 +1,9 @@
 import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
 
 import { getImportedVitalIdName, ID_NAMESPACE } from '../../server/src/domain/ids';
-import {
-  CHECK_KINDS,
-  type RecordByResource,
-  type Resource,
-  type Vital,
-} from '../../server/src/domain/records';
+import { CHECK_KINDS, type Resource, type Vital } from '../../server/src/domain/records';
+import { getProfileId } from '../../src/lib/storage/records/recordLocations';
+import type { AnyRecord } from '../api/account';
 import {
   createCheck,
   createDoseLog,
@@ -17,8 +14,6 @@ import {
   PROFILE_ID,
 } from '../factories';
 
-export type AnyRecord = RecordByResource[Resource];
-
 // Few values, so that writes collide. The dates span a month's end and the 30 days of a check.
 const DATES = ['2025-01-31', '2025-02-01', '2025-03-02'];
 const TIMES = ['07:10:00+09:00', '23:30:00+09:00', '20:00:00-10:00'];
@@ -27,12 +22,12 @@ const STEP_COUNTS = [4_000, 5_000, 9_000];
 
 export const DATE_RANGE = { from: '2025-01-31', to: '2025-03-02' };
 
-export function select<T>(items: readonly T[], choice = 0): T {
+export function selectItem<T>(items: readonly T[], choice = 0): T {
   return items[choice % items.length];
 }
 
 function selectTimestamp([dateChoice, timeChoice]: number[]): string {
-  return `${select(DATES, dateChoice)}T${select(TIMES, timeChoice)}`;
+  return `${selectItem(DATES, dateChoice)}T${selectItem(TIMES, timeChoice)}`;
 }
 
 /** Every device derives the same id for an imported record. */
@@ -48,15 +43,15 @@ export function createBaseRecord(
   choices: number[],
 ): AnyRecord {
   const [dateChoice, timeChoice, kindChoice] = choices;
-  const profileId = 'profileId' in parent ? parent.profileId : parent.id;
+  const profileId = getProfileId(parent);
   switch (resource) {
     case 'profiles':
       return createFamilyProfile({ id: createUuid() });
     case 'medications':
       return createMedication({ id: createUuid(), profileId, startDate: DATE_RANGE.from });
     case 'dose-logs': {
-      const time = select(['08:00', '08:00', '20:00'], timeChoice);
-      const scheduledAt = `${select(DATES, dateChoice)}T${time}:00+09:00`;
+      const time = selectItem(['08:00', '08:00', '20:00'], timeChoice);
+      const scheduledAt = `${selectItem(DATES, dateChoice)}T${time}:00+09:00`;
       return createDoseLog({
         profileId,
         medicationId: parent.id,
@@ -67,13 +62,13 @@ export function createBaseRecord(
     case 'meals':
       return createMeal({ profileId });
     case 'checks':
-      return createCheck({ profileId, kind: select(CHECK_KINDS.slice(1), kindChoice) });
+      return createCheck({ profileId, kind: selectItem(CHECK_KINDS.slice(1), kindChoice) });
     case 'vitals':
-      return select(
+      return selectItem(
         [
           createVital({ profileId }),
           createVital({ profileId, type: 'steps' }),
-          createImportedSteps(select(['first', 'second'], timeChoice)),
+          createImportedSteps(selectItem(['first', 'second'], timeChoice)),
         ],
         kindChoice,
       );
@@ -85,18 +80,21 @@ export function editRecord(record: AnyRecord, choices: number[], label: string):
   const timestamp = selectTimestamp(choices);
   const valueChoice = choices[3];
   if ('measuredAt' in record) {
-    const value1 = record.type === 'steps' ? select(STEP_COUNTS, valueChoice) : 128;
+    const value1 = record.type === 'steps' ? selectItem(STEP_COUNTS, valueChoice) : 128;
     return { ...record, measuredAt: timestamp, value1, note: label };
   }
   if ('eatenAt' in record) return { ...record, eatenAt: timestamp, description: label };
   if ('takenAt' in record) return { ...record, takenAt: timestamp };
   if ('scheduledAt' in record) {
-    const status = select(['taken', 'taken', 'taken', 'skipped', 'pending'] as const, valueChoice);
+    const status = selectItem(
+      ['taken', 'taken', 'taken', 'skipped', 'pending'] as const,
+      valueChoice,
+    );
     return { ...record, status, loggedAt: status === 'pending' ? null : timestamp };
   }
   if ('isSelf' in record) return { ...record, name: label };
-  const endDate = select([null, null, ...DATES], choices[0]);
-  return { ...record, name: label, times: select(SCHEDULES, valueChoice), endDate };
+  const endDate = selectItem([null, null, ...DATES], choices[0]);
+  return { ...record, name: label, times: selectItem(SCHEDULES, valueChoice), endDate };
 }
 
 /** Violates a rule in a field that `editRecord` sets again, or returns `null` if there is none. */

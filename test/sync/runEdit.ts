@@ -1,7 +1,8 @@
 import { getEntryKey } from '../../src/lib/storage/database/writeQueue';
 import { listParentIds } from '../../src/lib/storage/records/recordLocations';
+import type { AnyRecord } from '../api/account';
 import type { EditCommand } from './commands';
-import { createBaseRecord, editRecord, invalidateRecord, select, type AnyRecord } from './drafts';
+import { createBaseRecord, editRecord, invalidateRecord, selectItem } from './drafts';
 import type { SimulatedDevice } from './simulatedDevice';
 import { listDeviceRecords } from './snapshots';
 import type { WriteHistory } from './writeHistory';
@@ -46,7 +47,7 @@ async function applyEdit(context: EditContext, command: EditCommand): Promise<vo
   if (parents.length === 0) return applyEdit(context, { ...command, resource: 'medications' });
 
   const targets = await listTargets(context, command);
-  const previous = targets.length > 0 ? select(targets, choices[4]) : null;
+  const previous = targets.length > 0 ? selectItem(targets, choices[4]) : null;
   if (previous && command.action === 'delete') {
     await store.deleteRecord(resource, previous);
     const entry = (await device.readStoredQueue()).get(getEntryKey(resource, previous.id));
@@ -61,7 +62,7 @@ async function applyEdit(context: EditContext, command: EditCommand): Promise<vo
     });
   }
 
-  const base = previous ?? createBaseRecord(resource, select(parents, choices[4]), choices);
+  const base = previous ?? createBaseRecord(resource, selectItem(parents, choices[4]), choices);
   const draft = editRecord(base, choices, `Edit ${++context.editCount}`);
   const invalidDraft = command.isInvalid && context.allowsInvalidEdits && invalidateRecord(draft);
   if (invalidDraft) {

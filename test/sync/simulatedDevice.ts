@@ -10,7 +10,7 @@ import { readQueueEntries, type QueueEntries } from '../../src/lib/storage/datab
 import type { Keychain } from '../../src/platform/services';
 
 /** What happens to one request. `whileInFlight` runs after the server has handled it. */
-export interface RequestFault {
+interface RequestFault {
   dropsRequest?: boolean;
   dropsResponse?: boolean;
   whileInFlight?(): Promise<void>;

@@ -6,12 +6,13 @@ import type { ApiSchemas } from '../../src/api/types';
 import { RECORD_SCHEMAS } from '../../src/lib/storage/records/recordSchemas';
 import type { Store } from '../../src/lib/storage/store';
 import type { Page } from '../../src/lib/storage/types';
-import { DATE_RANGE, type AnyRecord } from './drafts';
+import type { AnyRecord } from '../api/account';
+import { DATE_RANGE } from './drafts';
 
 export type Change = ApiSchemas['Change'];
 
 /** Everything that a device and the server must agree on. */
-export interface Snapshot {
+interface Snapshot {
   records: AnyRecord[];
   points: Record<string, { awards: Award[]; total: number; awardDates: LocalDate[] }>;
 }

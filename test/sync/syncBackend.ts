@@ -34,7 +34,7 @@ export interface SyncBackend extends Backend {
   restoreBackup(): Promise<void>;
 }
 
-function forEachTable(getSql: (table: string) => string): string {
+function joinTableStatements(getSql: (table: string) => string): string {
   return RECORD_TABLES.map(getSql).join('');
 }
 
@@ -50,7 +50,7 @@ export async function startSyncBackend(): Promise<SyncBackend> {
   await runSql(`
     SET synchronous_commit = off;
     CREATE TABLE backup_accounts (LIKE accounts);
-    ${forEachTable((table) => `CREATE TABLE backup_${table} (LIKE ${table});`)}`);
+    ${joinTableStatements((table) => `CREATE TABLE backup_${table} (LIKE ${table});`)}`);
 
   return {
     ...backend,
@@ -71,12 +71,12 @@ export async function startSyncBackend(): Promise<SyncBackend> {
       runSql(`
         DELETE FROM backup_accounts;
         INSERT INTO backup_accounts TABLE accounts;
-        ${forEachTable((table) => `DELETE FROM backup_${table};`)}
-        ${forEachTable((table) => `INSERT INTO backup_${table} TABLE ${table};`)}`),
+        ${joinTableStatements((table) => `DELETE FROM backup_${table};`)}
+        ${joinTableStatements((table) => `INSERT INTO backup_${table} TABLE ${table};`)}`),
     restoreBackup: () =>
       runSql(`
         ${DELETE_RECORDS_SQL}
-        ${forEachTable((table) => `INSERT INTO ${table} TABLE backup_${table};`)}
+        ${joinTableStatements((table) => `INSERT INTO ${table} TABLE backup_${table};`)}
         UPDATE accounts SET change_sequence = backup.change_sequence
           FROM backup_accounts backup WHERE backup.id = accounts.id;
         ${RESET_EPOCH_SQL}`),

@@ -6,7 +6,7 @@ import type { Resource } from '../../server/src/domain/records';
 import { listParentIds } from '../../src/lib/storage/records/recordLocations';
 import { RECORD_SCHEMAS } from '../../src/lib/storage/records/recordSchemas';
 import { isParentResource } from '../../src/lib/storage/records/tombstones';
-import type { AnyRecord } from './drafts';
+import type { AnyRecord } from '../api/account';
 import type { Change } from './snapshots';
 
 interface Write {

@@ -15,7 +15,7 @@ export interface ChartSeries {
   points: { x: number; y: number; color?: ColorToken }[];
 }
 
-export interface LineChartProps extends ChartFrameProps {
+interface LineChartProps extends ChartFrameProps {
   series: ChartSeries[];
   /** With `hasColumns`, its ends are the centers of the first and the last column. */
   xRange: { min: number; max: number };

@@ -14,7 +14,7 @@ export function hasSameUnit(left: TestResult, right: TestResult): boolean {
   );
 }
 
-export interface ChartedResult {
+interface ChartedResult {
   result: TestResult;
   number: number;
 }

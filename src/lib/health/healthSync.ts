@@ -16,7 +16,7 @@ import { sumVitalPoints } from './vitalPoints';
 
 export const MIN_SYNC_INTERVAL_MS = 60_000;
 
-export interface HealthSyncDependencies {
+interface HealthSyncDependencies {
   healthStore: HealthStore;
   store: Store;
   clock: Clock;

@@ -27,7 +27,7 @@ const SAVE_BATCH_SIZE = 250;
 /** `recent` continues from the last import; `full` covers at least 30 days. */
 export type ImportScope = 'recent' | 'full';
 
-export interface TypeImport {
+interface TypeImport {
   healthStore: HealthStore;
   store: Store;
   clock: Clock;

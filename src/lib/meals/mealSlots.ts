@@ -1,6 +1,6 @@
 import { MEAL_TYPES, type Meal, type MealType } from '../../../server/src/domain/records';
 
-export interface MealSlot {
+interface MealSlot {
   mealType: MealType;
   /** `null` when the day has no meal of this type. */
   meal: Meal | null;

@@ -12,7 +12,7 @@ export type MedicationFields = Schedule &
 
 export type ChangeStart = 'today' | 'tomorrow';
 
-export interface MedicationEdit {
+interface MedicationEdit {
   medication: Medication;
   /** `null` if the schedule is unchanged, or if no day has followed the previous one yet. */
   changeStart: ChangeStart | null;

@@ -9,7 +9,7 @@ import { planReminders, type Reminder } from './reminderPlan';
 const TOPICS: Topic[] = ['profiles', 'medications', 'dose-logs'];
 const DOCUMENT_NAMES = [REMINDERS_ENABLED_NAME, PERMISSION_ANSWER_KEY.name];
 
-export interface SchedulerOptions {
+interface SchedulerOptions {
   store: Store;
   /** After the abort, nothing is scheduled; the session itself cancels what already is. */
   signal: AbortSignal;

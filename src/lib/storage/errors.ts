@@ -3,7 +3,7 @@
  * - `parentDeleted`: the profile or medication of the written value is deleted.
  * - `closed`: the session has ended.
  */
-export type StoreErrorCode = 'writeFailed' | 'parentDeleted' | 'closed';
+type StoreErrorCode = 'writeFailed' | 'parentDeleted' | 'closed';
 
 export class StoreError extends Error {
   readonly code: StoreErrorCode;

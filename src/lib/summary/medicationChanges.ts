@@ -4,7 +4,7 @@ import type { LocalDate, Medication, Schedule } from '../../../server/src/domain
 import { compareStrings } from '../collections';
 import type { DateRange } from '../storage/types';
 
-export interface MedicationChange {
+interface MedicationChange {
   kind: 'started' | 'changed' | 'ended';
   date: LocalDate;
   name: string;

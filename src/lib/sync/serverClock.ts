@@ -5,7 +5,7 @@ const MEASUREMENT_TOLERANCE_MS = 2_000;
 const MEAN_TRUNCATION_MS = 500;
 
 /** The device's clock, corrected to the server's. */
-export interface ServerClock extends Clock {
+interface ServerClock extends Clock {
   observeDateHeader(value: string): void;
 }
 

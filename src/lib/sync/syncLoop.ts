@@ -34,7 +34,7 @@ export interface SyncLoop {
   subscribe(listener: () => void): Unsubscribe;
 }
 
-export interface SyncLoopOptions {
+interface SyncLoopOptions {
   client: AxiosInstance;
   store: SyncStore;
   services: Pick<Services, 'network' | 'lifecycle' | 'clock'>;

@@ -5,7 +5,7 @@ import { calculateSum } from '../collections';
 /** The Japanese Society of Hypertension's threshold for readings taken at home, in mmHg. */
 export const BLOOD_PRESSURE_REFERENCE = { systolic: 135, diastolic: 85 } as const;
 
-export type MeasurementPeriod = 'morning' | 'evening';
+type MeasurementPeriod = 'morning' | 'evening';
 
 export interface BloodPressureMean {
   /** Rounded to a whole mmHg. */
@@ -15,7 +15,7 @@ export interface BloodPressureMean {
 }
 
 /** Each mean is `null` when it has no reading. `overall` includes afternoon readings. */
-export type BloodPressureMeans = Record<MeasurementPeriod | 'overall', BloodPressureMean | null>;
+type BloodPressureMeans = Record<MeasurementPeriod | 'overall', BloodPressureMean | null>;
 
 type Reading = Pick<Vital, 'value1' | 'value2' | 'measuredAt'>;
 

@@ -4,7 +4,7 @@ import { calculateSum } from '../collections';
 import type { VitalDaySummary } from '../storage/types';
 import { isDailyTotal, roundVitalValue } from './vitalTypes';
 
-export interface VitalStatistics {
+interface VitalStatistics {
   /** The mean of all readings, or for a daily total the mean of the days that have one. */
   mean: VitalValues;
   /** The extremes of `value1`. */

@@ -1,6 +1,6 @@
 import type { SyncStatus } from '../../lib/sync/syncLoop';
 
-export type SyncSummary = 'rejected' | 'storage' | 'offline' | 'server' | 'pending' | 'synced';
+type SyncSummary = 'rejected' | 'storage' | 'offline' | 'server' | 'pending' | 'synced';
 
 /** The one state to tell the user about; those that need the user come first. */
 export function getSyncSummary(status: SyncStatus): SyncSummary {

@@ -5,7 +5,7 @@ import type { VitalValues } from '../../../server/src/domain/vitals';
 import { formatNumber } from '../../i18n/formatter';
 import { getFractionDigits, roundVitalValue } from '../../lib/vitals/vitalTypes';
 
-export interface VitalText {
+interface VitalText {
   getName(type: VitalType): string;
   getUnit(type: VitalType): string;
   /** `128/82` or `36.0`. */

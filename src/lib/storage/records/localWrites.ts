@@ -22,7 +22,7 @@ export interface RecordSave<R extends Resource> {
   previous: RecordByResource[R] | null;
 }
 
-export interface SaveResult<R extends Resource> {
+interface SaveResult<R extends Resource> {
   record: RecordByResource[R];
   isChanged: boolean;
 }
