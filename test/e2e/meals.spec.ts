@@ -96,11 +96,11 @@ test.describe('with a breakfast and a water record', () => {
   });
 
   test("editing the meal's water changes the day's total", async ({ page, t }) => {
-    await expect(getButton(page, 'Water in total 1,150 ml')).toBeVisible();
+    await expect(getButton(page, 'Total water 1,150 ml')).toBeVisible();
     await getMealRow(page, 'Toast').click();
     await getButton(page, 'Glass 200 ml').click();
     await submitForm(page, t);
-    await expect(getButton(page, 'Water in total 1,200 ml')).toBeVisible();
+    await expect(getButton(page, 'Total water 1,200 ml')).toBeVisible();
   });
 
   test('Undo restores the deleted meal and its points', async ({ page, account }) => {
