@@ -8,6 +8,7 @@ import {
   submitForm,
 } from '../harness/records';
 import {
+  addBloodPressure,
   confirmDialog,
   openProfileForm,
   openSwitcher,
@@ -154,4 +155,15 @@ test.describe('on a phone in Los Angeles', () => {
       .poll(() => account.api.listRecords('profiles'))
       .toContainEqual(expect.objectContaining({ name: 'Hanako', birthDate: '1948-04-01' }));
   });
+});
+
+test('no toast covers the open switcher', async ({ page, phone, account, t }) => {
+  await phone.launchApp(account);
+  await addBloodPressure(page, t);
+  await expect(page.getByRole('status')).toBeVisible();
+  await openSwitcher(page);
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  // Not a retrying assertion, which would pass once the toast expires.
+  expect(await page.getByText(t('feedback.saved')).count()).toBe(0);
 });

@@ -12,6 +12,7 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { hideToast } from '../../components/Toast';
 import { useShowError } from '../../hooks/useFeedback';
 import { useProfiles, useSetActiveProfile } from '../../hooks/useProfiles';
 import { useTabProfile } from '../shell/TabProfileProvider';
@@ -25,6 +26,12 @@ export function ProfileSwitcher(): ReactElement {
   const setActiveProfile = useSetActiveProfile();
   const showError = useShowError();
   const sheetRef = useRef<BottomSheetModal>(null);
+
+  function openSheet(): void {
+    // A toast would cover a profile's row.
+    hideToast();
+    sheetRef.current?.present();
+  }
 
   function selectProfile(profile: Profile): void {
     setActiveProfile(profile.id).catch(showError);
@@ -41,7 +48,7 @@ export function ProfileSwitcher(): ReactElement {
       <Pressable
         role="button"
         aria-label={t('switcher.open', { name: activeProfile.name })}
-        onPress={() => sheetRef.current?.present()}
+        onPress={openSheet}
         className="min-h-touch shrink flex-row items-center gap-gap rounded-full bg-surface p-1 pr-3.5 active:opacity-70"
       >
         <Avatar
