@@ -21,7 +21,7 @@ export function HomeScreen(): ReactElement {
   return (
     <TabScreen>
       <TabScroll>
-        <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-gap gap-y-1">
+        <View className="min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-gap gap-y-1">
           <Text role="heading" variant="title" className="pl-1">
             {formatDate(today, 'dayWithWeekday')}
           </Text>

@@ -19,7 +19,7 @@ function AccentSample({ accent }: { accent: Accent }): ReactElement {
   const { isDark } = useTheme();
   const { colors, screenGradient } = getPalette(accent, isDark ? 'dark' : 'light');
   return (
-    <View className="h-10 w-28 items-end justify-center overflow-hidden rounded-full px-1.5">
+    <View className="h-11 w-20 items-center justify-center overflow-hidden rounded-xl">
       <GradientFill colors={screenGradient} end={{ x: 1, y: 0.2 }} />
       <View className="size-7 rounded-full" style={{ backgroundColor: colors.accent }} />
     </View>
