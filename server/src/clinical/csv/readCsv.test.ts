@@ -6,6 +6,7 @@ import { openSource } from '../import/openSource.ts';
 const HEADER = 'testDate,item,value,unit,refLow,refHigh,flag';
 const ROW = '2026-11-05,ｶﾘｳﾑ,5.0,mmol/L,3.6,4.8,';
 const CLEAN_CSV = `${HEADER}\n${ROW}\n`;
+const ASCII_CSV = CLEAN_CSV.replace('ｶﾘｳﾑ', 'K');
 const EXPECTED_FIELDS = {
   testDate: '2026-11-05',
   institution: null,
@@ -118,6 +119,8 @@ describe('a faulty file', () => {
       `氏名,${HEADER}\n花,${ROW}\n太郎,${ROW}\n`,
       /^row 3.*differs/,
     ],
+    ['UTF-16LE without a BOM', iconv.encode(ASCII_CSV, 'utf16le'), /without a byte order mark/],
+    ['UTF-16BE without a BOM', iconv.encode(ASCII_CSV, 'utf16be'), /without a byte order mark/],
     ['binary content', Buffer.from([0x50, 0x4b, 0x03, 0xff, 0xfd, 0xfe]), /save it as "CSV UTF-8"/],
   ])('is refused for %s', async (_name, content, message) => {
     await expect(readFields(content)).rejects.toThrow(message);

@@ -9,6 +9,8 @@ import type { Source, SourceOptions } from './sourceRows.ts';
 
 const MAX_FILE_MEGABYTES = 200;
 const CHUNK_BYTES = 64 * 1024;
+// Without a byte order mark, ASCII text in UTF-16 is also valid UTF-8: every other byte is NUL.
+const UTF16_AS_UTF8_PATTERN = /(?:[^\0]\0){4}/;
 
 function rethrowFileError(error: Error): never {
   throw new OperatorError(`Cannot read the file: ${error.message}`, { cause: error });
@@ -43,6 +45,11 @@ export async function openSource(filePath: string, options: SourceOptions): Prom
     );
   }
   const firstChunk = iconv.decode(bytes.subarray(0, CHUNK_BYTES), encoding);
+  if (UTF16_AS_UTF8_PATTERN.test(firstChunk)) {
+    throw new OperatorError(
+      `${filePath} is UTF-16 without a byte order mark. Save it as UTF-8, or with the mark.`,
+    );
+  }
   const isJson = /^\s*(\{|\[\s*\{)/.test(firstChunk);
   if (!isJson) return readCsv(firstChunk, decodeChunks(bytes, encoding), options);
   assertFitsInHeap(bytes);
