@@ -6,7 +6,7 @@ import type { Logger } from './logger.ts';
 import type { Mailer } from './mailer.ts';
 
 export interface Dependencies {
-  authenticate: Authenticator;
+  authenticateRequest: Authenticator;
   config: Config;
   database: Database;
   keys: Keys;

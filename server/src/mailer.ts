@@ -17,6 +17,12 @@ export interface Mailer {
 // Below the app's 15-second timeout, so that the user sees the 503 and not an offline banner.
 const SMTP_TIMEOUT_MS = 8_000;
 
+/** Splits `Name <address>`. `name` is empty if `from` is a bare address. */
+export function parseSender(from: string): { name: string; address: string } {
+  const [sender] = parseAddresses(from, { flatten: true });
+  return { name: sender?.name ?? '', address: sender?.address ?? from };
+}
+
 export function createMailer(smtpUrl: string, from: string): Mailer {
   const transport = createTransport({
     url: smtpUrl,
@@ -26,7 +32,7 @@ export function createMailer(smtpUrl: string, from: string): Mailer {
     socketTimeout: SMTP_TIMEOUT_MS,
   });
   return {
-    senderAddress: parseAddresses(from, { flatten: true })[0]?.address ?? from,
+    senderAddress: parseSender(from).address,
     async send({ to, subject, text }) {
       // A string would be parsed as an address list; an object is exactly one recipient.
       await transport.sendMail({ from, to: { name: '', address: to }, subject, text });

@@ -52,7 +52,7 @@ export async function refundLimit(
   );
 }
 
-/** Throws a 429 if the events counted so far have used up `limit`. */
+/** Throws a 429 if the events counted so far have reached `limit`. */
 export async function assertBelowLimit(
   database: Queryable,
   limit: RateLimit,

@@ -7,11 +7,11 @@ import { API_POOL_OPTIONS, createDatabase } from './db/database.ts';
 import { DatabaseUnavailableError } from './db/errors.ts';
 import { assertMigrated } from './db/migrationStatus.ts';
 import type { Dependencies } from './dependencies.ts';
-import { listen } from './http/listener.ts';
+import { startListener } from './http/listener.ts';
 import type { Logger } from './logger.ts';
 import { createMailer } from './mailer.ts';
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   dependencies: Dependencies;
   /** Completes the requests in progress, then closes the pool. */
@@ -32,11 +32,11 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
   const database = createDatabase(config.databaseUrl, API_POOL_OPTIONS);
   const keys = await createKeys(config.jwtSecret);
   const mailer = createMailer(config.smtpUrl, config.mailFrom);
-  const authenticate = createAuthenticator(database, keys, config.rateLimitPerMinute);
-  const dependencies = { authenticate, config, database, keys, logger, mailer };
+  const authenticateRequest = createAuthenticator(database, keys, config.rateLimitPerMinute);
+  const dependencies = { authenticateRequest, config, database, keys, logger, mailer };
   try {
     await checkDatabase(dependencies);
-    const listener = await listen(createApp(dependencies), config.host, config.port);
+    const listener = await startListener(createApp(dependencies), config.host, config.port);
     const stopCleanup = startCleanup(database, logger);
     return {
       url: listener.url,

@@ -37,7 +37,7 @@ export function importText(
   );
 }
 
-export interface TestPatient {
+interface TestPatient {
   id: number;
   code: string;
   importText(text: string, options?: Partial<ImportRequest>): Promise<ImportReport>;

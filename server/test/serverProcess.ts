@@ -15,7 +15,6 @@ interface ProcessOptions {
   /** Relative to the package. */
   entry?: string;
   nodeArguments?: string[];
-  environment?: NodeJS.ProcessEnv;
 }
 
 /** Reads the log until a line has a `url`, then discards the rest. */
@@ -30,7 +29,7 @@ async function readUrl(stdout: NodeJS.ReadableStream): Promise<string> {
 /** Starts the server as its own process, from source by default. It cannot send mail. */
 export async function startServerProcess(
   databaseUrl: string,
-  { entry = 'src/main.ts', nodeArguments = ['--import', 'tsx'], environment }: ProcessOptions = {},
+  { entry = 'src/main.ts', nodeArguments = ['--import', 'tsx'] }: ProcessOptions = {},
 ): Promise<ServerProcess> {
   const child = fork(entry, {
     cwd: fileURLToPath(new URL('..', import.meta.url)),
@@ -42,7 +41,6 @@ export async function startServerProcess(
       DATABASE_URL: databaseUrl,
       SMTP_URL: 'smtp://mail.invalid',
       RATE_LIMIT_PER_MINUTE: '1000000',
-      ...environment,
     },
   });
   const exited = once(child, 'exit');

@@ -7,10 +7,22 @@ export function createEmail(): string {
   return `${randomUUID()}@example.com`;
 }
 
+export function createWrongCode(code: string): string {
+  return code === '000000' ? '000001' : '000000';
+}
+
+export function toFullWidthDigits(text: string): string {
+  return text.replace(/\d/g, (digit) => '０１２３４５６７８９'.charAt(Number(digit)));
+}
+
+export function getLatestCode(server: TestServer): string {
+  return server.smtp.mails.at(-1)?.text.match(/\d{6}/)?.[0] ?? '';
+}
+
 /** Requests a code and reads it from the mail. */
 export async function receiveCode(server: TestServer, email: string): Promise<string> {
   await server.post('/auth/request-code', { email }).expect(204);
-  return server.smtp.mails.at(-1)?.text.match(/\d{6}/)?.[0] ?? '';
+  return getLatestCode(server);
 }
 
 /** Starts a session by the whole code flow, as a new device does. */

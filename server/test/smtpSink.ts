@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
-export interface ReceivedMail {
+interface ReceivedMail {
   from: string;
   /** The envelope recipients. */
   to: string[];
@@ -22,7 +22,7 @@ export interface SmtpSink {
 }
 
 /** A loopback SMTP server that keeps every mail in memory. */
-export async function startSmtpSink(port = 0): Promise<SmtpSink> {
+export async function startSmtpSink(): Promise<SmtpSink> {
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -40,7 +40,7 @@ export async function startSmtpSink(port = 0): Promise<SmtpSink> {
         }, callback);
     },
   });
-  const listener = server.listen(port, '127.0.0.1');
+  const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   const sink: SmtpSink = {
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,

@@ -1,23 +1,23 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { getOnlyRow, withDatabase } from '../src/db/database.ts';
+import { getOnlyRow, withDatabase, type Database } from '../src/db/database.ts';
 import { migrateDatabase } from '../src/db/migrate.ts';
 import { OperatorError } from '../src/operatorError.ts';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop(): Promise<void>;
 }
 
 /** `DATABASE_URL`, or the local Unix socket as the current user. */
-export function getAdminDatabaseUrl(): string {
+function getAdminDatabaseUrl(): string {
   if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
   const hasDebianSocket = existsSync('/var/run/postgresql/.s.PGSQL.5432');
   return `postgresql:///postgres?host=${hasDebianSocket ? '/var/run/postgresql' : '/tmp'}`;
 }
 
 /** The URL of the database `name` on the server of `getAdminDatabaseUrl`. */
-export function getDatabaseUrl(name: string): string {
+function getDatabaseUrl(name: string): string {
   // `new URL` rejects a user without a host, which is valid for a Unix socket.
   return getAdminDatabaseUrl().replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
@@ -66,5 +66,17 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   } catch (error) {
     await database.drop();
     throw error;
+  }
+}
+
+/** Runs `work` on a migrated database that is dropped afterwards. */
+export async function withTemporaryDatabase(
+  work: (database: Database, url: string) => Promise<void>,
+): Promise<void> {
+  const { url, drop } = await createTemporaryDatabase();
+  try {
+    await withDatabase(url, (database) => work(database, url));
+  } finally {
+    await drop();
   }
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { startSession, type TokenPair } from '../src/auth/sessions.ts';
+import type { Queryable } from '../src/db/database.ts';
 import type { Dependencies } from '../src/dependencies.ts';
 import { createApiClient, type ApiClient } from './apiClient.ts';
 
@@ -32,4 +33,9 @@ export async function createTestAccount(
     return startSession(transaction, keys, accountId);
   });
   return { accountId, email, profileId, ...tokens, ...createApiClient(url, tokens.accessToken) };
+}
+
+export async function hasAccount(database: Queryable, email: string): Promise<boolean> {
+  const rows = await database.query('SELECT FROM accounts WHERE email = $1', [email]);
+  return rows.length > 0;
 }

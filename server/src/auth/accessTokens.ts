@@ -36,7 +36,7 @@ async function verifyClaims(keys: Keys, token: string): Promise<Claims | undefin
 }
 
 /** Resolves the session that `token` names, or `null` if it is malformed, forged or expired. */
-export type AccessTokenVerifier = (token: string) => Promise<Session | null>;
+type AccessTokenVerifier = (token: string) => Promise<Session | null>;
 
 /**
  * A device sends one token with every request of a sync, so its signature is verified once. The

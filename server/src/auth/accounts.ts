@@ -18,20 +18,21 @@ export function signIn(
   });
 }
 
-/** Erases every row of the account with the normalized address `email`, if one exists. */
+/** Erases every row of the account with the normalized address `email`. False if none exists. */
 export async function deleteAccountByEmail(
   transaction: Queryable,
   keys: Keys,
   email: string,
-): Promise<void> {
+): Promise<boolean> {
   const emailHash = keys.hashValue(email);
   // The code is locked before the account, as in a sign-in, so that the two cannot deadlock.
   await deleteCode(transaction, emailHash);
   const accountId = await deleteAccountRow(transaction, email);
-  if (accountId === undefined) return;
+  if (accountId === undefined) return false;
   await deleteCounters(transaction, [accountId, emailHash]);
   // Last, because other accounts' requests can wait behind this row's lock.
   await deleteRequestCount(transaction, accountId);
+  return true;
 }
 
 export function deleteAccount({ database, keys }: Dependencies, accountId: string): Promise<void> {

@@ -8,7 +8,7 @@ const ENVIRONMENT = { RATE_LIMIT_PER_MINUTE: '2' };
 const server = useTestServer(ENVIRONMENT);
 const account = useTestAccount(server);
 
-async function useUpLimit() {
+async function exhaustLimit() {
   await account.get('/profiles').expect(200);
   await account.get('/profiles').expect(200);
 }
@@ -20,7 +20,7 @@ async function connectToSecondServer() {
 }
 
 test('a request above the limit is a 429 with Retry-After', async () => {
-  await useUpLimit();
+  await exhaustLimit();
 
   const response = await account.get('/profiles').expect(429);
 
@@ -28,7 +28,7 @@ test('a request above the limit is a 429 with Retry-After', async () => {
 });
 
 test('the limit resets after a minute', async () => {
-  await useUpLimit();
+  await exhaustLimit();
 
   advanceClock({ minutes: 1 });
 
@@ -36,7 +36,7 @@ test('the limit resets after a minute', async () => {
 });
 
 test('the limit does not affect another account', async () => {
-  await useUpLimit();
+  await exhaustLimit();
 
   expect((await (await server.createAccount()).get('/profiles')).status).toBe(200);
 });
@@ -44,7 +44,7 @@ test('the limit does not affect another account', async () => {
 test('the limit holds across servers', async () => {
   const client = await connectToSecondServer();
 
-  await useUpLimit();
+  await exhaustLimit();
 
   expect((await client.get('/profiles')).status).toBe(429);
 });
@@ -58,13 +58,32 @@ test('a sign-out takes effect at once on another server', async () => {
   expect((await client.get('/profiles')).status).toBe(401);
 });
 
+test('an account deletion takes effect at once on another server', async () => {
+  const client = await connectToSecondServer();
+  await client.get('/profiles').expect(200);
+
+  await account.delete('/account').expect(204);
+
+  expect((await client.get('/profiles')).status).toBe(401);
+});
+
+test('concurrent requests to two servers cannot exceed the limit', async () => {
+  const clients = [account, await connectToSecondServer()];
+
+  const responses = await Promise.all(
+    Array.from({ length: 20 }, (_, index) => clients[index % 2].get('/profiles')),
+  );
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([200, 200, ...Array(18).fill(429)]);
+});
+
 test('requests that share one statement each get their own result', async () => {
   const signedOutAccount = await server.createAccount();
   await signedOutAccount.post('/auth/sign-out').expect(204);
   // Verifies the token once, so that all four below arrive in the same iteration.
   await account.get('/profiles').expect(200);
   const getStatus = ({ accessToken }) =>
-    server.dependencies.authenticate(`Bearer ${accessToken}`).then(
+    server.dependencies.authenticateRequest(`Bearer ${accessToken}`).then(
       () => 200,
       ({ status }) => status,
     );

@@ -1,9 +1,7 @@
 import { SIGN_IN_CODE_LIFETIME_MINUTES as MINUTES } from '../domain/signIn.ts';
+import type { Language } from '../languages.ts';
 import type { Mail } from '../mailer.ts';
 
-export const LANGUAGES = ['ja', 'en'] as const;
-
-export type Language = (typeof LANGUAGES)[number];
 export type CodePurpose = 'signIn' | 'accountDeletion';
 
 interface Wording {

@@ -78,11 +78,11 @@ describe('limits', () => {
 
   test('300 requests from one IP address block that address only', async () => {
     const email = createEmail();
-    const requestFrom = (ipAddress, to) => requestCode(to).set('X-Forwarded-For', ipAddress);
-    await repeatRequest(300, () => requestFrom('192.0.2.1', email));
+    const requestCodeFrom = (ipAddress, to) => requestCode(to).set('X-Forwarded-For', ipAddress);
+    await repeatRequest(300, () => requestCodeFrom('192.0.2.1', email));
 
-    expect((await requestFrom('192.0.2.1', createEmail())).status).toBe(429);
-    expect((await requestFrom('192.0.2.2', createEmail())).status).toBe(204);
+    expect((await requestCodeFrom('192.0.2.1', createEmail())).status).toBe(429);
+    expect((await requestCodeFrom('192.0.2.2', createEmail())).status).toBe(204);
   });
 
   test('an exhausted address can still refresh its session', async () => {
@@ -112,7 +112,7 @@ describe('during an SMTP outage', () => {
     expect(response.status).toBe(503);
   });
 
-  test("retries do not use up the address's limit", async () => {
+  test("retries do not count against the address's limit", async () => {
     const email = createEmail();
     refuseMail();
     await repeatRequest(5, () => requestCode(email).expect(503));

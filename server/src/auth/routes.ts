@@ -1,4 +1,5 @@
 import { definePublicRoute, defineRoute, type Route } from '../http/route.ts';
+import { DEFAULT_LANGUAGE } from '../languages.ts';
 import { deleteAccount, signIn } from './accounts.ts';
 import {
   codeRequestSchema,
@@ -30,7 +31,7 @@ export const authRoutes: Route[] = [
     handle: (context) =>
       requestCode(context, {
         email: context.body.email,
-        language: context.body.language ?? 'ja',
+        language: context.body.language ?? DEFAULT_LANGUAGE,
         purpose: 'signIn',
         ipAddress: context.request.ip ?? '',
       }),

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { IssueCode } from '../domain/issues.ts';
 import { normalizeEmail, normalizeSignInCode } from '../domain/signIn.ts';
-import { optionalAsNull, textSchema } from '../http/schemas.ts';
-import { LANGUAGES } from './codeMail.ts';
+import { defaultToNull, textSchema } from '../http/schemas.ts';
+import { LANGUAGES } from '../languages.ts';
 
 const MAX_CONSENT_VERSION_LENGTH = 100;
 
@@ -18,9 +18,9 @@ function createNormalizingSchema(
   });
 }
 
-export const emailSchema = createNormalizingSchema(normalizeEmail, 'invalidEmail');
+const emailSchema = createNormalizingSchema(normalizeEmail, 'invalidEmail');
 
-export const codeSchema = createNormalizingSchema(normalizeSignInCode, 'invalidCode');
+const codeSchema = createNormalizingSchema(normalizeSignInCode, 'invalidCode');
 
 export const codeRequestSchema = z
   .object({ email: emailSchema, language: z.enum(LANGUAGES).nullish() })
@@ -30,7 +30,7 @@ export const codeVerificationSchema = z
   .object({
     email: emailSchema,
     code: codeSchema,
-    consentVersion: optionalAsNull(textSchema.max(MAX_CONSENT_VERSION_LENGTH)),
+    consentVersion: defaultToNull(textSchema.max(MAX_CONSENT_VERSION_LENGTH)),
   })
   .meta({ id: 'CodeVerification' });
 

@@ -10,12 +10,12 @@ import { createKeys } from './keys.ts';
 const server = useTestServer();
 const account = useTestAccount(server);
 
-function refresh(refreshToken) {
+function postRefresh(refreshToken) {
   return server.post('/auth/refresh', { refreshToken });
 }
 
-async function rotate(refreshToken) {
-  return (await refresh(refreshToken).expect(200)).body.refreshToken;
+async function rotateToken(refreshToken) {
+  return (await postRefresh(refreshToken).expect(200)).body.refreshToken;
 }
 
 async function getStatus(accessToken) {
@@ -51,38 +51,41 @@ describe('an access token', () => {
 
 describe('a refresh token', () => {
   test('yields a working access token', async () => {
-    const { body } = await refresh(account.refreshToken);
+    const { body } = await postRefresh(account.refreshToken);
 
     expect(await getStatus(body.accessToken)).toBe(200);
   });
 
   test('that was never issued is a 401', async () => {
-    expect((await refresh('unknown')).status).toBe(401);
+    expect((await postRefresh('unknown')).status).toBe(401);
   });
 
   test('works again when its response was lost', async () => {
-    await rotate(account.refreshToken);
+    await rotateToken(account.refreshToken);
 
-    expect((await refresh(account.refreshToken)).status).toBe(200);
+    expect((await postRefresh(account.refreshToken)).status).toBe(200);
   });
 
   test('from the first of two responses still works', async () => {
-    const firstSuccessor = await rotate(account.refreshToken);
-    await rotate(account.refreshToken);
+    const firstSuccessor = await rotateToken(account.refreshToken);
+    await rotateToken(account.refreshToken);
 
-    expect((await refresh(firstSuccessor)).status).toBe(200);
+    expect((await postRefresh(firstSuccessor)).status).toBe(200);
   });
 
   test('stops working once a successor is used', async () => {
-    await rotate(await rotate(account.refreshToken));
+    await rotateToken(await rotateToken(account.refreshToken));
 
-    expect((await refresh(account.refreshToken)).status).toBe(401);
+    expect((await postRefresh(account.refreshToken)).status).toBe(401);
   });
 
   test('of two concurrently used successors, only one works', async () => {
-    const successors = [await rotate(account.refreshToken), await rotate(account.refreshToken)];
+    const successors = [
+      await rotateToken(account.refreshToken),
+      await rotateToken(account.refreshToken),
+    ];
 
-    const responses = await Promise.all(successors.map(refresh));
+    const responses = await Promise.all(successors.map(postRefresh));
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 401]);
   });
@@ -90,15 +93,15 @@ describe('a refresh token', () => {
   test('expires after 180 days without use', async () => {
     advanceClock({ days: 180 });
 
-    expect((await refresh(account.refreshToken)).status).toBe(401);
+    expect((await postRefresh(account.refreshToken)).status).toBe(401);
   });
 
   test('lasts another 180 days from each use', async () => {
     advanceClock({ days: 179 });
-    const successor = await rotate(account.refreshToken);
+    const successor = await rotateToken(account.refreshToken);
     advanceClock({ days: 179 });
 
-    expect((await refresh(successor)).status).toBe(200);
+    expect((await postRefresh(successor)).status).toBe(200);
   });
 });
 
@@ -107,7 +110,7 @@ describe('signing out', () => {
     await account.post('/auth/sign-out').expect(204);
 
     expect(await getStatus(account.accessToken)).toBe(401);
-    expect((await refresh(account.refreshToken)).status).toBe(401);
+    expect((await postRefresh(account.refreshToken)).status).toBe(401);
   });
 
   test('leaves other devices signed in', async () => {
@@ -118,7 +121,7 @@ describe('signing out', () => {
     expect(await getStatus(otherDevice.accessToken)).toBe(200);
   });
 
-  test("the other devices keeps only the caller's session", async () => {
+  test("of the other devices keeps only the caller's session", async () => {
     const otherDevice = await signIn(server, account.email);
 
     await account.post('/auth/sign-out-others').expect(204);

@@ -3,6 +3,7 @@ import type { Queryable } from '../db/database.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '../domain/signIn.ts';
 import { createValidationError, HttpError } from '../http/httpError.ts';
+import type { Language } from '../languages.ts';
 import {
   assertBelowLimit,
   consumeLimit,
@@ -10,7 +11,7 @@ import {
   refundLimit,
   type RateLimit,
 } from '../rateLimits.ts';
-import { createCodeMail, type CodePurpose, type Language } from './codeMail.ts';
+import { createCodeMail, type CodePurpose } from './codeMail.ts';
 import { attemptCode, deleteCode, upsertCode } from './codeRepository.ts';
 import type { Keys } from './keys.ts';
 
@@ -19,7 +20,7 @@ const CODES_PER_EMAIL: RateLimit = { name: 'codesPerEmail', maxCount: 5, windowM
 const CODES_PER_IP: RateLimit = { name: 'codesPerIp', maxCount: 300, windowMinutes: 60 };
 const FAILED_ATTEMPTS: RateLimit = { name: 'failedAttempts', maxCount: 20, windowMinutes: 24 * 60 };
 
-export interface CodeRequest {
+interface CodeRequest {
   /** Normalized. */
   email: string;
   language: Language;
@@ -27,7 +28,7 @@ export interface CodeRequest {
   ipAddress: string;
 }
 
-export interface CodeAttempt {
+interface CodeAttempt {
   /** Normalized. */
   email: string;
   code: string;
@@ -60,7 +61,7 @@ export async function requestCode(
   await upsertCode(database, emailHash, hashCode(keys, { email, code, purpose }), expiresAt);
 }
 
-/** Uses up the code and runs `work` in the same transaction. Throws a 422 or a 429. */
+/** Invalidates the code and runs `work` in the same transaction. Throws a 422 or a 429. */
 export async function consumeCode<T>(
   { database, keys }: Dependencies,
   attempt: CodeAttempt,

@@ -1,7 +1,7 @@
 import type { Queryable } from '../db/database.ts';
 import type { Resource } from '../domain/records.ts';
 
-export interface FeedHead {
+interface FeedHead {
   epoch: string;
   lastSequence: number;
 }

@@ -135,9 +135,9 @@ test('a cursor from before a new epoch is a 410', async () => {
 });
 
 test("another account's cursor is a 410", async () => {
-  const stranger = await server.createAccount();
+  const otherAccount = await server.createAccount();
 
-  expect((await stranger.get('/changes', { cursor })).status).toBe(410);
+  expect((await otherAccount.get('/changes', { cursor })).status).toBe(410);
 });
 
 test('a malformed cursor is a 422', async () => {

@@ -46,7 +46,7 @@ async function getPatientByNumber(database: Queryable, numberText: string): Prom
   return patient;
 }
 
-/** Refuses an old code, so that a stale letter cannot cut off the holder of the current one. */
+/** Refuses an old code, so that a request with it cannot revoke the patient's current one. */
 async function getPatientByLatestCode(database: Queryable, codeText: string): Promise<Patient> {
   const patient = await getPatientByCode(database, codeText);
   if (patient.isRevoked && (await hasValidLinkCode(database, patient.id))) {

@@ -3,7 +3,7 @@ import { Command, InvalidArgumentError } from 'commander';
 import type { Database } from '../db/database.ts';
 import { OperatorError } from '../operatorError.ts';
 import type { Actor } from './auditRepository.ts';
-import { findTextFault } from './import/fieldRules.ts';
+import { findTextError } from './import/fieldRules.ts';
 import { formatReport } from './import/formatReport.ts';
 import { importFile } from './import/importFile.ts';
 import { removeImport } from './import/removeImport.ts';
@@ -16,7 +16,7 @@ import {
 
 const PROGRESS_INTERVAL_ROWS = 20_000;
 
-export interface ProgramContext {
+interface ProgramContext {
   actor: Actor;
   /** The directory against which a relative file path resolves. */
   workingDirectory: string;
@@ -25,8 +25,8 @@ export interface ProgramContext {
 
 function parseText(argument: string): string {
   const text = argument.trim();
-  const fault = text === '' ? 'the text is empty' : findTextFault(text);
-  if (fault !== null) throw new InvalidArgumentError(`Cause: ${fault}.`);
+  const cause = text === '' ? 'the text is empty' : findTextError(text);
+  if (cause !== null) throw new InvalidArgumentError(`Cause: ${cause}.`);
   return text;
 }
 

@@ -4,7 +4,7 @@ import type { LocalDate } from '../domain/records.ts';
 import { createPage, type Page } from '../http/pagination.ts';
 import { listColumns, RECORD_TABLES } from './recordTables.ts';
 
-export interface RecordQuery {
+interface RecordQuery {
   patientId: number;
   code: string;
   /** The date and sequence of the last row of the previous page. */

@@ -33,8 +33,9 @@ function defineClinicalRoute<Kind extends ClinicalKind>(
       const code = normalizeLinkCode(params.code);
       const patient = code && (await findLinkedPatient(database, accountId, code));
       // One response for every cause, so that it does not reveal whether a code exists.
-      if (!patient)
+      if (!patient) {
         throw new HttpError(404, 'No profile of the account holds this valid link code');
+      }
       await insertAuditEvents(database, {
         actor: `account:${accountId}`,
         action: `read-${kind}`,

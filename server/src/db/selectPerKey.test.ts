@@ -14,9 +14,9 @@ test.each([
   ['checks', findCheckRows],
   ['dose-logs', findDoseLogRows],
 ])('before %s have statistics, an id is found by the primary key', async (_resource, findRows) => {
-  const explain = (sql, values) => server.database.query(`EXPLAIN ${sql}`, values);
+  const explainQuery = (sql, values) => server.database.query(`EXPLAIN ${sql}`, values);
 
-  const plan = await findRows({ query: explain }, randomUUID(), [randomUUID()]);
+  const plan = await findRows({ query: explainQuery }, randomUUID(), [randomUUID()]);
 
   expect(JSON.stringify(plan)).toContain('_pkey');
 });

@@ -12,14 +12,14 @@ export type CheckDomain =
   | 'health'
   | 'social';
 
-export interface CheckItem {
+interface CheckItem {
   domain: CheckDomain;
   optionCount: number;
   /** The option indexes that add 1 to the score. */
   riskOptions: readonly number[];
 }
 
-export interface CheckDefinition {
+interface CheckDefinition {
   items: readonly CheckItem[];
   /** The lowest score of each band above `robust`. */
   prefrailFrom: number;

@@ -51,9 +51,9 @@ export const CLINICAL_KINDS = ['tests', 'prescriptions', 'care-wishes'] as const
 
 export type ClinicalKind = (typeof CLINICAL_KINDS)[number];
 
-export type Comparator = '<' | '<=' | '>=' | '>';
+type Comparator = '<' | '<=' | '>=' | '>';
 
-export interface NumericValue {
+interface NumericValue {
   /** `null` for an exact value; otherwise `number` is only a bound of the measured value. */
   comparator: Comparator | null;
   number: number;

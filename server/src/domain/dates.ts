@@ -2,7 +2,7 @@ import type { LocalDate, LocalTime, Timestamp } from './records.ts';
 
 export const MIN_DATE: LocalDate = '1900-01-01';
 export const MAX_DATE: LocalDate = '9999-12-31';
-export const MAX_CLOCK_SKEW_MS = 5 * 60_000;
+const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 
 const DAY_MS = 86_400_000;
 const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;

@@ -68,7 +68,7 @@ export function listDoses(
     .sort((left, right) => Number(left.time > right.time) - Number(left.time < right.time));
 }
 
-export type DoseCounts = Record<DoseStatus | 'scheduled', number>;
+type DoseCounts = Record<DoseStatus | 'scheduled', number>;
 
 /** Counts scheduled doses only: other doses have no effect on adherence or points. */
 export function countDoses(doses: readonly Dose[]): DoseCounts {

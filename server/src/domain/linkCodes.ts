@@ -1,6 +1,6 @@
 /** Crockford's base32 alphabet. */
 export const LINK_CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
-export const LINK_CODE_LENGTH = 12;
+const LINK_CODE_LENGTH = 12;
 
 const LINK_CODE_PATTERN = new RegExp(`^[${LINK_CODE_ALPHABET}]{${LINK_CODE_LENGTH}}$`);
 // A Japanese keyboard produces the long vowel mark (U+30FC) for the hyphen key.

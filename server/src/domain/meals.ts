@@ -7,8 +7,8 @@ import {
 } from './issues.ts';
 import type { Meal } from './records.ts';
 
-export const MAX_MEAL_DESCRIPTION_LENGTH = 300;
-export const MEAL_WATER_LIMITS: NumberLimits = { min: 0, max: 5_000, isInteger: true };
+const MAX_MEAL_DESCRIPTION_LENGTH = 300;
+const MEAL_WATER_LIMITS: NumberLimits = { min: 0, max: 5_000, isInteger: true };
 
 export function validateMeal(
   meal: Pick<Meal, 'description' | 'waterMl' | 'eatenAt'>,

@@ -1,8 +1,8 @@
 import { validateOptionalText, validateRequiredText, type FieldIssue } from './issues.ts';
 import type { Medication, Schedule } from './records.ts';
 
-export const MAX_MEDICATION_NAME_LENGTH = 60;
-export const MAX_DOSE_TEXT_LENGTH = 500;
+const MAX_MEDICATION_NAME_LENGTH = 60;
+const MAX_DOSE_TEXT_LENGTH = 500;
 export const MAX_TIME_COUNT = 12;
 
 /** The rules that hold for the current schedule and for each past one. */

@@ -36,7 +36,7 @@ test('two meals earn one award, which names the earlier one', () => {
 });
 
 describe('checks', () => {
-  function takeCheck(kind, date, time = '10:00') {
+  function createTakenCheck(kind, date, time = '10:00') {
     return { id: `${kind} ${date}`, kind, takenAt: createTimestamp(time, date) };
   }
 
@@ -44,25 +44,27 @@ describe('checks', () => {
     return calculateCheckAwards(checks).map(({ sourceRef }) => sourceRef);
   }
 
-  const firstCheck = takeCheck('frailty', '2025-03-01');
+  const firstCheck = createTakenCheck('frailty', '2025-03-01');
 
   test('one kind earns nothing on day 29 after its award', () => {
-    expect(listAwardedIds(firstCheck, takeCheck('frailty', '2025-03-30'))).toHaveLength(1);
+    expect(listAwardedIds(firstCheck, createTakenCheck('frailty', '2025-03-30'))).toHaveLength(1);
   });
 
   test('one kind earns again on day 30, whatever the time of day', () => {
-    expect(listAwardedIds(firstCheck, takeCheck('frailty', '2025-03-31', '00:00'))).toHaveLength(2);
+    expect(
+      listAwardedIds(firstCheck, createTakenCheck('frailty', '2025-03-31', '00:00')),
+    ).toHaveLength(2);
   });
 
   test('of two kinds on one day, only the earlier earns', () => {
-    const earlierCheck = takeCheck('lateElderly', '2025-03-01', '09:00');
+    const earlierCheck = createTakenCheck('lateElderly', '2025-03-01', '09:00');
 
     expect(listAwardedIds(firstCheck, earlierCheck)).toEqual([earlierCheck.id]);
   });
 
   test('a check that earned nothing starts no waiting period', () => {
-    const unawardedCheck = takeCheck('lateElderly', '2025-03-01', '11:00');
-    const nextCheck = takeCheck('lateElderly', '2025-03-02');
+    const unawardedCheck = createTakenCheck('lateElderly', '2025-03-01', '11:00');
+    const nextCheck = createTakenCheck('lateElderly', '2025-03-02');
 
     expect(listAwardedIds(firstCheck, unawardedCheck, nextCheck)).toEqual([
       firstCheck.id,

@@ -6,7 +6,7 @@ export interface PolicySection {
   paragraphs: readonly string[];
 }
 
-export interface PrivacyPolicy {
+interface PrivacyPolicy {
   title: string;
   introduction: string;
   sections: readonly PolicySection[];

@@ -7,7 +7,7 @@ import {
 } from './issues.ts';
 import type { Vital, VitalType } from './records.ts';
 
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NOTE_LENGTH = 500;
 
 export const VITAL_UNITS: Record<VitalType, string> = {
   steps: 'steps',

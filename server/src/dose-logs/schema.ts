@@ -7,7 +7,7 @@ import {
   idSchema,
   localDateSchema,
   localTimeSchema,
-  optionalAsNull,
+  defaultToNull,
   timestampSchema,
 } from '../http/schemas.ts';
 import { inputVersionShape, listQueryShape, versionShape } from '../records/schema.ts';
@@ -26,7 +26,7 @@ function hasDayBegun(scheduledAt: Timestamp): boolean {
 }
 
 export const doseLogInputSchema = z
-  .object({ ...inputVersionShape, ...doseLogShape, loggedAt: optionalAsNull(timestampSchema) })
+  .object({ ...inputVersionShape, ...doseLogShape, loggedAt: defaultToNull(timestampSchema) })
   .superRefine(({ status, scheduledAt }, context) => {
     // A dose may be taken early on its own day, but a future day must not earn points.
     if (status === 'taken' && !hasDayBegun(scheduledAt)) {

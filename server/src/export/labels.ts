@@ -1,4 +1,3 @@
-import type { Language } from '../auth/codeMail.ts';
 import type {
   CheckBand,
   CheckKind,
@@ -10,6 +9,7 @@ import type {
   VitalSource,
   VitalType,
 } from '../domain/records.ts';
+import type { Language } from '../languages.ts';
 
 /** ASCII in both languages, because older Japanese Windows garbles UTF-8 names in a ZIP file. */
 export const CSV_FILE_NAMES = [

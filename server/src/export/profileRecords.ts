@@ -1,6 +1,8 @@
+import type { z } from 'zod';
+import { createBatches } from '../batches.ts';
 import { listChecks } from '../checks/repository.ts';
 import type { Queryable } from '../db/database.ts';
-import { getLocalDate } from '../domain/dates.ts';
+import { getLocalDate, MAX_DATE, MIN_DATE } from '../domain/dates.ts';
 import { getScheduleOn } from '../domain/doses.ts';
 import type { Award } from '../domain/points.ts';
 import type { CheckResult, DoseLog, Meal, Medication, Profile, Vital } from '../domain/records.ts';
@@ -9,6 +11,8 @@ import type { Page } from '../http/pagination.ts';
 import { listMeals } from '../meals/repository.ts';
 import { listProfileMedications } from '../medications/repository.ts';
 import { listPointEvents } from '../points/repository.ts';
+import { pointQuerySchema } from '../points/schema.ts';
+import { timelineQuerySchema } from '../records/schema.ts';
 import { listVitals } from '../vitals/repository.ts';
 import { listDoseLogDates } from './repository.ts';
 
@@ -33,15 +37,15 @@ export interface ProfileRecords {
 }
 
 async function* readPages<Item, Key>(
+  cursorSchema: z.ZodType<Key | undefined>,
   listPage: (cursor: Key | undefined) => Promise<Page<Item>>,
-  getKey: (item: Item) => Key,
 ): AsyncGenerator<Item> {
-  let lastItem: Item | undefined;
+  let cursor: Key | undefined;
   do {
-    const { items, nextCursor } = await listPage(lastItem && getKey(lastItem));
+    const { items, nextCursor } = await listPage(cursor);
     yield* items;
-    lastItem = nextCursor === null ? undefined : items.at(-1);
-  } while (lastItem);
+    cursor = cursorSchema.parse(nextCursor ?? undefined);
+  } while (cursor !== undefined);
 }
 
 async function* readDoses(
@@ -52,9 +56,8 @@ async function* readDoses(
 ): AsyncGenerator<LoggedDose> {
   const medicationById = new Map(medications.map((medication) => [medication.id, medication]));
   const dates = await listDoseLogDates(database, accountId, profileId);
-  for (const [index, to] of dates.entries()) {
-    if (index % DOSE_DATES_PER_PAGE !== 0) continue;
-    const from = dates[index + DOSE_DATES_PER_PAGE - 1] ?? dates.at(-1) ?? to;
+  for await (const pageDates of createBatches(dates, DOSE_DATES_PER_PAGE)) {
+    const [from, to] = [pageDates.at(-1) ?? MIN_DATE, pageDates.at(0) ?? MAX_DATE];
     const logs = await listDoseLogs(database, accountId, profileId, from, to);
     for (const log of logs.reverse()) {
       const medication = medicationById.get(log.medicationId);
@@ -70,28 +73,24 @@ export async function openProfileRecords(
   accountId: string,
   profile: Profile,
 ): Promise<ProfileRecords> {
+  const timelineCursorSchema = timelineQuerySchema.shape.cursor;
   const query = { profileId: profile.id, limit: PAGE_SIZE };
   const medications = await listProfileMedications(database, accountId, profile.id);
   return {
     profile,
     medications,
-    vitals: readPages(
-      (cursor?: [string, string]) => listVitals(database, accountId, { ...query, cursor }),
-      (vital): [string, string] => [vital.measuredAt, vital.id],
+    vitals: readPages(timelineCursorSchema, (cursor) =>
+      listVitals(database, accountId, { ...query, cursor }),
     ),
     doses: readDoses(database, accountId, profile.id, medications),
-    meals: readPages(
-      (cursor?: [string, string]) => listMeals(database, accountId, { ...query, cursor }),
-      (meal): [string, string] => [meal.eatenAt, meal.id],
+    meals: readPages(timelineCursorSchema, (cursor) =>
+      listMeals(database, accountId, { ...query, cursor }),
     ),
-    checks: readPages(
-      (cursor?: [string, string]) => listChecks(database, accountId, { ...query, cursor }),
-      (check): [string, string] => [check.takenAt, check.id],
+    checks: readPages(timelineCursorSchema, (cursor) =>
+      listChecks(database, accountId, { ...query, cursor }),
     ),
-    points: readPages(
-      (cursor?: [string, Award['reason']]) =>
-        listPointEvents(database, accountId, { ...query, cursor }),
-      (event): [string, Award['reason']] => [event.date, event.reason],
+    points: readPages(pointQuerySchema.shape.cursor, (cursor) =>
+      listPointEvents(database, accountId, { ...query, cursor }),
     ),
   };
 }

@@ -1,7 +1,11 @@
 import { get } from 'node:http';
-import { expect, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { insertHeartRates, requestExport } from '../../test/exportFixtures.ts';
 import { useTestServer } from '../../test/testServer.ts';
+
+const FROM_OTHER_TRANSACTIONS = `FROM pg_stat_activity
+  WHERE datname = current_database() AND backend_type = 'client backend'
+    AND xact_start IS NOT NULL AND pid <> pg_backend_pid()`;
 
 const server = useTestServer();
 
@@ -44,25 +48,47 @@ test('responds with 422 to an unknown format', async () => {
 
 test('aborts the download when the database connection is lost', async () => {
   const response = await requestExport(server.url, await createLargeAccount(), 'format=fhir');
-  await server.database.query(
-    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-     WHERE datname = current_database() AND backend_type = 'client backend'
-       AND xact_start IS NOT NULL AND pid <> pg_backend_pid()`,
-  );
+  await server.database.query(`SELECT pg_terminate_backend(pid) ${FROM_OTHER_TRANSACTIONS}`);
   await expect(response.arrayBuffer()).rejects.toThrow();
 });
 
-test('refuses a third export of one account until a running one is cancelled', async () => {
-  const { profileId, accessToken } = await createLargeAccount();
+describe('with two running exports of one account', () => {
+  let account;
+  let runningExports;
+
   // After a cancellation fetch opens an unused connection, which would delay the server's shutdown.
-  const startExport = () =>
-    new Promise((resolve) => {
-      const headers = { Authorization: `Bearer ${accessToken}` };
-      get(`${server.url}/profiles/${profileId}/export?format=fhir`, { headers }, resolve);
-    });
-  const getNextStatus = async () => (await startExport()).destroy().statusCode;
-  const runningExports = [await startExport(), await startExport()];
-  expect(await getNextStatus()).toBe(429);
-  for (const response of runningExports) response.destroy();
-  await expect.poll(getNextStatus, { timeout: 10_000 }).toBe(200);
+  function startExport() {
+    const url = `${server.url}/profiles/${account.profileId}/export?format=fhir`;
+    const headers = { Authorization: `Bearer ${account.accessToken}` };
+    return new Promise((resolve) => get(url, { headers }, resolve));
+  }
+
+  async function getNextStatus() {
+    return (await startExport()).destroy().statusCode;
+  }
+
+  async function countOpenTransactions() {
+    const rows = await server.database.query(`SELECT ${FROM_OTHER_TRANSACTIONS}`);
+    return rows.length;
+  }
+
+  beforeEach(async () => {
+    account = await createLargeAccount();
+    runningExports = [await startExport(), await startExport()];
+  });
+
+  afterEach(async () => {
+    for (const response of runningExports) response.destroy();
+    await vi.waitUntil(async () => (await countOpenTransactions()) === 0, { timeout: 10_000 });
+  });
+
+  test('responds with 429 to a third', async () => {
+    expect(await getNextStatus()).toBe(429);
+  });
+
+  test('accepts a third after one is cancelled', async () => {
+    runningExports[0].destroy();
+
+    await expect.poll(getNextStatus, { timeout: 10_000 }).toBe(200);
+  });
 });

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { LANGUAGES } from '../auth/codeMail.ts';
+import { createConcurrencyLimit } from '../http/concurrencyLimit.ts';
 import { defineRoute, type Route } from '../http/route.ts';
-import { idSchema } from '../http/schemas.ts';
-import { withExportSlot } from './exportSlots.ts';
+import { DEFAULT_LANGUAGE, LANGUAGES } from '../languages.ts';
+import { idParamsSchema } from '../records/schema.ts';
 import { exportProfile } from './service.ts';
 
 // Node.js allows a pending write one extra period, so a stalled download ends within twice this.
@@ -12,6 +12,13 @@ const FILE_TYPES = {
   csv: { fileName: 'ayumi-records.zip', mediaType: 'application/zip' },
   fhir: { fileName: 'ayumi-records.json', mediaType: 'application/fhir+json' },
 };
+
+// An export holds one of the pool's ten connections for as long as its client takes.
+const withExportLimit = createConcurrencyLimit({
+  maxPerAccount: 2,
+  maxTotal: 4,
+  retryDelayMs: 30_000,
+});
 
 /** A client that cancels its download is not a server error. */
 function ignoreClientDisconnect(error: NodeJS.ErrnoException): void {
@@ -25,10 +32,10 @@ export const exportRoutes: Route[] = [
     path: '/profiles/{id}/export',
     operationId: 'exportProfile',
     summary: "Download a profile's records as a ZIP of CSV files or as a FHIR R4 Bundle",
-    params: z.object({ id: idSchema }),
+    params: idParamsSchema,
     query: z.object({
       format: z.enum(['csv', 'fhir']),
-      language: z.enum(LANGUAGES).default('ja'),
+      language: z.enum(LANGUAGES).default(DEFAULT_LANGUAGE),
     }),
     contentType: 'application/*',
     errorStatuses: [404],
@@ -36,7 +43,7 @@ export const exportRoutes: Route[] = [
       const { fileName, mediaType } = FILE_TYPES[query.format];
       response.attachment(fileName).type(mediaType);
       response.setTimeout(STALL_TIMEOUT_MS, () => response.destroy());
-      await withExportSlot(accountId, () =>
+      await withExportLimit(accountId, () =>
         exportProfile(database, { accountId, profileId: params.id, ...query }, response),
       ).catch(ignoreClientDisconnect);
     },

@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { PassThrough } from 'node:stream';
 import { buffer, json } from 'node:stream/consumers';
-import { setTimeout } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { insertHeartRates, readArchive } from '../../test/exportFixtures.ts';
 import { useTestServer } from '../../test/testServer.ts';
@@ -16,14 +15,15 @@ async function startExport(format, onVitalPage = () => undefined) {
   const account = await server.createAccount();
   await insertHeartRates(server.database, account, VITAL_COUNT);
   let pageCount = 0;
-  const observe = (transaction) => ({
+  const observeQueries = (transaction) => ({
     async query(sql, values) {
       if (sql.includes('FROM vitals')) onVitalPage((pageCount += 1));
       return transaction.query(sql, values);
     },
   });
   const database = {
-    transaction: (work) => server.database.transaction((transaction) => work(observe(transaction))),
+    transaction: (work) =>
+      server.database.transaction((transaction) => work(observeQueries(transaction))),
   };
   const output = new PassThrough();
   const result = exportProfile(database, { ...account, format, language: 'ja' }, output);
@@ -31,10 +31,14 @@ async function startExport(format, onVitalPage = () => undefined) {
 }
 
 test.each(FORMATS)('stops selecting rows while the %s output is not read', async (format) => {
-  const { output, result, getPageCount } = await startExport(format);
-  await setTimeout(500);
-  expect(getPageCount()).toBeLessThan(VITAL_COUNT / 1_000);
-  await Promise.all([buffer(output), result]);
+  const unread = await startExport(format);
+
+  // Without backpressure, the earlier export would have finished before this one does.
+  const control = await startExport(format);
+  await Promise.all([buffer(control.output), control.result]);
+
+  expect(unread.getPageCount()).toBeLessThan(control.getPageCount());
+  await Promise.all([buffer(unread.output), unread.result]);
 });
 
 test('writes the records as they were when the export began', async () => {

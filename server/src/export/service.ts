@@ -1,7 +1,7 @@
 import type { Writable } from 'node:stream';
-import type { Language } from '../auth/codeMail.ts';
 import type { Database, Queryable } from '../db/database.ts';
 import { HttpError } from '../http/httpError.ts';
+import type { Language } from '../languages.ts';
 import { findProfile } from '../profiles/repository.ts';
 import { writeCsvArchive } from './csvArchive.ts';
 import { writeFhirBundle } from './fhirBundle.ts';
@@ -11,7 +11,7 @@ import { startSnapshot } from './repository.ts';
 
 const WRITERS = { csv: writeCsvArchive, fhir: writeFhirBundle };
 
-export interface ExportRequest {
+interface ExportRequest {
   accountId: string;
   profileId: string;
   format: keyof typeof WRITERS;

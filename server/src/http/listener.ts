@@ -3,7 +3,7 @@ import { createServer, type RequestListener, type Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { OperatorError } from '../operatorError.ts';
 
-export interface Listener {
+interface Listener {
   url: string;
   /** Stops accepting connections, and resolves when the requests in progress have completed. */
   close(): Promise<void>;
@@ -26,7 +26,11 @@ async function closeGracefully(server: Server): Promise<void> {
   clearTimeout(abortTimer);
 }
 
-export async function listen(app: RequestListener, host: string, port: number): Promise<Listener> {
+export async function startListener(
+  app: RequestListener,
+  host: string,
+  port: number,
+): Promise<Listener> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   try {
     await once(server.listen(port, host), 'listening');

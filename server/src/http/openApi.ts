@@ -7,7 +7,7 @@ import {
 import { problemSchema } from './errorHandler.ts';
 import type { Route } from './route.ts';
 
-export type OpenApiDocument = ReturnType<OpenApiGeneratorV31['generateDocument']>;
+type OpenApiDocument = ReturnType<OpenApiGeneratorV31['generateDocument']>;
 
 function listErrorStatuses(route: Route): number[] {
   return [

@@ -24,7 +24,7 @@ interface RouteSchemas<Params, Query, Body, Result> {
   errorStatuses?: number[];
 }
 
-export interface PublicContext<Params, Query, Body> extends Dependencies {
+interface PublicContext<Params, Query, Body> extends Dependencies {
   params: Params;
   query: Query;
   body: Body;
@@ -32,7 +32,7 @@ export interface PublicContext<Params, Query, Body> extends Dependencies {
   response: Response;
 }
 
-export type AccountContext<Params, Query, Body> = PublicContext<Params, Query, Body> & Session;
+type AccountContext<Params, Query, Body> = PublicContext<Params, Query, Body> & Session;
 
 export interface Route extends RouteSchemas<unknown, unknown, unknown, unknown> {
   isPublic: boolean;
@@ -83,7 +83,7 @@ export function defineRoute<Params, Query, Body, Result = void>(
     ...definition,
     isPublic: false,
     async run(dependencies, request, response) {
-      const session = await dependencies.authenticate(request.headers.authorization);
+      const session = await dependencies.authenticateRequest(request.headers.authorization);
       const context = await createContext(definition, dependencies, request, response);
       return definition.handle(Object.assign(context, session));
     },

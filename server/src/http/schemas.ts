@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { isLocalDate, isLocalTime, isTimestamp } from '../domain/dates.ts';
 
-export const DEFAULT_PAGE_SIZE = 200;
-export const MAX_PAGE_SIZE = 1_000;
+const DEFAULT_PAGE_SIZE = 200;
+const MAX_PAGE_SIZE = 1_000;
 
 // PostgreSQL stores neither a NUL character nor an unpaired surrogate.
 const UNSTORABLE_PATTERN = /[\0\p{Surrogate}]/u;
@@ -41,7 +41,7 @@ export const limitSchema = z.coerce
   .default(DEFAULT_PAGE_SIZE);
 
 /** A request field that may be omitted or `null`; both parse to `null`. */
-export function optionalAsNull<T extends z.ZodType>(schema: T): z.ZodDefault<z.ZodNullable<T>> {
+export function defaultToNull<T extends z.ZodType>(schema: T): z.ZodDefault<z.ZodNullable<T>> {
   return schema.nullable().default(null);
 }
 

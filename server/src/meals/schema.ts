@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { validateMeal } from '../domain/meals.ts';
 import { MEAL_TYPES, type Meal } from '../domain/records.ts';
 import { addFieldIssues } from '../http/fieldErrors.ts';
-import { idSchema, optionalAsNull, textSchema, timestampSchema } from '../http/schemas.ts';
+import { idSchema, defaultToNull, textSchema, timestampSchema } from '../http/schemas.ts';
 import { inputVersionShape, versionShape } from '../records/schema.ts';
 
 const mealShape = {
@@ -13,7 +13,7 @@ const mealShape = {
 };
 
 export const mealInputSchema = z
-  .object({ ...inputVersionShape, ...mealShape, waterMl: optionalAsNull(z.number()) })
+  .object({ ...inputVersionShape, ...mealShape, waterMl: defaultToNull(z.number()) })
   .superRefine((input, context) => addFieldIssues(context, validateMeal(input, Date.now())))
   .meta({ id: 'MealInput' });
 

@@ -4,7 +4,7 @@ import { getScheduleOn, isActiveOn } from '../domain/doses.ts';
 import type { LocalDate, Medication } from '../domain/records.ts';
 import { listChangedRecords, type RecordChange } from '../records/resourceDefinition.ts';
 
-export interface DateRange {
+interface DateRange {
   from: LocalDate;
   to: LocalDate;
 }

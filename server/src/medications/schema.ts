@@ -9,7 +9,7 @@ import {
   limitSchema,
   localDateSchema,
   localTimeSchema,
-  optionalAsNull,
+  defaultToNull,
   textSchema,
   truncateOversize,
 } from '../http/schemas.ts';
@@ -22,7 +22,7 @@ const weekdaysSchema = createListSchema(z.int().min(1).max(7), 7);
 
 const scheduleInputShape = {
   times: timesSchema.nullish().transform((times) => times ?? []),
-  weekdays: optionalAsNull(weekdaysSchema),
+  weekdays: defaultToNull(weekdaysSchema),
   doseText: textSchema.nullish().transform((doseText) => doseText ?? ''),
 };
 
@@ -51,7 +51,7 @@ export const medicationInputSchema = z
     name: textSchema.trim(),
     asNeeded: z.boolean().nullish().transform(Boolean),
     startDate: localDateSchema,
-    endDate: optionalAsNull(localDateSchema),
+    endDate: defaultToNull(localDateSchema),
     pastSchedules: pastSchedulesInputSchema.nullish().transform((schedules) => schedules ?? []),
   })
   .superRefine((input, context) => addFieldIssues(context, validateMedication(input)))

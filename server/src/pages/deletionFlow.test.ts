@@ -1,16 +1,16 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { createWrongCode, getLatestCode, toFullWidthDigits } from '../../test/signIn.ts';
+import { hasAccount } from '../../test/testAccount.ts';
 import { useTestServer } from '../../test/testServer.ts';
-import { hasAccount } from './repository.ts';
 
 const server = useTestServer();
 
 const submitForm = (fields) =>
   server.post('/account-deletion?language=en').type('form').send(fields);
-const getLatestCode = () => /\d{6}/.exec(server.smtp.mails.at(-1).text)[0];
 
 async function requestDeletionCode(email) {
   await submitForm({ action: 'send', email }).expect(200);
-  return getLatestCode();
+  return getLatestCode(server);
 }
 
 function confirmDeletion(email, code, confirmation = 'yes') {
@@ -27,18 +27,18 @@ test('deletes the account and ends its sessions', async () => {
 test('accepts an upper-case address and a full-width code', async () => {
   const { email } = await server.createAccount();
   const code = await requestDeletionCode(` ${email.toUpperCase()}`);
-  const fullWidthCode = code.replace(/\d/g, (digit) => '０１２３４５６７８９'[digit]);
+  const fullWidthCode = toFullWidthDigits(code);
   expect((await confirmDeletion(email, fullWidthCode)).text).toContain('Your account is deleted');
 });
 
 test('keeps the account when the code is wrong', async () => {
   const { email } = await server.createAccount();
-  const wrongCode = (await requestDeletionCode(email)) === '000000' ? '000001' : '000000';
+  const wrongCode = createWrongCode(await requestDeletionCode(email));
   expect((await confirmDeletion(email, wrongCode)).text).toContain('The code is wrong');
   expect(await hasAccount(server.database, email)).toBe(true);
 });
 
-test('keeps the account and the code when the box is not ticked', async () => {
+test('keeps the account and the code when the confirmation is unchecked', async () => {
   const { email } = await server.createAccount();
   const code = await requestDeletionCode(email);
   expect((await confirmDeletion(email, code, '')).status).toBe(422);
@@ -48,7 +48,7 @@ test('keeps the account and the code when the box is not ticked', async () => {
 test('refuses a sign-in code', async () => {
   const { email } = await server.createAccount();
   await server.post('/auth/request-code', { email }).expect(204);
-  expect((await confirmDeletion(email, getLatestCode())).status).toBe(422);
+  expect((await confirmDeletion(email, getLatestCode(server))).status).toBe(422);
 });
 
 test('does not reveal before the code whether an account exists', async () => {

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 import { deleteAccountByEmail } from '../auth/accounts.ts';
-import type { Language } from '../auth/codeMail.ts';
 import { consumeCode, requestCode } from '../auth/signInCodes.ts';
 import { DatabaseUnavailableError } from '../db/errors.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { normalizeEmail, normalizeSignInCode } from '../domain/signIn.ts';
 import { HttpError } from '../http/httpError.ts';
-import { hasAccount } from './repository.ts';
+import type { Language } from '../languages.ts';
 import { PAGE_TEXT } from './text.ts';
 
 /** A missing or repeated field reads as empty, and so gets that field's message. */
@@ -67,9 +66,8 @@ async function deleteAccount(
   const attempt = { email, code, purpose: 'accountDeletion' } as const;
   // The code proves ownership of the address, so the page may now say that it has no account.
   return consumeCode(dependencies, attempt, async (transaction) => {
-    if (!(await hasAccount(transaction, email))) return { step: 'notFound', email };
-    await deleteAccountByEmail(transaction, dependencies.keys, email);
-    return { step: 'deleted', email };
+    const isDeleted = await deleteAccountByEmail(transaction, dependencies.keys, email);
+    return { step: isDeleted ? 'deleted' : 'notFound', email };
   });
 }
 
@@ -92,8 +90,9 @@ export async function submitDeletionForm(
     return { step: 'code', email };
   } catch (error) {
     const deletionError = toDeletionError(error, language);
-    if (deletionError.status === 503)
+    if (deletionError.status === 503) {
       dependencies.logger.error({ error }, 'Account deletion failed');
+    }
     return { ...state, error: deletionError };
   }
 }

@@ -1,4 +1,4 @@
-import type { Language } from '../auth/codeMail.ts';
+import type { Language } from '../languages.ts';
 import type { DeletionError, DeletionState } from './deletionFlow.ts';
 import { html, type Html } from './html.ts';
 import { NOT_FOUND_ICON, SUCCESS_ICON } from './icons.ts';

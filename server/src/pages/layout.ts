@@ -1,11 +1,11 @@
-import type { Language } from '../auth/codeMail.ts';
 import { PRIVACY_POLICY } from '../domain/privacyPolicy.ts';
+import type { Language } from '../languages.ts';
 import { html, type Html } from './html.ts';
 import { LOGO_ICON } from './icons.ts';
 import { STYLE_ELEMENT } from './styles.ts';
 import { PAGE_TEXT } from './text.ts';
 
-export type PageName = 'privacy' | 'account-deletion';
+type PageName = 'privacy' | 'account-deletion';
 
 /** Relative, so that the pages also work behind a proxy that adds a path prefix. */
 export function getPageUrl(page: PageName, language: Language): string {

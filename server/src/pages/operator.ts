@@ -1,7 +1,7 @@
-import addressparser from 'nodemailer/lib/addressparser';
-import type { Language } from '../auth/codeMail.ts';
 import type { Config } from '../config.ts';
 import { normalizeEmail } from '../domain/signIn.ts';
+import type { Language } from '../languages.ts';
+import { parseSender } from '../mailer.ts';
 import { html, type Html } from './html.ts';
 import { PAGE_TEXT } from './text.ts';
 
@@ -12,9 +12,8 @@ export interface Operator {
 
 /** Whatever is not configured falls back to the sender of the sign-in mail. */
 export function getOperator({ operatorName, operatorContact, mailFrom }: Config): Operator {
-  const [sender] = addressparser(mailFrom, { flatten: true });
-  const address = sender?.address ?? mailFrom;
-  return { name: operatorName ?? (sender?.name || address), contact: operatorContact ?? address };
+  const { name, address } = parseSender(mailFrom);
+  return { name: operatorName ?? (name || address), contact: operatorContact ?? address };
 }
 
 function renderContact(contact: string): Html {

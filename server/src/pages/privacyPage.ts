@@ -1,5 +1,5 @@
-import type { Language } from '../auth/codeMail.ts';
 import { PRIVACY_POLICY, type PolicySection } from '../domain/privacyPolicy.ts';
+import type { Language } from '../languages.ts';
 import { html, type Html } from './html.ts';
 import { renderLayout } from './layout.ts';
 import { renderOperator, type Operator } from './operator.ts';

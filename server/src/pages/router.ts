@@ -1,16 +1,23 @@
 import express, { Router, type Request, type Response } from 'express';
-import type { Language } from '../auth/codeMail.ts';
 import type { Dependencies } from '../dependencies.ts';
+import { LANGUAGES, type Language } from '../languages.ts';
 import { deletionFormSchema, submitDeletionForm } from './deletionFlow.ts';
 import { renderDeletionPage } from './deletionPage.ts';
 import type { Html } from './html.ts';
 import { getOperator } from './operator.ts';
 import { renderPrivacyPage } from './privacyPage.ts';
 
+function findLanguage(value: unknown): Language | undefined {
+  return LANGUAGES.find((language) => language === value);
+}
+
+/** A browser that accepts neither language gets English. */
 function getLanguage(request: Request): Language {
-  const { language } = request.query;
-  if (language === 'ja' || language === 'en') return language;
-  return request.acceptsLanguages('ja', 'en') === 'ja' ? 'ja' : 'en';
+  return (
+    findLanguage(request.query.language) ??
+    findLanguage(request.acceptsLanguages(...LANGUAGES)) ??
+    'en'
+  );
 }
 
 function sendPage(response: Response, page: Html): void {

@@ -1,5 +1,5 @@
-import type { Language } from '../auth/codeMail.ts';
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '../domain/signIn.ts';
+import type { Language } from '../languages.ts';
 
 const JAPANESE_TEXT = {
   appName: 'あゆみ',

@@ -57,14 +57,14 @@ test('deleting an event that is no longer earned is a 204', async () => {
 });
 
 test('another account cannot list the events', async () => {
-  const stranger = await server.createAccount();
+  const otherAccount = await server.createAccount();
 
-  expect((await stranger.get('/points', { profileId: account.profileId })).status).toBe(404);
+  expect((await otherAccount.get('/points', { profileId: account.profileId })).status).toBe(404);
 });
 
 test('another account cannot tell that an event exists', async () => {
-  const stranger = await server.createAccount();
+  const otherAccount = await server.createAccount();
 
-  expect((await putRecord(stranger, 'points', event)).status).toBe(404);
-  expect((await stranger.delete(`/points/${event.id}`)).status).toBe(204);
+  expect((await putRecord(otherAccount, 'points', event)).status).toBe(404);
+  expect((await otherAccount.delete(`/points/${event.id}`)).status).toBe(204);
 });

@@ -1,4 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
+import { TEST_ACTOR } from '../../test/clinicalFixtures.ts';
 import { createProfile } from '../../test/factories.ts';
 import { putBatch, putRecord } from '../../test/records.ts';
 import { useTestAccount, useTestServer } from '../../test/testServer.ts';
@@ -8,12 +9,15 @@ const server = useTestServer();
 const account = useTestAccount(server);
 
 const UNKNOWN_CODE = '0000-0000-0000';
-const actor = 'operator:test';
 
 let code;
 
 beforeEach(async () => {
-  ({ code } = await issueLinkCode(server.database, { name: 'Hana', patientNumber: null, actor }));
+  ({ code } = await issueLinkCode(server.database, {
+    name: 'Hana',
+    patientNumber: null,
+    actor: TEST_ACTOR,
+  }));
 });
 
 function putCode(clinicalLinkCode, fields = {}) {
@@ -46,14 +50,14 @@ test.each([UNKNOWN_CODE, 'too short'])('%s is not recognised', async (text) => {
 });
 
 test('a revoked code cannot be entered', async () => {
-  await revokeLinkCode(server.database, { code, actor });
+  await revokeLinkCode(server.database, { code, actor: TEST_ACTOR });
 
   expect((await putCode(code)).status).toBe(422);
 });
 
 test('a revoked code that is unchanged does not block another edit', async () => {
   const { body: hana } = await putCode(code);
-  await revokeLinkCode(server.database, { code, actor });
+  await revokeLinkCode(server.database, { code, actor: TEST_ACTOR });
 
   expect((await putCode(code, { id: hana.id, name: '花' })).status).toBe(200);
 });

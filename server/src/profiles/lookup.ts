@@ -3,7 +3,7 @@ import type { Queryable } from '../db/database.ts';
 import { HttpError } from '../http/httpError.ts';
 import { findProfileKinds } from './repository.ts';
 
-export interface ProfileLookup {
+interface ProfileLookup {
   /** False if the profile is absent, deleted or another account's. */
   has(profileId: string): boolean;
   /** Throws a 404 unless `has(profileId)`. */

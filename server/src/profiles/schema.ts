@@ -8,7 +8,7 @@ import {
   idSchema,
   limitSchema,
   localDateSchema,
-  optionalAsNull,
+  defaultToNull,
   textSchema,
   timestampSchema,
 } from '../http/schemas.ts';
@@ -30,7 +30,7 @@ export const profileInputSchema = z
     ...inputVersionShape,
     isSelf: z.boolean().nullish().meta({ description: 'Defaults to whether relation is self.' }),
     name: textSchema.trim(),
-    birthDate: optionalAsNull(localDateSchema),
+    birthDate: defaultToNull(localDateSchema),
     sex: z.enum(SEXES).nullish(),
     relation: z.enum(RELATIONS).nullish(),
     clinicalLinkCode: textSchema.trim().nullish(),

@@ -78,23 +78,26 @@ describe.each(Object.entries(FACTORIES))('%s', (resource, createBody) => {
   });
 
   test('another account cannot list it', async () => {
-    const stranger = await server.createAccount();
+    const otherAccount = await server.createAccount();
 
-    const response = await stranger.get(`/${resource}`, { ...RANGE, profileId: account.profileId });
+    const response = await otherAccount.get(`/${resource}`, {
+      ...RANGE,
+      profileId: account.profileId,
+    });
 
     expect(response.status).toBe(404);
   });
 
   test('another account cannot overwrite it', async () => {
-    const stranger = await server.createAccount();
+    const otherAccount = await server.createAccount();
 
-    expect((await putRecord(stranger, resource, record)).status).toBe(404);
+    expect((await putRecord(otherAccount, resource, record)).status).toBe(404);
   });
 
   test('another account cannot delete it', async () => {
-    const stranger = await server.createAccount();
+    const otherAccount = await server.createAccount();
 
-    await stranger.delete(`/${resource}/${record.id}`).expect(204);
+    await otherAccount.delete(`/${resource}/${record.id}`).expect(204);
 
     expect(await listItems(account, resource, RANGE)).toHaveLength(1);
   });

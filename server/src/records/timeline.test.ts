@@ -11,7 +11,7 @@ describe.each([
   ['meals', 'eatenAt', createMeal],
   ['checks', 'takenAt', createCheck],
 ])('the list of %s', (resource, timeField, createBody) => {
-  async function saveAt(timestamps) {
+  async function saveRecordsAt(timestamps) {
     const records = timestamps.map((time) => createBody(account.profileId, { [timeField]: time }));
     await putBatch(account, resource, records);
   }
@@ -26,20 +26,20 @@ describe.each([
       '2025-03-11T07:00:00+09:00',
       '2025-03-10T21:00:00Z',
     ];
-    await saveAt(newestFirst.toReversed());
+    await saveRecordsAt(newestFirst.toReversed());
 
     expect(await listTimes()).toEqual(newestFirst);
   });
 
   test('filters by the date as written, at the extreme offsets', async () => {
     const inside = ['2025-03-10T23:59:59.9999999-14:59', '2025-03-10T00:00:00+14:59'];
-    await saveAt([...inside, '2025-03-09T23:59:59-12:00', '2025-03-11T00:00:00+14:00']);
+    await saveRecordsAt([...inside, '2025-03-09T23:59:59-12:00', '2025-03-11T00:00:00+14:00']);
 
     expect(await listTimes({ from: DATE, to: DATE })).toEqual(inside);
   });
 
   test('pages through equal timestamps without a gap or a repeat', async () => {
-    await saveAt(Array(5).fill('2025-03-10T07:10:00.123456789+09:00'));
+    await saveRecordsAt(Array(5).fill('2025-03-10T07:10:00.123456789+09:00'));
 
     const items = await listItems(account, resource, { limit: 2 });
 

@@ -25,7 +25,7 @@ const batchResultSchema = z
 
 type ItemResult = z.output<typeof batchResultSchema>['results'][number];
 
-export interface WriteOperations<Input extends RecordInput, R> {
+interface WriteOperations<Input extends RecordInput, R> {
   name: string;
   /** Returns one result per input, in order. */
   writeItems(
@@ -36,7 +36,7 @@ export interface WriteOperations<Input extends RecordInput, R> {
   deleteItem(database: Database, accountId: string, id: string, deletedAt?: string): Promise<void>;
 }
 
-export interface WriteSchemas<Input, R> {
+interface WriteSchemas<Input, R> {
   /** Completes the operation ids: `put${typeName}`. */
   typeName: string;
   input: z.ZodType<Input>;

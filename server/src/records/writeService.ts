@@ -54,7 +54,7 @@ function resolveEditTime(claimedTime: Timestamp | null | undefined): Timestamp {
 }
 
 /** On a tie, the later arrival wins. */
-function isNewerThan(editedAt: Timestamp, entry: Entry<unknown>): boolean {
+function supersedesEntry(editedAt: Timestamp, entry: Entry<unknown>): boolean {
   return compareTimestamps(editedAt, entry.editedAt) >= 0;
 }
 
@@ -89,8 +89,8 @@ async function resolveWrite<Input extends RecordInput, R extends SyncedRecord>(
   const dates = addDate(current?.dates ?? [], definition.getDate?.(record));
   if (current) {
     assertUnchangedIdentity(definition, record, current);
-    const isDeletedForGood = stored === null && definition.isDeletionFinal;
-    if (isDeletedForGood || !isNewerThan(updatedAt, current)) {
+    const isPermanentlyDeleted = stored === null && definition.isDeletionFinal;
+    if (isPermanentlyDeleted || !supersedesEntry(updatedAt, current)) {
       // The new sequence delivers the winner to the losing device, and `dates` locates its copy.
       return { ...current, profileId, dates, changeSequence };
     }
@@ -138,7 +138,7 @@ export function deleteRecord<R extends SyncedRecord>(
     const editedAt = resolveEditTime(deletedAt);
     const current = stored.get(id) ?? { id, record: null, profileId: null, editedAt, dates: [] };
     const entry = { ...current, changeSequence: firstSequence };
-    const isWinner = definition.isDeletionFinal || isNewerThan(editedAt, entry);
+    const isWinner = definition.isDeletionFinal || supersedesEntry(editedAt, entry);
     return [isWinner ? { ...entry, record: null, editedAt } : entry];
   });
 }

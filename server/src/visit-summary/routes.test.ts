@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { useTestServer } from '../../test/testServer.ts';
 import { createRow, createSummary, createTableSection } from '../../test/visitSummaryFactories.ts';
 import { readPageTexts } from '../../test/pdfText.ts';
@@ -16,22 +16,23 @@ async function postSummary(overrides = {}) {
 }
 
 describe('POST /visit-summary', () => {
-  it('returns the document as a PDF', async () => {
+  test('returns the document as a PDF', async () => {
     const response = await postSummary();
     expect(response.type).toBe('application/pdf');
     expect(await readPageTexts(response.body)).toEqual([expect.stringContaining('HbA1c')]);
   });
 
-  it('requires an access token', async () => {
+  test('requires an access token', async () => {
     expect((await server.post('/visit-summary', createSummary())).status).toBe(401);
   });
 
-  it('logs nothing of the document', async () => {
+  test('logs nothing of the document', async () => {
     await postSummary();
+    await expect.poll(() => server.logLines.at(-1)).toContain('/visit-summary');
     expect(server.logLines.join()).not.toMatch(/山田|HbA1c/);
   });
 
-  it.each([
+  test.each([
     ['too many rows', Array(SUMMARY_LIMITS.rowCount + 1).fill(createRow('a'))],
     ['an oversize cell', [createRow('a'.repeat(SUMMARY_LIMITS.cellLength + 1))]],
     ['too much text', Array(4).fill(createRow('a', 'a'.repeat(SUMMARY_LIMITS.noteLength)))],

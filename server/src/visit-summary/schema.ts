@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { countRowCharacters, SUMMARY_LIMITS } from '../domain/visitSummary.ts';
 import { createListSchema } from '../http/schemas.ts';
+import { LANGUAGES } from '../languages.ts';
 
 const SECTION_KINDS = [
   'medications',
@@ -101,7 +102,7 @@ const sectionSchema = z
 /** A document that is ready for display: every text is already translated and formatted. */
 export const visitSummarySchema = z
   .object({
-    language: z.enum(['ja', 'en']),
+    language: z.enum(LANGUAGES),
     title: labelSchema,
     personName: labelSchema,
     details: createListSchema(z.object({ label: labelSchema, value: labelSchema }), 4),

@@ -8,7 +8,7 @@ import type { StoredRow } from '../records/resourceDefinition.ts';
 import type { TimelineQuery } from '../records/schema.ts';
 import { getTimelineValues } from '../records/timeline.ts';
 
-export type PointVital = StepRecord & Pick<Vital, 'profileId'>;
+type PointVital = StepRecord & Pick<Vital, 'profileId'>;
 export type ExternalKey = Pick<Vital, 'profileId' | 'type' | 'externalId'>;
 
 const COLUMNS = `id, profile_id AS "profileId", type, value1, value2, unit,

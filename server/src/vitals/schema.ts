@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { VITAL_SOURCES, VITAL_TYPES, type Vital } from '../domain/records.ts';
 import { validateVital } from '../domain/vitals.ts';
 import { addFieldIssues } from '../http/fieldErrors.ts';
-import { idSchema, optionalAsNull, textSchema, timestampSchema } from '../http/schemas.ts';
+import { idSchema, defaultToNull, textSchema, timestampSchema } from '../http/schemas.ts';
 import { inputVersionShape, versionShape } from '../records/schema.ts';
 
 const MAX_EXTERNAL_ID_LENGTH = 255;
@@ -13,11 +13,11 @@ export const vitalInputSchema = z
     profileId: idSchema,
     type: z.enum(VITAL_TYPES),
     value1: z.number(),
-    value2: optionalAsNull(z.number()),
+    value2: defaultToNull(z.number()),
     measuredAt: timestampSchema,
     source: z.enum(VITAL_SOURCES).nullish().meta({ description: 'Defaults to manual.' }),
-    externalId: optionalAsNull(textSchema.max(MAX_EXTERNAL_ID_LENGTH)),
-    note: optionalAsNull(textSchema),
+    externalId: defaultToNull(textSchema.max(MAX_EXTERNAL_ID_LENGTH)),
+    note: defaultToNull(textSchema),
   })
   .superRefine((input, context) => {
     addFieldIssues(context, validateVital(input, Date.now()));

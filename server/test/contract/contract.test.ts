@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { issueLinkCode } from '../../src/clinical/linkCodeService.ts';
+import { TEST_ACTOR } from '../clinicalFixtures.ts';
 import { createMedication } from '../factories.ts';
 import { pullChanges, saveRecord } from '../records.ts';
 import { useTestServer } from '../testServer.ts';
@@ -17,12 +18,12 @@ import {
 const server = useTestServer({ RATE_LIMIT_PER_MINUTE: '1000000' });
 
 const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 60);
-const VICTIM_MARKER = 'text of the other account';
+const OTHER_ACCOUNT_TEXT = 'text of the other account';
 
 /** An account with one record of each resource, whose free text is `text`. */
 async function createFixture(text) {
   const account = await server.createAccount();
-  const patient = { name: text, patientNumber: null, actor: 'operator:test' };
+  const patient = { name: text, patientNumber: null, actor: TEST_ACTOR };
   const { code: linkCode } = await issueLinkCode(server.database, patient);
   const medication = await saveRecord(account, 'medications', createMedication(account.profileId));
   const fixture = { ...account, linkCode, medicationId: medication.id };
@@ -86,11 +87,11 @@ test.each(nameOperations(operationsWithInput))(
   '%s answers bad requests as documented, without touching another account',
   async (_name, operation) => {
     const caller = await createFixture('Hana');
-    const victim = await createFixture(VICTIM_MARKER);
-    const victimFeed = await pullChanges(victim);
+    const otherAccount = await createFixture(OTHER_ACCOUNT_TEXT);
+    const otherFeed = await pullChanges(otherAccount);
     const requests = createMutationArbitrary(createValidRequest(operation, caller), [
-      ...victim.ids,
-      victim.linkCode,
+      ...otherAccount.ids,
+      otherAccount.linkCode,
     ]);
 
     const property = fc.asyncProperty(requests, async (request) => {
@@ -98,11 +99,11 @@ test.each(nameOperations(operationsWithInput))(
 
       expect(response.status).toBeLessThan(500);
       expect(findViolation(operation, response)).toBeNull();
-      expect(response.text ?? '').not.toContain(VICTIM_MARKER);
+      expect(response.text ?? '').not.toContain(OTHER_ACCOUNT_TEXT);
     });
     await fc.assert(property, { seed: 1, numRuns: RUN_COUNT });
 
-    expect(await pullChanges(victim)).toEqual(victimFeed);
+    expect(await pullChanges(otherAccount)).toEqual(otherFeed);
   },
   600_000,
 );

@@ -4,7 +4,7 @@ import type { Response } from 'supertest';
 import { createOpenApiDocument } from '../../src/http/openApi.ts';
 import { routes } from '../../src/routes.ts';
 
-export interface Parameter {
+interface Parameter {
   name: string;
   in: 'path' | 'query';
   required: boolean;

@@ -17,7 +17,7 @@ import { createSummary } from '../visitSummaryFactories.ts';
 import type { Operation } from './openApi.ts';
 
 /** What a valid request needs from its account. */
-export interface Fixture {
+interface Fixture {
   email: string;
   refreshToken: string;
   profileId: string;
@@ -25,7 +25,7 @@ export interface Fixture {
   linkCode: string;
 }
 
-export interface ApiRequest {
+interface ApiRequest {
   path: Record<string, unknown>;
   query: Record<string, unknown>;
   body?: unknown;

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import pg from 'pg';
 
-export interface DatabaseProxy {
+interface DatabaseProxy {
   url: string;
   /** Drops every connection and refuses new ones, as a stopped PostgreSQL server does. */
   stop(): Promise<void>;

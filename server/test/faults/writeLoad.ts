@@ -7,7 +7,7 @@ import type { TestAccount } from '../testAccount.ts';
 
 const WRITER_COUNT_PER_URL = 4;
 
-export interface WriteLoad {
+interface WriteLoad {
   acknowledgedIds: string[];
   /** The HTTP statuses received, and 0 for a connection error. */
   statuses: Set<number>;

@@ -1,6 +1,6 @@
 import type { ClinicalKind } from '../../domain/clinical.ts';
 
-export const JAPANESE_HEADERS = {
+const JAPANESE_HEADERS = {
   clinicalLinkCode: '連携コード',
   patientNumber: '患者番号',
   institution: '医療機関',

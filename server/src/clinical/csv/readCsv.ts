@@ -37,8 +37,9 @@ async function* parseDataRows(header: Header, chunks: Iterable<string>): AsyncGe
     for await (const record of records) {
       rowNumber += 1;
       cells = record.map((cell) => cell.trim());
-      if (rowNumber > header.rowNumber && hasData(header, cells))
+      if (rowNumber > header.rowNumber && hasData(header, cells)) {
         yield { header, rowNumber, cells };
+      }
     }
   } catch (error) {
     throw error instanceof CsvError ? new OperatorError(describeSyntaxError(error)) : error;

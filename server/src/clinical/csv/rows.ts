@@ -1,5 +1,5 @@
 import type { ClinicalKind } from '../../domain/clinical.ts';
-import { findTextFault, resolveFlag } from '../import/fieldRules.ts';
+import { findTextError, resolveFlag } from '../import/fieldRules.ts';
 import type { ClinicalFields, SourceOptions, SourceRow } from '../import/sourceRows.ts';
 import { OperatorError } from '../../operatorError.ts';
 import { normalizePatientNumber } from '../patientNumber.ts';
@@ -33,10 +33,10 @@ function readText(row: CsvRow, column: Column): string | null {
   const index = row.header.indexByColumn.get(column);
   const text = index === undefined ? undefined : row.cells[index];
   if (!text) return null;
-  const fault = SPREADSHEET_ERROR_PATTERN.test(text)
+  const cause = SPREADSHEET_ERROR_PATTERN.test(text)
     ? `"${text}" is a spreadsheet error`
-    : findTextFault(text);
-  if (fault !== null) throw createCellError(row, column, fault);
+    : findTextError(text);
+  if (cause !== null) throw createCellError(row, column, cause);
   // An invisible difference in a key field would add a row where the file means to replace one.
   return (
     text

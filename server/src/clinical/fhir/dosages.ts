@@ -48,7 +48,7 @@ export function readDose({ dosageInstruction, dispenseRequest }: MedicationReque
   if (doses.every((dose) => dose === undefined)) {
     return formatAmount(DOSE_PREFIXES.total, dispenseRequest?.quantity) ?? null;
   }
-  // An instruction without an amount keeps its position, so that doses line up with usages.
+  // An instruction without an amount keeps its position, so that doses align with usages.
   const texts = doses.map((dose) => dose ?? '-');
   return (new Set(texts).size === 1 ? texts.slice(0, 1) : texts).join(INSTRUCTION_SEPARATOR);
 }

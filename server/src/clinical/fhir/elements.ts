@@ -61,7 +61,7 @@ function getOrganizationName(
   return (target && readElements(target, organizationSchema).name) ?? reference.display;
 }
 
-/** The name of the first Organization among `references`. Practitioners are passed over. */
+/** The name of the first Organization among `references`. Practitioners are ignored. */
 export function findOrganizationName(
   document: FhirDocument,
   source: ResourceNode,

@@ -5,13 +5,13 @@ import {
   readResource,
 } from '../../../test/fhirFixtures.ts';
 
-const readWith = (overrides) => readFirstFields(createMedicationRequest(overrides));
-const readWithDosages = (...dosageInstruction) => readWith({ dosageInstruction });
+const readFields = (overrides) => readFirstFields(createMedicationRequest(overrides));
+const readDosageFields = (...dosageInstruction) => readFields({ dosageInstruction });
 const createTablets = (value) => ({ value, unit: '錠' });
 const createDays = (value) => ({ value, code: 'd' });
 
 test('imports a completed prescription that states nothing optional', () => {
-  expect(readWith({})).toEqual({
+  expect(readFields({})).toEqual({
     prescribedOn: '2026-12-18',
     institution: null,
     drugName: 'メトホルミン錠250mg',
@@ -22,13 +22,13 @@ test('imports a completed prescription that states nothing optional', () => {
 });
 
 describe('drug name', () => {
-  test('passes over the placeholder coding', () => {
+  test('ignores the placeholder coding', () => {
     const coding = [{ code: 'NOCODED', display: '標準コードなし' }, { display: '軟膏A' }];
-    expect(readWith({ medicationCodeableConcept: { coding } }).drugName).toBe('軟膏A');
+    expect(readFields({ medicationCodeableConcept: { coding } }).drugName).toBe('軟膏A');
   });
 
   test('comes from a referenced Medication', () => {
-    const fields = readWith({
+    const fields = readFields({
       medicationCodeableConcept: undefined,
       medicationReference: { reference: '#m' },
       contained: [{ resourceType: 'Medication', id: 'm', code: { text: '軟膏A' } }],
@@ -47,7 +47,7 @@ describe('dose', () => {
     [{ rateRatio: { ...rateRatio, denominator: createDays(7) } }, '全量84錠'],
     [{}, '全量84錠'],
   ])('says what the amount of %j refers to', (doseAndRate, expected) => {
-    const fields = readWith({
+    const fields = readFields({
       dosageInstruction: [{ doseAndRate: [doseAndRate] }],
       dispenseRequest: { quantity: createTablets(84) },
     });
@@ -55,7 +55,7 @@ describe('dose', () => {
   });
 
   test('lines up with the usage when instructions differ', () => {
-    const fields = readWithDosages(
+    const fields = readDosageFields(
       { text: '朝食後', doseAndRate: [{ doseQuantity: createTablets(2) }] },
       { text: '夕食後', doseAndRate: [{ doseQuantity: createTablets(1) }] },
     );
@@ -69,12 +69,12 @@ describe('usage', () => {
       timing: { code: { text: '起床時' } },
       additionalInstruction: [{ text: '週1回' }],
     };
-    expect(readWithDosages(dosage).usage).toBe('起床時 週1回');
+    expect(readDosageFields(dosage).usage).toBe('起床時 週1回');
   });
 
-  test('passes over the dummy coding', () => {
+  test('ignores the dummy coding', () => {
     const coding = [{ code: '0X0XXXXXXXXX0000', display: 'ダミー用法コード' }];
-    expect(readWithDosages({ timing: { code: { coding } } }).usage).toBeNull();
+    expect(readDosageFields({ timing: { code: { coding } } }).usage).toBeNull();
   });
 });
 
@@ -86,21 +86,21 @@ describe('days', () => {
 
   test('converts a supply duration in weeks', () => {
     const dispenseRequest = { expectedSupplyDuration: { value: 4, code: 'wk' } };
-    expect(readWith({ dispenseRequest }).days).toBe(28);
+    expect(readFields({ dispenseRequest }).days).toBe(28);
   });
 
   test('prefers the UsageDuration extension to the bounds', () => {
     const url = 'http://jpfhir.jp/JP_MedicationDosage_UsageDuration';
     const dosage = { ...createDosage(13), extension: [{ url, valueDuration: createDays(7) }] };
-    expect(readWithDosages(dosage).days).toBe(7);
+    expect(readDosageFields(dosage).days).toBe(7);
   });
 
   test('counts concurrent instructions once', () => {
-    expect(readWithDosages(createDosage(7), createDosage(7)).days).toBe(7);
+    expect(readDosageFields(createDosage(7), createDosage(7)).days).toBe(7);
   });
 
   test('adds the steps of a taper', () => {
-    expect(readWithDosages(createDosage(7, 1), createDosage(3, 2)).days).toBe(10);
+    expect(readDosageFields(createDosage(7, 1), createDosage(3, 2)).days).toBe(10);
   });
 });
 

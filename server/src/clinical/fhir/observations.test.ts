@@ -15,12 +15,12 @@ const REPORT = {
   result: [{ reference: 'Observation/a' }],
 };
 
-const readWith = (overrides) => readFirstFields(createObservation(overrides));
+const readFields = (overrides) => readFirstFields(createObservation(overrides));
 const createConcept = (code) => ({ coding: [{ code }] });
 
 describe('date', () => {
   test('is the date as written, not the UTC date', () => {
-    expect(readWith({}).testDate).toBe('2026-12-18');
+    expect(readFields({}).testDate).toBe('2026-12-18');
   });
 
   test("comes from the parent report before the result's issue time", () => {
@@ -40,7 +40,7 @@ describe('date', () => {
   });
 
   test.each([undefined, '2026-12'])('is required in full, so %s is refused', (date) => {
-    expect(() => readWith({ effectiveDateTime: date })).toThrow('Observation.effectiveDateTime');
+    expect(() => readFields({ effectiveDateTime: date })).toThrow('Observation.effectiveDateTime');
   });
 });
 
@@ -58,7 +58,7 @@ describe('value', () => {
     [{ valueString: '"value": 1' }, '"value": 1'],
     [{ valueInteger: 0 }, '0'],
   ])('is read from %j', (element, expected) => {
-    expect(readWith({ valueQuantity: undefined, ...element }).value).toBe(expected);
+    expect(readFields({ valueQuantity: undefined, ...element }).value).toBe(expected);
   });
 
   test('gives one row per component', () => {
@@ -75,28 +75,32 @@ describe('range and flag', () => {
     ['A', null],
     ['POS', null],
   ])('maps the interpretation %s of a value in range to %s', (code, expected) => {
-    const fields = readWith({ referenceRange: RANGE, interpretation: [createConcept(code)] });
+    const fields = readFields({ referenceRange: RANGE, interpretation: [createConcept(code)] });
     expect(fields.flag).toBe(expected);
   });
 
   test('calculates the flag when there is no interpretation', () => {
-    expect(readWith({ referenceRange: [{ high: { value: 90 } }] }).flag).toBe('H');
+    expect(readFields({ referenceRange: [{ high: { value: 90 } }] }).flag).toBe('H');
   });
 
   test('keeps a bound of zero', () => {
-    expect(readWith({ referenceRange: [{ low: { value: 0 } }] }).refLow).toBe(0);
+    expect(readFields({ referenceRange: [{ low: { value: 0 } }] }).refLow).toBe(0);
   });
 
-  test('passes over a range that is not the normal one', () => {
+  test('ignores a range that is not the normal one', () => {
     const treatmentRange = { high: { value: 130 }, type: createConcept('treatment') };
-    expect(readWith({ referenceRange: [treatmentRange, ...RANGE] }).refHigh).toBe(109);
+    expect(readFields({ referenceRange: [treatmentRange, ...RANGE] }).refHigh).toBe(109);
   });
 
   test.each([
     ['ranges disagree', [...RANGE, { low: { value: 100 } }]],
     ['the range has another unit', [{ high: { value: 6.1, unit: 'mmol/L' } }]],
   ])('has neither when %s', (_name, referenceRange) => {
-    expect(readWith({ referenceRange })).toMatchObject({ refLow: null, refHigh: null, flag: null });
+    expect(readFields({ referenceRange })).toMatchObject({
+      refLow: null,
+      refHigh: null,
+      flag: null,
+    });
   });
 });
 
@@ -104,13 +108,13 @@ describe('institution', () => {
   const organization = { resourceType: 'Organization', id: 'o', name: '北医院' };
 
   test('is a contained performer', () => {
-    const fields = readWith({ contained: [organization], performer: [{ reference: '#o' }] });
+    const fields = readFields({ contained: [organization], performer: [{ reference: '#o' }] });
     expect(fields.institution).toBe('北医院');
   });
 
   test('is never a practitioner', () => {
     const performer = [{ reference: 'Practitioner/p', display: '田中' }];
-    expect(readWith({ performer }).institution).toBeNull();
+    expect(readFields({ performer }).institution).toBeNull();
   });
 
   test("falls back to the report's performer", () => {

@@ -20,7 +20,7 @@ import { observationSchema, reportSchema, type Observation, type Report } from '
 
 const IMPORTED_STATUSES = ['final', 'amended', 'corrected'];
 
-export interface ParentReport {
+interface ParentReport {
   node: ResourceNode;
   report: Report;
 }

@@ -37,49 +37,42 @@ function listSubjectKeys(document: FhirDocument, node: ResourceNode): string[] {
 }
 
 function listMentions(document: FhirDocument): PatientMention[] {
-  return document.nodes
-    .map((node) => {
-      const { resourceType, location } = node;
-      if (resourceType === 'Patient') return { location, keys: listPatientKeys(node) };
-      const hasSubject = SUBJECT_RESOURCE_TYPES.includes(resourceType);
-      const keys = hasSubject ? listSubjectKeys(document, node) : [];
-      return { location: `${location}.subject`, keys };
-    })
-    .filter((mention) => mention.keys.length > 0);
+  return document.nodes.map((node) => {
+    const { resourceType, location } = node;
+    if (resourceType === 'Patient') return { location, keys: listPatientKeys(node) };
+    const hasSubject = SUBJECT_RESOURCE_TYPES.includes(resourceType);
+    const keys = hasSubject ? listSubjectKeys(document, node) : [];
+    return { location: `${location}.subject`, keys };
+  });
 }
 
-/** Relatives can share an insurance number, so a shared key does not outweigh two birth dates. */
-function findOtherBirthDateNode(document: FhirDocument): ResourceNode | undefined {
-  const patients = document.nodes
-    .filter((node) => node.resourceType === 'Patient')
-    .map((node) => ({ node, birthDate: readElements(node, patientSchema).birthDate }))
-    .filter(({ birthDate }) => birthDate !== undefined);
-  return patients.find(({ birthDate }) => birthDate !== patients[0]?.birthDate)?.node;
-}
-
-/** Two documents can each have a Patient/1, so a shared id does not outweigh two identifiers. */
-function findOtherIdentifierNode(document: FhirDocument): ResourceNode | undefined {
-  const patients = document.nodes
-    .filter((node) => node.resourceType === 'Patient')
-    .map((node) => ({
-      node,
-      keys: listIdentifierKeys(readElements(node, patientSchema).identifier),
-    }))
+/** A mention that shares no key with the one that has the most keys. */
+function findUnrelatedMention(mentions: PatientMention[]): PatientMention | undefined {
+  const sorted = mentions
     .filter(({ keys }) => keys.length > 0)
     .sort((left, right) => right.keys.length - left.keys.length);
-  const knownKeys = new Set(patients[0]?.keys);
-  return patients.find(({ keys }) => !keys.some((key) => knownKeys.has(key)))?.node;
+  const knownKeys = new Set(sorted[0]?.keys);
+  return sorted.find(({ keys }) => !keys.some((key) => knownKeys.has(key)));
 }
 
 export function assertSinglePatient(document: FhirDocument): void {
-  const mentions = listMentions(document).sort(
-    (left, right) => right.keys.length - left.keys.length,
-  );
-  const knownKeys = new Set(mentions[0]?.keys);
+  const patients = document.nodes
+    .filter((node) => node.resourceType === 'Patient')
+    .map((node) => ({ location: node.location, ...readElements(node, patientSchema) }));
+  // Two documents can each have a Patient/1, so a shared id does not outweigh two identifiers.
+  const identifierMentions = patients.map(({ location, identifier }) => ({
+    location,
+    keys: listIdentifierKeys(identifier),
+  }));
+  // Relatives can share an insurance number, so a shared key does not outweigh two birth dates.
+  const birthDateMentions = patients.map(({ location, birthDate }) => ({
+    location,
+    keys: birthDate === undefined ? [] : [birthDate],
+  }));
   const otherPatient =
-    mentions.find(({ keys }) => !keys.some((key) => knownKeys.has(key))) ??
-    findOtherIdentifierNode(document) ??
-    findOtherBirthDateNode(document);
+    findUnrelatedMention(listMentions(document)) ??
+    findUnrelatedMention(identifierMentions) ??
+    findUnrelatedMention(birthDateMentions);
   if (otherPatient) {
     throw new OperatorError(
       `${otherPatient.location}: this is a second patient. A FHIR file must hold one patient.`,

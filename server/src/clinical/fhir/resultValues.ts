@@ -1,3 +1,4 @@
+import { listUnique } from '../../collections.ts';
 import type { TestResult } from '../../domain/clinical.ts';
 import { parseInterpretation, resolveFlag, type Interpretation } from '../import/fieldRules.ts';
 import { getConceptText, hasCode } from './elements.ts';
@@ -5,7 +6,7 @@ import type { Quantity, Result } from './schemas.ts';
 
 type Bounds = Pick<TestResult, 'refLow' | 'refHigh'>;
 
-export type ResultValues = Bounds & Pick<TestResult, 'value' | 'unit' | 'flag'>;
+type ResultValues = Bounds & Pick<TestResult, 'value' | 'unit' | 'flag'>;
 
 function readValue(result: Result): string | undefined {
   const { value, comparator = '' } = result.valueQuantity ?? {};
@@ -18,8 +19,8 @@ function hasDifferentUnit(left: Quantity | undefined, right: Quantity | undefine
   return Boolean(left?.unit && right?.unit && left.unit.toLowerCase() !== right.unit.toLowerCase());
 }
 
-function listDistinctValues(bounds: (Quantity | undefined)[]): number[] {
-  return [...new Set(bounds.flatMap((bound) => (bound?.value ? [Number(bound.value)] : [])))];
+function listUniqueValues(bounds: (Quantity | undefined)[]): number[] {
+  return listUnique(bounds.flatMap((bound) => (bound?.value ? [Number(bound.value)] : [])));
 }
 
 /** No bounds when the ranges disagree (one per sex, say), since the wrong one would misflag. */
@@ -27,8 +28,8 @@ function readBounds({ referenceRange, valueQuantity }: Result): Bounds {
   const ranges = referenceRange
     .filter(({ type }) => !type?.coding.length || hasCode(type, 'normal'))
     .filter(({ low, high }) => !hasDifferentUnit(low ?? high, valueQuantity));
-  const lows = listDistinctValues(ranges.map((range) => range.low));
-  const highs = listDistinctValues(ranges.map((range) => range.high));
+  const lows = listUniqueValues(ranges.map((range) => range.low));
+  const highs = listUniqueValues(ranges.map((range) => range.high));
   const [refLow = null] = lows;
   const [refHigh = null] = highs;
   const isReversed = refLow !== null && refHigh !== null && refLow > refHigh;

@@ -1,6 +1,6 @@
 import type * as R4 from 'fhir/r4.d.ts';
 import { z } from 'zod';
-import { findTextFault } from '../import/fieldRules.ts';
+import { findTextError } from '../import/fieldRules.ts';
 
 // The R4 elements that the importer reads. A file is untrusted, so they are validated, not cast.
 
@@ -8,8 +8,8 @@ const text = z
   .string()
   .trim()
   .superRefine((value, context) => {
-    const fault = findTextFault(value);
-    if (fault !== null) context.addIssue({ code: 'custom', message: fault });
+    const cause = findTextError(value);
+    if (cause !== null) context.addIssue({ code: 'custom', message: cause });
   })
   .transform((value) => value || undefined)
   .optional();
@@ -20,13 +20,14 @@ const decimal = z
   .regex(/^-?\d{1,20}(\.\d{1,20})?([eE][+-]?\d{1,2})?$/, 'expected a number')
   .optional();
 
-function createListSchema<Item extends z.ZodType>(item: Item): z.ZodDefault<z.ZodArray<Item>> {
+/** FHIR omits an empty array. */
+function createArraySchema<Item extends z.ZodType>(item: Item): z.ZodDefault<z.ZodArray<Item>> {
   return z.array(item).default([]);
 }
 
 const concept = z.object({
   text,
-  coding: createListSchema(z.object({ code: text, display: text })),
+  coding: createArraySchema(z.object({ code: text, display: text })),
 });
 const quantity = z.object({
   value: decimal,
@@ -47,11 +48,11 @@ const reference = z.object({
 export const resourceSchema = z.object({
   resourceType: z.string({ error: 'expected the name of a FHIR resource type' }),
   id: text,
-  contained: createListSchema(z.unknown()),
+  contained: createArraySchema(z.unknown()),
 });
 
 export const bundleSchema = z.object({
-  entry: createListSchema(z.object({ fullUrl: text, resource: z.unknown().optional() })),
+  entry: createArraySchema(z.object({ fullUrl: text, resource: z.unknown().optional() })),
 });
 
 const eventSchema = z.object({
@@ -59,7 +60,7 @@ const eventSchema = z.object({
   effectiveInstant: text,
   effectivePeriod: period.optional(),
   issued: text,
-  performer: createListSchema(reference),
+  performer: createArraySchema(reference),
   encounter: reference.optional(),
 });
 
@@ -69,8 +70,8 @@ const resultSchema = z.object({
   valueCodeableConcept: concept.optional(),
   valueString: text,
   valueInteger: z.int().transform(String).optional(),
-  interpretation: createListSchema(concept),
-  referenceRange: createListSchema(range.extend({ type: concept.optional() })),
+  interpretation: createArraySchema(concept),
+  referenceRange: createArraySchema(range.extend({ type: concept.optional() })),
 });
 
 export const observationSchema = z.object({
@@ -86,25 +87,25 @@ export const observationSchema = z.object({
     'entered-in-error',
     'unknown',
   ] satisfies R4.Observation['status'][]),
-  category: createListSchema(concept),
-  component: createListSchema(resultSchema),
-  hasMember: createListSchema(reference),
+  category: createArraySchema(concept),
+  component: createArraySchema(resultSchema),
+  hasMember: createArraySchema(reference),
 });
 
-export const reportSchema = eventSchema.extend({ result: createListSchema(reference) });
+export const reportSchema = eventSchema.extend({ result: createArraySchema(reference) });
 
 const dosageSchema = z.object({
   sequence: z.int().optional(),
   text,
-  additionalInstruction: createListSchema(concept),
-  extension: createListSchema(z.object({ url: text, valueDuration: quantity.optional() })),
+  additionalInstruction: createArraySchema(concept),
+  extension: createArraySchema(z.object({ url: text, valueDuration: quantity.optional() })),
   timing: z
     .object({
       code: concept.optional(),
       repeat: z.object({ boundsDuration: quantity.optional() }).optional(),
     })
     .optional(),
-  doseAndRate: createListSchema(
+  doseAndRate: createArraySchema(
     z.object({
       doseQuantity: quantity.optional(),
       doseRange: range.optional(),
@@ -134,7 +135,7 @@ export const medicationRequestSchema = z.object({
   requester: reference.optional(),
   performer: reference.optional(),
   encounter: reference.optional(),
-  dosageInstruction: createListSchema(dosageSchema),
+  dosageInstruction: createArraySchema(dosageSchema),
   dispenseRequest: z
     .object({ quantity: quantity.optional(), expectedSupplyDuration: quantity.optional() })
     .optional(),
@@ -145,8 +146,8 @@ export const organizationSchema = z.object({ name: text });
 export const encounterSchema = z.object({ serviceProvider: reference.optional() });
 export const subjectSchema = z.object({ subject: reference.optional() });
 export const patientSchema = z.object({
-  identifier: createListSchema(identifier),
-  name: createListSchema(z.object({ text, family: text, given: createListSchema(text) })),
+  identifier: createArraySchema(identifier),
+  name: createArraySchema(z.object({ text, family: text, given: createArraySchema(text) })),
   birthDate: text,
 });
 

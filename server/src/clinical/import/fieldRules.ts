@@ -1,13 +1,13 @@
 import { calculateFlag, type TestFlag, type TestResult } from '../../domain/clinical.ts';
 
-export const MAX_TEXT_LENGTH = 5_000;
+const MAX_TEXT_LENGTH = 5_000;
 export const MAX_DAY_COUNT = 999;
 
 // Every control character but tab and line breaks, lone surrogates, and the decoder's U+FFFD.
 const UNREADABLE_CHARACTER_PATTERN = /[^\P{Cc}\t\r\n]|[\p{Cs}\ufffd]/u;
 
 /** Why `text` cannot be stored, or `null` if it can. */
-export function findTextFault(text: string): string | null {
+export function findTextError(text: string): string | null {
   if (text.length > MAX_TEXT_LENGTH) return `the text is longer than ${MAX_TEXT_LENGTH} characters`;
   if (UNREADABLE_CHARACTER_PATTERN.test(text)) {
     return 'the text contains a control character or undecodable bytes; export it again as UTF-8';

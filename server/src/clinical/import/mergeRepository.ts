@@ -2,7 +2,7 @@ import { getOnlyRow, type Queryable } from '../../db/database.ts';
 import { listColumns, type RecordColumn, type RecordTable } from '../recordTables.ts';
 import type { SourceRow } from './sourceRows.ts';
 
-export type StagedRow = SourceRow['fields'] & { patientId: number; isRetraction: boolean };
+type StagedRow = SourceRow['fields'] & { patientId: number; isRetraction: boolean };
 
 export interface MergeCounts {
   added: number;
@@ -51,7 +51,7 @@ export async function insertStagedRows(
 /**
  * Makes the staged rows the current rows of each key that they contain. A stored row that the file
  * repeats is untouched; `occurrence` pairs equal rows one to one. Within a key, a new row that
- * takes the place of an old one counts as updated.
+ * replaces an old one counts as updated.
  */
 export async function mergeStagedRows(
   transaction: Queryable,

@@ -1,3 +1,4 @@
+import { listUnique } from '../../collections.ts';
 import type { Queryable } from '../../db/database.ts';
 import { OperatorError } from '../../operatorError.ts';
 import { describeColumn, type Column } from '../csv/columns.ts';
@@ -6,10 +7,6 @@ import type { SourceRow } from './sourceRows.ts';
 
 function createPatientError(row: SourceRow, column: Column, cause: string): OperatorError {
   return new OperatorError(`${row.location}, column ${describeColumn(column)}: ${cause}.`);
-}
-
-function listDistinct(values: (string | null)[]): string[] {
-  return [...new Set(values)].filter((value) => value !== null);
 }
 
 /**
@@ -22,8 +19,8 @@ export async function createPatientLookup(
   defaultPatient: Patient | undefined,
 ): Promise<(row: SourceRow) => Patient> {
   const [codeMatches, numberMatches] = await Promise.all([
-    findPatientsByCode(database, listDistinct(rows.map((row) => row.linkCode))),
-    findPatientsByNumber(database, listDistinct(rows.map((row) => row.patientNumber))),
+    findPatientsByCode(database, listUnique(rows.flatMap((row) => row.linkCode ?? []))),
+    findPatientsByNumber(database, listUnique(rows.flatMap((row) => row.patientNumber ?? []))),
   ]);
   const patientByCode = new Map(codeMatches.map((match) => [match.code, match]));
   const patientByNumber = new Map(numberMatches.map((match) => [match.patientNumber, match]));

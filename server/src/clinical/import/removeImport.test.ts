@@ -8,7 +8,8 @@ const server = useTestServer();
 const [FIRST, SECOND, THIRD] = ['1', '2', '3'].map((value) => createGlucoseCsv(value));
 const CANCELLATION = JSON.stringify(createObservation({ status: 'cancelled' }));
 
-const removeById = (importId) => removeImport(server.database, { importId, actor: TEST_ACTOR });
+const removeImportById = (importId) =>
+  removeImport(server.database, { importId, actor: TEST_ACTOR });
 
 test.each([
   ['deletes the rows that the import added', [FIRST], [0], []],
@@ -23,17 +24,17 @@ test.each([
   const patient = await createTestPatient(server.database);
   const importIds = [];
   for (const file of files) importIds.push((await patient.importText(file)).importId);
-  for (const index of removedIndexes) await removeById(importIds[index]);
+  for (const index of removedIndexes) await removeImportById(importIds[index]);
   expect(await patient.listValues()).toEqual(expectedValues);
 });
 
 test('refuses an import that is already removed', async () => {
   const patient = await createTestPatient(server.database);
   const { importId } = await patient.importText(FIRST);
-  await removeById(importId);
-  await expect(removeById(importId)).rejects.toThrow('already removed');
+  await removeImportById(importId);
+  await expect(removeImportById(importId)).rejects.toThrow('already removed');
 });
 
 test('refuses an unknown id', async () => {
-  await expect(removeById(999_999)).rejects.toThrow('No import has the id 999999');
+  await expect(removeImportById(999_999)).rejects.toThrow('No import has the id 999999');
 });

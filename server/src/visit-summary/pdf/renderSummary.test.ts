@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import {
   createRow,
   createSummary,
@@ -25,38 +25,38 @@ describe('a table of several pages', () => {
     pages = await renderPages({ personName: LONG_NAME, sections });
   });
 
-  it('has each row once, in order', () => {
+  test('has each row once, in order', () => {
     expect(pages.join('\n').match(/row-\d+/g)).toEqual(rowTexts);
   });
 
-  it('numbers the pages', () => {
+  test('numbers the pages', () => {
     expect(pages.map((page) => page.match(/\d \/ \d/)[0])).toEqual(['1 / 3', '2 / 3', '3 / 3']);
   });
 
-  it('has the whole name on every page', () => {
+  test('has the whole name on every page', () => {
     expect(pages.filter((page) => !page.replace(/\s/g, '').includes(LONG_NAME))).toEqual([]);
   });
 
-  it('repeats the heading and the table header', () => {
+  test('repeats the heading and the table header', () => {
     expect(pages.filter((page) => !/Results\s+Item/.test(page))).toEqual([]);
   });
 });
 
-it('continues a long note on the next page', async () => {
+test('continues a long note on the next page', async () => {
   const pages = await renderRows(createRow('Wish', '家'.repeat(5_000)));
   expect(pages.join('').match(/家/g)).toHaveLength(5_000);
 });
 
-it('prints PDF and HTML syntax as text', async () => {
+test('prints PDF and HTML syntax as text', async () => {
   const text = String.raw`) Tj <b>&amp; \051`;
   expect(await renderRows(createRow(text))).toEqual([expect.stringContaining(text)]);
 });
 
-it('adds no pages for line breaks', async () => {
+test('adds no pages for line breaks', async () => {
   expect(await renderRows(createRow('Wish', 'a\n'.repeat(500)))).toHaveLength(1);
 });
 
-it('draws a chart with one point and an empty series', async () => {
+test('draws a chart with one point and an empty series', async () => {
   const chart = {
     description: '',
     xLabels: ['6/15'],
