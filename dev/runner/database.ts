@@ -80,9 +80,12 @@ export async function createDatabaseIfAbsent(name: string): Promise<void> {
   );
 }
 
+/** Not `WITH (FORCE)`, which fails on an autovacuum worker unless the role is a superuser. */
 export async function dropDatabase(name: string): Promise<void> {
   await queryDatabase(
     MAINTENANCE_DATABASE,
-    `DROP DATABASE IF EXISTS ${escapeIdentifier(name)} WITH (FORCE)`,
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+    [name],
   );
+  await queryDatabase(MAINTENANCE_DATABASE, `DROP DATABASE IF EXISTS ${escapeIdentifier(name)}`);
 }
