@@ -7,7 +7,6 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -52,20 +51,25 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
     <ConfirmContext.Provider value={confirm}>
       {children}
       {request && (
-        <Dialog title={request.title} onDismiss={() => closeDialog(false)}>
+        <Dialog
+          title={request.title}
+          onDismiss={() => closeDialog(false)}
+          actions={
+            <>
+              <Button
+                variant={request.isDestructive ? 'danger' : 'primary'}
+                label={request.confirmLabel}
+                onPress={() => closeDialog(true)}
+              />
+              <Button
+                variant="tinted"
+                label={request.cancelLabel ?? t('actions.cancel')}
+                onPress={() => closeDialog(false)}
+              />
+            </>
+          }
+        >
           <Text color="muted">{request.message}</Text>
-          <View className="gap-gap pt-2">
-            <Button
-              variant={request.isDestructive ? 'danger' : 'primary'}
-              label={request.confirmLabel}
-              onPress={() => closeDialog(true)}
-            />
-            <Button
-              variant="tinted"
-              label={request.cancelLabel ?? t('actions.cancel')}
-              onPress={() => closeDialog(false)}
-            />
-          </View>
         </Dialog>
       )}
     </ConfirmContext.Provider>

@@ -9,11 +9,13 @@ interface DialogProps {
   title: string;
   /** Android's back button calls it. */
   onDismiss(): void;
+  /** Buttons that stay visible under the scrolling content. */
+  actions?: ReactNode;
   children: ReactNode;
 }
 
 /** Visible while mounted. */
-export function Dialog({ title, onDismiss, children }: DialogProps): ReactElement {
+export function Dialog({ title, onDismiss, actions, children }: DialogProps): ReactElement {
   const insets = useSafeAreaInsets();
   // An open keyboard would cover the buttons, or take the first tap to close.
   useEffect(() => Keyboard.dismiss(), []);
@@ -31,12 +33,17 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactElemen
           style={{ paddingTop: insets.top + 10, paddingBottom: insets.bottom + 10 }}
         >
           <View className="max-h-full w-full max-w-md overflow-hidden rounded-3xl bg-surface">
-            <ScrollView contentContainerClassName="gap-3 p-5" keyboardShouldPersistTaps="handled">
+            <ScrollView
+              tabIndex={0}
+              contentContainerClassName={`gap-3 px-5 pt-5 ${actions ? 'pb-2' : 'pb-5'}`}
+              keyboardShouldPersistTaps="handled"
+            >
               <Text role="heading" variant="heading">
                 {title}
               </Text>
               {children}
             </ScrollView>
+            {actions ? <View className="gap-gap px-5 pb-5 pt-3">{actions}</View> : null}
           </View>
         </View>
       </ThemeVariables>

@@ -157,6 +157,19 @@ test.describe('on a phone in Los Angeles', () => {
   });
 });
 
+test.describe('on a small phone with the largest text', () => {
+  test.use({ viewport: { width: 320, height: 640 }, preferences: { textScale: 2 } });
+
+  test("a long question's buttons need no scrolling", async ({ page, phone, account, t }) => {
+    await putFamilyProfile(account, { name: 'Hana' });
+    await phone.launchApp(account);
+    await openProfileForm(page, t, 'Hana');
+    await getButton(page, t('profiles:deletion.button')).click();
+
+    await expect(getButton(page, t('actions.cancel'))).toBeInViewport({ ratio: 1 });
+  });
+});
+
 test('no toast covers the open switcher', async ({ page, phone, account, t }) => {
   await phone.launchApp(account);
   await addBloodPressure(page, t);

@@ -20,7 +20,8 @@ body {
 * {
   scrollbar-width: none;
 }
-/* A phone draws no focus ring of its own around a text field. */
+/* A phone draws no focus ring of its own around a text field or a dialog's text. */
+[role='dialog'] div[tabindex]:not([role]),
 input:not(.browser-picker),
 textarea {
   outline: none;

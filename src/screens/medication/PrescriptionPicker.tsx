@@ -70,13 +70,18 @@ export function PrescriptionPicker({
         }}
       />
       {isOpen && (
-        <Dialog title={t('prescription.title')} onDismiss={() => setIsOpen(false)}>
+        <Dialog
+          title={t('prescription.title')}
+          onDismiss={() => setIsOpen(false)}
+          actions={
+            <Button
+              variant="tinted"
+              label={t('common:actions.close')}
+              onPress={() => setIsOpen(false)}
+            />
+          }
+        >
           <View>{prescriptions.map(renderRow)}</View>
-          <Button
-            variant="tinted"
-            label={t('common:actions.close')}
-            onPress={() => setIsOpen(false)}
-          />
         </Dialog>
       )}
     </>

@@ -27,7 +27,20 @@ export function ShareDialog({ source, onClose }: ShareDialogProps): ReactElement
   const [language, setLanguage] = useState(useLanguage());
   const { shareSummary, isPending, needsConnection, error } = useSummaryShare(source);
   return (
-    <Dialog title={t('share.open')} onDismiss={onClose}>
+    <Dialog
+      title={t('share.open')}
+      onDismiss={onClose}
+      actions={
+        <>
+          <Button
+            label={t(needsConnection || error ? 'common:actions.retry' : 'share.submit')}
+            isBusy={isPending}
+            onPress={() => shareSummary(language, onClose)}
+          />
+          <Button variant="tinted" label={t('common:actions.close')} onPress={onClose} />
+        </>
+      }
+    >
       {needsConnection && <Banner icon={CloudOff} message={t('share.offline')} />}
       {error && !needsConnection && (
         <Banner icon={TriangleAlert} tone="danger" message={describeError(error)} />
@@ -43,13 +56,6 @@ export function ShareDialog({ source, onClose }: ShareDialogProps): ReactElement
         value={language}
         onChange={setLanguage}
       />
-      <Button
-        className="mt-1"
-        label={t(needsConnection || error ? 'common:actions.retry' : 'share.submit')}
-        isBusy={isPending}
-        onPress={() => shareSummary(language, onClose)}
-      />
-      <Button variant="tinted" label={t('common:actions.close')} onPress={onClose} />
     </Dialog>
   );
 }
