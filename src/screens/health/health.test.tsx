@@ -39,7 +39,7 @@ test('the banner about partial access can be dismissed', async () => {
 
   await pressButton(user, 'Keep it this way');
 
-  expect(screen.queryByText('Some measurements are not allowed')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Some measurements cannot be read')).not.toBeOnTheScreen();
 });
 
 test('the settings mark each type that is not allowed', async () => {

@@ -16,6 +16,7 @@ import type { DateRange } from '../../lib/storage/types';
 import { calculateStatistics } from '../../lib/vitals/statistics';
 import type { VitalOverview } from '../../lib/vitals/vitalDays';
 import { isDailyTotal } from '../../lib/vitals/vitalTypes';
+import { useTheme } from '../../themes/ThemeProvider';
 import { useVitalText } from './useVitalText';
 import { VitalBadges } from './VitalBadges';
 import { VitalChart } from './VitalChart';
@@ -55,6 +56,7 @@ export const VitalCard = memo(function VitalCard({
   const { t } = useTranslation('vitals');
   const navigation = useNavigation();
   const { getName, getUnit, formatValues, describeVital } = useVitalText();
+  const { isStacked } = useTheme();
   const headline = useHeadline(overview);
   if (!headline) return null;
 
@@ -74,7 +76,7 @@ export const VitalCard = memo(function VitalCard({
     >
       <AdaptiveRow>
         <View className="shrink grow flex-row items-center gap-gap">
-          <IconTile {...VITAL_ICONS[type]} />
+          {!isStacked && <IconTile {...VITAL_ICONS[type]} />}
           <View className="shrink">
             <Text weight="medium">{getName(type)}</Text>
             <Text variant="caption" color="muted">
