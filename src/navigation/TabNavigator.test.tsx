@@ -7,8 +7,11 @@ import {
   FAMILY_PROFILE_ID,
 } from '../../test/factories';
 import { renderApp } from '../../test/renderApp';
+import * as checkCard from '../screens/checks/CheckCard';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
+
+afterEach(() => jest.restoreAllMocks());
 
 async function renderPreloadedApp() {
   const app = await renderApp({
@@ -60,4 +63,16 @@ describe('a profile switch', () => {
 
     expect(await screen.findByText(app.t('errors.storage'), INCLUDE_HIDDEN)).toBeOnTheScreen();
   });
+});
+
+it('keeps Home when a preloaded tab fails to render', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(checkCard, 'CheckCard').mockImplementation(() => {
+    throw new Error('CheckCard failed');
+  });
+  const { t } = await renderApp();
+
+  await screen.findByText(t('crash.title'), INCLUDE_HIDDEN);
+
+  expect(screen.getByRole('button', { name: t('vitals:addType.bpSys_bpDia') })).toBeOnTheScreen();
 });

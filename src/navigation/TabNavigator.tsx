@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { startTransition, useEffect, useState, type ReactElement } from 'react';
 
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import { ChecksScreen } from '../screens/checks/ChecksScreen';
 import { ClinicalScreen } from '../screens/clinical/ClinicalScreen';
 import { ClinicalTriggers } from '../screens/clinical/ClinicalTriggers';
@@ -22,8 +23,13 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
+/** A render error in a preloaded tab must not replace Home. */
 function renderTabLayout({ children }: { children: ReactElement }): ReactElement {
-  return <TabProfileProvider>{children}</TabProfileProvider>;
+  return (
+    <ErrorBoundary>
+      <TabProfileProvider>{children}</TabProfileProvider>
+    </ErrorBoundary>
+  );
 }
 
 /** Becomes true in a transition, so that a tap can interrupt the render of the hidden tabs. */
