@@ -38,6 +38,15 @@ describe('a pull', () => {
     expect(await store.listMeals(PROFILE_ID, JUNE)).toEqual([meal]);
   });
 
+  it('removes the copy on another date of a record that has a queued write', async () => {
+    const { store, syncStore } = createTestStore();
+    const oldMeal = createMeal({ eatenAt: '2026-06-01T08:00:00+09:00' });
+    await pullChanges(syncStore, createChange('meals', oldMeal, ['2026-06-01']));
+    const queuedMeal = await store.saveRecord('meals', createMeal({ id: oldMeal.id }), null);
+    await pullChanges(syncStore, createChange('meals', oldMeal, ['2026-06-01']));
+    expect(await store.listMeals(PROFILE_ID, JUNE)).toEqual([queuedMeal]);
+  });
+
   it('does not restore a meal that was deleted while the pull was in flight', async () => {
     const { store, syncStore } = createTestStore();
     const meal = createMeal();
@@ -99,6 +108,28 @@ describe('a pull', () => {
     const change = createChange('meals', { ...createMeal(), eatenAt: 7 });
     await expect(pullChanges(syncStore, change)).rejects.toThrow();
     expect(await syncStore.readPullState()).toMatchObject({ cursor: null });
+  });
+});
+
+describe('a record that a pull moved to another date while its form was open', () => {
+  async function moveMeal() {
+    const { store, syncStore } = createTestStore();
+    const meal = createMeal();
+    const movedMeal = { ...meal, eatenAt: '2026-06-01T08:00:00+09:00' };
+    await pullChanges(syncStore, createChange('meals', movedMeal, ['2026-06-15', '2026-06-01']));
+    return { store, meal };
+  }
+
+  it('has one copy after the form is saved', async () => {
+    const { store, meal } = await moveMeal();
+    const savedMeal = await store.saveRecord('meals', { ...meal, description: 'Edited' }, meal);
+    expect(await store.listMeals(PROFILE_ID, JUNE)).toEqual([savedMeal]);
+  });
+
+  it('is gone after the form deletes it', async () => {
+    const { store, meal } = await moveMeal();
+    await store.deleteRecord('meals', meal);
+    expect(await store.listMeals(PROFILE_ID, JUNE)).toEqual([]);
   });
 });
 

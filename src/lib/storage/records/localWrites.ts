@@ -7,7 +7,12 @@ import { StoreError } from '../errors';
 import type { Draft } from '../types';
 import { removeChildren } from './childRemoval';
 import { areRecordsEqual, findRecord, replaceRecord, type RecordEdit } from './recordEdits';
-import { getProfileId, getRecordPartition, listParentIds } from './recordLocations';
+import {
+  getProfileId,
+  getRecordPartition,
+  listParentIds,
+  searchPartitions,
+} from './recordLocations';
 import { RECORD_SCHEMAS } from './recordSchemas';
 import {
   findTombstone,
@@ -46,8 +51,12 @@ async function readLocalState<R extends Resource>(
   const partitions = [record, previous, entry?.record].flatMap((version) =>
     version ? [getRecordPartition(resource, version)] : [],
   );
-  const current = await findRecord(transaction, record.id, partitions);
   const tombstone = await findTombstone(transaction, resource, record.id);
+  if (previous && !tombstone && !(await findRecord(transaction, record.id, partitions))) {
+    // A pull has moved the record to another date since the user opened `previous`.
+    partitions.push(...(await searchPartitions(transaction, resource, record)));
+  }
+  const current = await findRecord(transaction, record.id, partitions);
   const laterTimesMs = [current?.updatedAt, previous?.updatedAt, tombstone?.deletedAt].flatMap(
     (timestamp) => (timestamp ? [Date.parse(timestamp) + 1] : []),
   );

@@ -5,18 +5,23 @@ import {
   type RecordByResource,
   type Resource,
 } from '../../../../server/src/domain/records';
-import type { Partition } from '../database/transaction';
+import type { Partition, Transaction } from '../database/transaction';
+import { listIndexedDates, type DateIndex } from '../derived/dateIndex';
 import {
   getCheckList,
   getDoseLogDay,
   getMealDay,
+  getMealIndex,
   getMedicationList,
   getVitalDay,
+  getVitalIndex,
   PROFILES,
 } from './partitions';
 
 interface Locator<T> {
   getPartition(record: T): Partition<T>;
+  /** Only where an edit can move a record to another date's partition. */
+  getDateIndex?(record: T): DateIndex;
   listPartitions(profileId: string, dates: LocalDate[], record: T | null): Partition<T>[];
 }
 
@@ -34,6 +39,7 @@ const LOCATORS: { [R in Resource]: Locator<RecordByResource[R]> } = {
     listPartitions: (profileId) => [getCheckList(profileId)],
   },
   vitals: {
+    getDateIndex: (vital) => getVitalIndex(vital.profileId, vital.type),
     getPartition: (vital) =>
       getVitalDay(vital.profileId, vital.type, getLocalDate(vital.measuredAt)),
     listPartitions: (profileId, dates, vital) =>
@@ -46,6 +52,7 @@ const LOCATORS: { [R in Resource]: Locator<RecordByResource[R]> } = {
     listPartitions: (profileId, dates) => dates.map((date) => getDoseLogDay(profileId, date)),
   },
   meals: {
+    getDateIndex: (meal) => getMealIndex(meal.profileId),
     getPartition: (meal) => getMealDay(meal.profileId, getLocalDate(meal.eatenAt)),
     listPartitions: (profileId, dates) => dates.map((date) => getMealDay(profileId, date)),
   },
@@ -66,6 +73,19 @@ export function listCandidatePartitions<R extends Resource>(
   record: RecordByResource[R] | null,
 ): Partition<RecordByResource[R]>[] {
   return LOCATORS[resource].listPartitions(profileId, dates, record);
+}
+
+/** Searches every date for `record`'s id. It reads the whole history, so it is a last resort. */
+export async function searchPartitions<R extends Resource>(
+  transaction: Transaction,
+  resource: R,
+  record: RecordByResource[R],
+): Promise<Partition<RecordByResource[R]>[]> {
+  const index = LOCATORS[resource].getDateIndex?.(record);
+  const dates = index ? await listIndexedDates(transaction, index) : [];
+  const partitions = listCandidatePartitions(resource, getProfileId(record), dates, record);
+  const copies = (await transaction.readAll(partitions)).filter(({ id }) => id === record.id);
+  return copies.map((copy) => getRecordPartition(resource, copy));
 }
 
 /** The ids of the profile and the medication that `record` belongs to. */

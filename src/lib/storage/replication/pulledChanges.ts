@@ -68,7 +68,8 @@ async function applyChange<R extends Resource>(
   if (entry && !isFinalDeletion) {
     // The server decides between the two versions when the queued one reaches it.
     queue.setEntry({ ...entry, serverRecord: record });
-    return [];
+    // A copy on another date would outlive a discard of the queued version.
+    return replaceRecord(transaction, resource, id, entry.record, partitions);
   }
   if (entry) queue.removeEntry(entry);
   if (isFinalDeletion) await removeChildren(context, resource, id, profileIds);
