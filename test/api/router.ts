@@ -8,7 +8,7 @@ import {
   type ApiRequest,
   type ApiResponse,
 } from './http';
-import { listChanges, listClinicalRows, listRecords } from './readRoutes';
+import { listChanges, listClinicalRows } from './readRoutes';
 import { getOrCreateAccount, type ServerState } from './serverState';
 import { deleteRecord, putBatch, putRecord } from './writeRoutes';
 
