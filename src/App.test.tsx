@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { renderApp } from '../test/renderApp';
+import { renderApp } from '../test/support/renderApp';
 
 describe('after a render error', () => {
   it('a restart returns to Home', async () => {

@@ -6,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './components/ConfirmProvider';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastHost } from './components/Toast';
-import { SessionProvider } from './hooks/SessionProvider';
+import { SessionProvider } from './hooks/session/SessionProvider';
 import { PreferencesProvider } from './hooks/usePreferences';
 import { ServicesContext } from './hooks/useServices';
 import { LanguageProvider } from './i18n/LanguageProvider';

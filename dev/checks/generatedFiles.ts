@@ -1,5 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import path from 'node:path';
 
 import { PROJECT_DIRECTORY, readProjectFile } from '../runner/paths';
 import { runCheck } from './runCheck';

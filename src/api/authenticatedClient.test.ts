@@ -1,5 +1,5 @@
 import { createInMemoryApi, SIGN_IN_CODE, TEST_EMAIL } from '../../test/api/inMemoryApi';
-import { createTestClock } from '../../test/createTestServices';
+import { createTestClock } from '../../test/support/createTestServices';
 import { verifyCode } from './auth';
 import { createAuthenticatedClient } from './authenticatedClient';
 import { createClient } from './client';

@@ -1,4 +1,4 @@
-import { createSeededApi, startTestApp } from '../../test/startTestApp';
+import { createSeededApi, startTestApp } from '../../test/support/startTestApp';
 import { shareFile } from './fileShare';
 
 const REQUEST = {

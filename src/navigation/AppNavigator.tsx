@@ -4,8 +4,8 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 
 import { CenteredScreen } from '../components/CenteredScreen';
 import { hideToast } from '../components/Toast';
-import { useAccountSetup } from '../hooks/useAccountSetup';
-import { useSessionState } from '../hooks/useSession';
+import { useAccountSetup } from '../hooks/session/useAccountSetup';
+import { useSessionState } from '../hooks/session/useSession';
 import { RestoringScreen } from '../screens/auth/RestoringScreen';
 import { authRoutes, selfProfileRoute } from '../screens/auth/routes';
 import { checkRoutes } from '../screens/checks/routes';

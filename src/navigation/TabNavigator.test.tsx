@@ -5,8 +5,8 @@ import {
   createProfile,
   createVital,
   FAMILY_PROFILE_ID,
-} from '../../test/factories';
-import { renderApp } from '../../test/renderApp';
+} from '../../test/factories/records';
+import { renderApp } from '../../test/support/renderApp';
 import * as checkCard from '../screens/checks/CheckCard';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };

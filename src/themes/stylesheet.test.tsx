@@ -5,7 +5,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'nativewind';
 import { View } from 'react-native';
 
-import { createTestServices } from '../../test/createTestServices';
+import { createTestServices } from '../../test/support/createTestServices';
 import { Button } from '../components/Button';
 import { Dialog } from '../components/Dialog';
 import { Text } from '../components/Text';

@@ -1,6 +1,7 @@
 import { createEmail, expect, NOW, test } from '../harness';
-import { getButton, getField, getVisibleText, putVitals } from '../harness/records';
-import { requestCode, signInByEmail } from '../harness/userSteps';
+import { requestCode, signInByEmail } from '../harness/steps/auth';
+import { getButton, getField, getVisibleText } from '../harness/steps/controls';
+import { putVitals } from '../harness/steps/vitals';
 
 test.use({ language: 'en' });
 

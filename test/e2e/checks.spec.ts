@@ -7,9 +7,9 @@ import {
   pressCheckButton,
   putChecks,
   startCheck,
-} from '../harness/checks';
-import { getButton, getField, getVisibleText } from '../harness/records';
-import { confirmDialog, putFamilyProfile, selectProfile } from '../harness/userSteps';
+} from '../harness/steps/checks';
+import { confirmDialog, getButton, getField, getVisibleText } from '../harness/steps/controls';
+import { putFamilyProfile, selectProfile } from '../harness/steps/profiles';
 
 test.use({ language: 'en' });
 

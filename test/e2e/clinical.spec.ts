@@ -11,9 +11,9 @@ import {
   submitLinkCode,
   updateSelfProfile,
   waitForClinicalData,
-} from '../harness/clinical';
-import { getButton, getVisibleText } from '../harness/records';
-import { selectProfile } from '../harness/userSteps';
+} from '../harness/steps/clinical';
+import { getButton, getVisibleText } from '../harness/steps/controls';
+import { selectProfile } from '../harness/steps/profiles';
 
 test.use({ language: 'en' });
 

@@ -1,20 +1,16 @@
 import { addDays } from '../../server/src/domain/dates';
 import { createTimestamp, expect, test, TODAY } from '../harness';
 import {
-  fillBloodPressure,
   getButton,
   getField,
   getVisibleText,
-  listPointEvents,
   pickValue,
   submitForm,
-} from '../harness/records';
-import {
-  addRejectedVital,
-  putFamilyProfile,
-  selectProfile,
-  setClockTwoDaysFast,
-} from '../harness/userSteps';
+} from '../harness/steps/controls';
+import { listPointEvents } from '../harness/steps/points';
+import { putFamilyProfile, selectProfile } from '../harness/steps/profiles';
+import { addRejectedVital, setClockTwoDaysFast } from '../harness/steps/rejections';
+import { fillBloodPressure } from '../harness/steps/vitals';
 
 test.use({ language: 'en' });
 

@@ -1,7 +1,13 @@
 import { expect, test, TODAY } from '../harness';
-import { connectHealthStore, openHealthIntroduction, openHealthSettings } from '../harness/health';
-import { getVisibleText, listPointEvents, listVitals } from '../harness/records';
-import { putFamilyProfile, selectProfile } from '../harness/userSteps';
+import { getVisibleText } from '../harness/steps/controls';
+import {
+  connectHealthStore,
+  openHealthIntroduction,
+  openHealthSettings,
+} from '../harness/steps/health';
+import { listPointEvents } from '../harness/steps/points';
+import { putFamilyProfile, selectProfile } from '../harness/steps/profiles';
+import { listVitals } from '../harness/steps/vitals';
 
 test.use({ language: 'en' });
 

@@ -1,16 +1,10 @@
 import { addDays } from '../../server/src/domain/dates';
 import { createTimestamp, expect, test, TODAY } from '../harness';
-import { getDoseButton, seedMedication } from '../harness/medication';
-import {
-  fillBloodPressure,
-  getButton,
-  getField,
-  getVisibleText,
-  listPointEvents,
-  putVitals,
-  submitForm,
-} from '../harness/records';
-import { selectProfile } from '../harness/userSteps';
+import { getButton, getField, getVisibleText, submitForm } from '../harness/steps/controls';
+import { getDoseButton, putMedication } from '../harness/steps/medication';
+import { listPointEvents } from '../harness/steps/points';
+import { selectProfile } from '../harness/steps/profiles';
+import { fillBloodPressure, putVitals } from '../harness/steps/vitals';
 
 test.use({ language: 'en' });
 
@@ -74,7 +68,7 @@ test("a relative's steps are saved to that relative", async ({ page, phone, demo
 });
 
 test("today's doses come before the prompt for steps", async ({ page, phone, account, t }) => {
-  await seedMedication(account);
+  await putMedication(account);
   await phone.launchApp(account);
   const stepsButton = getButton(page, t('health:actions.enterSteps'));
   const doseButton = getDoseButton({ page, t }, 'taken', '08:00');

@@ -1,14 +1,9 @@
 import { addDays } from '../../server/src/domain/dates';
 import { createTimestamp, expect, test, TODAY } from '../harness';
-import {
-  getButton,
-  getField,
-  listPointEvents,
-  openRecords,
-  putMeals,
-  putVitals,
-  submitForm,
-} from '../harness/records';
+import { getButton, getField, submitForm } from '../harness/steps/controls';
+import { listPointEvents } from '../harness/steps/points';
+import { openRecords, putMeals } from '../harness/steps/records';
+import { putVitals } from '../harness/steps/vitals';
 
 test.use({ language: 'en' });
 

@@ -1,6 +1,7 @@
 import { addDays } from '../../server/src/domain/dates';
 import { createFormatter } from '../../src/i18n/formatter';
 import { createTimestamp, expect, test, TODAY } from '../harness';
+import { confirmDialog, getButton } from '../harness/steps/controls';
 import {
   getDoseButton,
   getRecordedDose,
@@ -8,11 +9,11 @@ import {
   openMedicationForm,
   openMedicationList,
   openNewMedicationForm,
-  seedDoseLog,
-  seedMedication,
-} from '../harness/medication';
-import { getButton, listPointEvents } from '../harness/records';
-import { confirmDialog, selectProfile } from '../harness/userSteps';
+  putDoseLog,
+  putMedication,
+} from '../harness/steps/medication';
+import { listPointEvents } from '../harness/steps/points';
+import { selectProfile } from '../harness/steps/profiles';
 
 const YESTERDAY = addDays(TODAY, -1);
 const TOMORROW = addDays(TODAY, 1);
@@ -70,7 +71,7 @@ test('a late dose marked after midnight belongs to its scheduled day', async ({
   account,
   t,
 }) => {
-  await seedMedication(account, { startDate: YESTERDAY, times: ['23:30'] });
+  await putMedication(account, { startDate: YESTERDAY, times: ['23:30'] });
   await phone.setTime(createTimestamp(TODAY, '00:10'));
   await phone.launchApp(account);
 
@@ -90,7 +91,7 @@ test('Home shows the new day’s doses when it is resumed after midnight', async
   account,
   t,
 }) => {
-  await seedDoseLog(account, await seedMedication(account), TODAY, '08:00');
+  await putDoseLog(account, await putMedication(account), TODAY, '08:00');
   await phone.launchApp(account);
   await expect(getRecordedDose({ page, t }, 'taken', '08:00')).toBeVisible();
 
@@ -106,9 +107,9 @@ test('changing a dose to skipped and back removes and restores one award', async
   account,
   t,
 }) => {
-  const medication = await seedMedication(account);
-  await seedDoseLog(account, medication, TODAY, '08:00');
-  await seedDoseLog(account, medication, TODAY, '20:00');
+  const medication = await putMedication(account);
+  await putDoseLog(account, medication, TODAY, '08:00');
+  await putDoseLog(account, medication, TODAY, '20:00');
   await phone.launchApp(account);
 
   await changeDose({ page, t }, '20:00', 'taken', 'skipped');
@@ -124,7 +125,7 @@ test('a tap right after the next dose moved up marks nothing', async ({
   account,
   t,
 }) => {
-  await seedMedication(account, { times: ['13:00', '20:00'] });
+  await putMedication(account, { times: ['13:00', '20:00'] });
   await phone.launchApp(account);
   const firstButton = getDoseButton({ page, t }, 'taken', '13:00');
   const nextButton = getDoseButton({ page, t }, 'taken', '20:00');
@@ -154,7 +155,7 @@ test('a dose marked offline survives a restart and is sent on reconnect', async 
   account,
   t,
 }) => {
-  await seedMedication(account);
+  await putMedication(account);
   await phone.launchApp(account);
   await expect(getDoseButton({ page, t }, 'taken', '08:00')).toBeVisible();
   await phone.setAirplaneMode(true);
@@ -174,7 +175,7 @@ test('moving a dose that is already taken starts tomorrow, and says so', async (
   account,
   t,
 }) => {
-  await seedDoseLog(account, await seedMedication(account, { times: ['12:00'] }), TODAY, '12:00');
+  await putDoseLog(account, await putMedication(account, { times: ['12:00'] }), TODAY, '12:00');
   await phone.launchApp(account);
   await openMedicationForm({ page, t });
 
@@ -192,7 +193,7 @@ test('Stop taking keeps the recorded dose and drops the rest of the day', async 
   account,
   t,
 }) => {
-  await seedDoseLog(account, await seedMedication(account), TODAY, '08:00');
+  await putDoseLog(account, await putMedication(account), TODAY, '08:00');
   await phone.launchApp(account);
   await openMedicationForm({ page, t });
 
@@ -209,7 +210,7 @@ test('deleting a medication asks first and removes its doses', async ({
   account,
   t,
 }) => {
-  await seedDoseLog(account, await seedMedication(account), TODAY, '08:00');
+  await putDoseLog(account, await putMedication(account), TODAY, '08:00');
   await phone.launchApp(account);
   await openMedicationForm({ page, t });
 
@@ -226,7 +227,7 @@ test('an as-needed use is logged at the time of use and earns nothing', async ({
   account,
   t,
 }) => {
-  await seedMedication(account, { asNeeded: true, times: [] });
+  await putMedication(account, { asNeeded: true, times: [] });
   await phone.launchApp(account);
 
   await getButton(page, t('medication:asNeeded.logLabel', { name: MEDICATION_NAME })).dblclick();

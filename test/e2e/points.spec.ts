@@ -1,6 +1,8 @@
 import { addDays } from '../../server/src/domain/dates';
 import { createTimestamp, expect, test, TODAY } from '../harness';
-import { getButton, openPoints, putVitals } from '../harness/records';
+import { getButton } from '../harness/steps/controls';
+import { openPoints } from '../harness/steps/points';
+import { putVitals } from '../harness/steps/vitals';
 
 test.use({ language: 'en' });
 

@@ -1,20 +1,19 @@
 import { expect, test, TODAY } from '../harness';
 import {
+  confirmDialog,
   getButton,
   getField,
   getVisibleText,
-  openRecords,
-  putVitals,
   submitForm,
-} from '../harness/records';
+} from '../harness/steps/controls';
 import {
-  addBloodPressure,
-  confirmDialog,
   openProfileForm,
   openSwitcher,
   putFamilyProfile,
   selectProfile,
-} from '../harness/userSteps';
+} from '../harness/steps/profiles';
+import { openRecords } from '../harness/steps/records';
+import { addBloodPressure, putVitals } from '../harness/steps/vitals';
 
 test.use({ language: 'en' });
 

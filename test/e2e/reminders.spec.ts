@@ -1,12 +1,12 @@
 import { createTimestamp, expect, test, TODAY } from '../harness';
+import { getButton } from '../harness/steps/controls';
 import {
   getDoseButton,
   MEDICATION_NAME,
   openNewMedicationForm,
   openReminderSettings,
-  seedMedication,
-} from '../harness/medication';
-import { getButton } from '../harness/records';
+  putMedication,
+} from '../harness/steps/medication';
 
 const countReminders = async (phone) => (await phone.listScheduledNotifications()).length;
 
@@ -36,7 +36,7 @@ test('the first medication schedules reminders that name the person and not the 
 });
 
 test('a dose that is marked early does not ring', async ({ page, phone, account, t }) => {
-  await seedMedication(account, { endDate: TODAY });
+  await putMedication(account, { endDate: TODAY });
   await phone.launchApp(account);
   await expect.poll(() => countReminders(phone)).toBe(1);
 
@@ -57,7 +57,7 @@ test('a tap on a reminder opens that profile’s doses', async ({ page, phone, d
 });
 
 test('a tap that launches the app opens the doses', async ({ page, phone, account, t }) => {
-  await seedMedication(account);
+  await putMedication(account);
   await phone.tapNotification(account.profileId);
 
   await phone.launchApp(account);

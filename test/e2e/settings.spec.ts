@@ -1,13 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
 import { expect, test } from '../harness';
-import { getButton, getField, getVisibleText, putVitals } from '../harness/records';
-import {
-  addBloodPressure,
-  addRejectedVital,
-  confirmDialog,
-  openSetting,
-} from '../harness/userSteps';
+import { confirmDialog, getButton, getField, getVisibleText } from '../harness/steps/controls';
+import { addRejectedVital } from '../harness/steps/rejections';
+import { openSetting } from '../harness/steps/settings';
+import { addBloodPressure, putVitals } from '../harness/steps/vitals';
 
 test.use({ language: 'en' });
 

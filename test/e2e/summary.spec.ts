@@ -7,14 +7,9 @@ import {
   openHanaClinical,
   openLinkedClinical,
   openVisitSummary,
-} from '../harness/clinical';
-import {
-  fillBloodPressure,
-  getButton,
-  getVisibleText,
-  openVitalForm,
-  submitForm,
-} from '../harness/records';
+} from '../harness/steps/clinical';
+import { getButton, getVisibleText, submitForm } from '../harness/steps/controls';
+import { fillBloodPressure, openVitalForm } from '../harness/steps/vitals';
 
 for (const language of ['ja', 'en'] as const) {
   test(`the server accepts a full summary in ${language} and returns a PDF`, async ({

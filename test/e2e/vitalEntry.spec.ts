@@ -1,21 +1,22 @@
 import { addDays } from '../../server/src/domain/dates';
 import { createTimestamp, expect, test, TODAY } from '../harness';
 import {
-  fillBloodPressure,
   getButton,
   getField,
   getVisibleText,
-  getVitalCard,
-  listPointEvents,
-  listVitals,
-  openPoints,
-  openRecords,
-  openVitalForm,
   pickValue,
-  putVitals,
   submitForm,
-} from '../harness/records';
-import { addBloodPressure } from '../harness/userSteps';
+} from '../harness/steps/controls';
+import { listPointEvents, openPoints } from '../harness/steps/points';
+import { openRecords } from '../harness/steps/records';
+import {
+  addBloodPressure,
+  fillBloodPressure,
+  getVitalCard,
+  listVitals,
+  openVitalForm,
+  putVitals,
+} from '../harness/steps/vitals';
 
 test.use({ language: 'en' });
 

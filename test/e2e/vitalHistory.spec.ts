@@ -2,18 +2,15 @@ import { addDays, listDates } from '../../server/src/domain/dates';
 import { VITAL_TYPES } from '../../server/src/domain/records';
 import { VITAL_LIMITS } from '../../server/src/domain/vitals';
 import { createTimestamp, expect, test, TODAY } from '../harness';
+import { getButton, getVisibleText, pickValue, submitForm } from '../harness/steps/controls';
+import { listPointEvents } from '../harness/steps/points';
+import { openRecords } from '../harness/steps/records';
 import {
   fillBloodPressure,
-  getButton,
-  getVisibleText,
   getVitalCard,
-  listPointEvents,
-  openRecords,
   openVitalDetail,
-  pickValue,
   putVitals,
-  submitForm,
-} from '../harness/records';
+} from '../harness/steps/vitals';
 
 test.use({ language: 'en' });
 

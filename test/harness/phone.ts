@@ -8,7 +8,7 @@ import type { Language } from '../../src/i18n/resources';
 import { PREFERENCES_KEY, type Preferences } from '../../src/lib/preferences';
 import { storeSignIn } from '../../src/lib/session/credentials';
 import type { LocalNotification } from '../../src/platform/services';
-import { createTestServices } from '../createTestServices';
+import { createTestServices } from '../support/createTestServices';
 import { NOW } from './environment';
 
 export interface PhoneSettings {

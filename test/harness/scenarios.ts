@@ -2,10 +2,10 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import path from 'node:path';
 
-import { OUTPUT_DIRECTORY } from '../../dev/runner/paths';
 import type { Backend } from '../../dev/runner/backend';
+import { OUTPUT_DIRECTORY } from '../../dev/runner/paths';
 import type { Language } from '../../src/i18n/resources';
-import type { Translate } from '../translator';
+import type { Translate } from '../support/translator';
 import { createAccount, createDemoAccount, type Account, type DemoAccount } from './accounts';
 import { captureStableFrame, saveScreenshots } from './capture';
 import { test } from './fixtures';

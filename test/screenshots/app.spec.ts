@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { defineScenarios, expect, type ScenarioContext } from '../harness';
-import { getButton } from '../harness/records';
+import { getButton } from '../harness/steps/controls';
 
 /** From now on, each storage read of a key that contains `keyPart` stays pending or rejects. */
 async function interceptReads(page: Page, keyPart: string, outcome: 'pending' | 'rejected') {

@@ -1,6 +1,6 @@
 import { createEmail, defineScenarios, expect, NOW } from '../harness';
-import { getButton, getField } from '../harness/records';
-import { requestCode, signInByEmail } from '../harness/userSteps';
+import { requestCode, signInByEmail } from '../harness/steps/auth';
+import { getButton, getField } from '../harness/steps/controls';
 
 async function openCodeScreen({ page, phone, t }) {
   await phone.launchApp();

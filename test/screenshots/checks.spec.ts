@@ -6,9 +6,9 @@ import {
   openLatestAnswers,
   putChecks,
   startCheck,
-} from '../harness/checks';
-import { getButton, getField, getVisibleText } from '../harness/records';
-import { selectProfile } from '../harness/userSteps';
+} from '../harness/steps/checks';
+import { getButton, getField, getVisibleText } from '../harness/steps/controls';
+import { selectProfile } from '../harness/steps/profiles';
 
 async function launchWithResults({ phone, createAccount }, kind, scores) {
   const account = await createAccount('花');

@@ -1,13 +1,13 @@
 import { issueLinkCode, seedPatient } from '../../dev/demo/seedClinical';
 import { defineScenarios, expect, TODAY, type ScenarioContext } from '../harness';
+import { LONG_NAME, LONG_PATIENT } from '../harness/longTexts';
 import {
   openClinicalTab,
   openHanaClinical,
   openLinkedClinical,
   submitLinkCode,
   updateSelfProfile,
-} from '../harness/clinical';
-import { LONG_NAME, LONG_PATIENT } from '../harness/longTexts';
+} from '../harness/steps/clinical';
 
 const CLINICAL_URL = /\/clinical\//;
 

@@ -1,5 +1,9 @@
 import { defineScenarios, expect } from '../harness';
-import { connectHealthStore, openHealthIntroduction, openHealthSettings } from '../harness/health';
+import {
+  connectHealthStore,
+  openHealthIntroduction,
+  openHealthSettings,
+} from '../harness/steps/health';
 
 const ANDROID = { kind: 'healthConnect' };
 

@@ -1,12 +1,7 @@
 import { defineScenarios, expect } from '../harness';
-import {
-  fillBloodPressure,
-  getButton,
-  getVisibleText,
-  putMeals,
-  putVitals,
-  submitForm,
-} from '../harness/records';
+import { getButton, getVisibleText, submitForm } from '../harness/steps/controls';
+import { putMeals } from '../harness/steps/records';
+import { fillBloodPressure, putVitals } from '../harness/steps/vitals';
 
 defineScenarios('home', [
   {

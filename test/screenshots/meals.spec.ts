@@ -1,12 +1,6 @@
 import { defineScenarios, expect } from '../harness';
-import {
-  getButton,
-  getField,
-  getVisibleText,
-  openRecords,
-  putMeals,
-  submitForm,
-} from '../harness/records';
+import { getButton, getField, getVisibleText, submitForm } from '../harness/steps/controls';
+import { openRecords, putMeals } from '../harness/steps/records';
 
 const LONG_DESCRIPTION = 'ごはん、豆腐とわかめのみそ汁、鮭の塩焼き、ほうれん草のおひたし、'.repeat(
   9,

@@ -1,6 +1,7 @@
 import { addDays } from '../../server/src/domain/dates';
-import { createVital } from '../factories';
+import { createVital } from '../factories/records';
 import { createTimestamp, defineScenarios, expect, TODAY } from '../harness';
+import { getButton } from '../harness/steps/controls';
 import {
   getDoseButton,
   getRecordedDose,
@@ -8,11 +9,10 @@ import {
   openMedicationList,
   openNewMedicationForm,
   openReminderSettings,
-  seedDoseLog,
-  seedMedication,
-} from '../harness/medication';
-import { getButton } from '../harness/records';
-import { openSwitcher, selectProfile } from '../harness/userSteps';
+  putDoseLog,
+  putMedication,
+} from '../harness/steps/medication';
+import { openSwitcher, selectProfile } from '../harness/steps/profiles';
 
 const YESTERDAY = addDays(TODAY, -1);
 const LONG_NAME =
@@ -51,9 +51,9 @@ async function launchWithDrugs(context, drugs, time, takenUntil = '') {
     createVital({ profileId: account.profileId, type: 'steps', value1: 6_420, measuredAt }),
   ]);
   for (const drug of drugs) {
-    const medication = await seedMedication(account, drug);
+    const medication = await putMedication(account, drug);
     for (const doseTime of medication.times.filter((other) => other <= takenUntil)) {
-      await seedDoseLog(account, medication, TODAY, doseTime);
+      await putDoseLog(account, medication, TODAY, doseTime);
     }
   }
   await context.phone.setTime(createTimestamp(TODAY, time));
@@ -196,16 +196,16 @@ defineScenarios('medication', [
     async setUp(context) {
       const account = await context.createAccount();
       const startDate = YESTERDAY;
-      const first = await seedMedication(account, { startDate });
-      const second = await seedMedication(account, { ...SEVEN_DRUGS[3], startDate });
-      await seedMedication(account, {
+      const first = await putMedication(account, { startDate });
+      const second = await putMedication(account, { ...SEVEN_DRUGS[3], startDate });
+      await putMedication(account, {
         name: 'ロキソプロフェン',
         asNeeded: true,
         times: [],
         startDate,
       });
-      await seedDoseLog(account, first, YESTERDAY, '08:00');
-      await seedDoseLog(account, second, YESTERDAY, '08:00', 'skipped');
+      await putDoseLog(account, first, YESTERDAY, '08:00');
+      await putDoseLog(account, second, YESTERDAY, '08:00', 'skipped');
       await context.phone.launchApp(account);
       await (await waitForText(context, 'medication:today.yesterday', { count: 1 })).click();
       await waitForText(context, 'medication:day.title');

@@ -1,5 +1,5 @@
 import { defineScenarios, expect, type ScenarioContext } from '../harness';
-import { openPoints } from '../harness/records';
+import { openPoints } from '../harness/steps/points';
 
 function showSection(section: string, expectedKey: string, hasRecords: boolean) {
   return async ({ page, phone, t, createAccount, createDemoAccount }: ScenarioContext) => {

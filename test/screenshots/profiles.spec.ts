@@ -1,7 +1,7 @@
 import { defineScenarios, expect } from '../harness';
 import { LONG_NAME } from '../harness/longTexts';
-import { getButton, getField, submitForm } from '../harness/records';
-import { openProfileForm, openSwitcher, putFamilyProfile } from '../harness/userSteps';
+import { getButton, getField, submitForm } from '../harness/steps/controls';
+import { openProfileForm, openSwitcher, putFamilyProfile } from '../harness/steps/profiles';
 
 async function openAddForm({ page, phone, t, createAccount }) {
   await phone.launchApp(await createAccount());

@@ -1,11 +1,9 @@
 import { defineScenarios, expect } from '../harness';
-import { getButton } from '../harness/records';
-import {
-  addBloodPressure,
-  addRejectedVital,
-  openSetting,
-  putFamilyProfile,
-} from '../harness/userSteps';
+import { getButton } from '../harness/steps/controls';
+import { putFamilyProfile } from '../harness/steps/profiles';
+import { addRejectedVital } from '../harness/steps/rejections';
+import { openSetting } from '../harness/steps/settings';
+import { addBloodPressure } from '../harness/steps/vitals';
 
 const TITLE_KEYS = {
   'text-size': 'settings:textSize.title',

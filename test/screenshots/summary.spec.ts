@@ -3,6 +3,7 @@ import path from 'node:path';
 import { seedPatient } from '../../dev/demo/seedClinical';
 import { OUTPUT_DIRECTORY } from '../../dev/runner/paths';
 import { defineScenarios, expect, test, TODAY, type ScenarioContext } from '../harness';
+import { LONG_NAME, LONG_PATIENT } from '../harness/longTexts';
 import {
   downloadSummary,
   openClinicalTab,
@@ -10,8 +11,7 @@ import {
   openLinkedClinical,
   openVisitSummary,
   updateSelfProfile,
-} from '../harness/clinical';
-import { LONG_NAME, LONG_PATIENT } from '../harness/longTexts';
+} from '../harness/steps/clinical';
 
 async function openDemo(context: ScenarioContext) {
   await openHanaClinical(context, await context.createDemoAccount());

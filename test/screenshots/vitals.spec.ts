@@ -2,18 +2,15 @@ import { addDays } from '../../server/src/domain/dates';
 import type { VitalType } from '../../server/src/domain/records';
 import { createTimestamp, defineScenarios, expect, TODAY, type ScenarioContext } from '../harness';
 import { LONG_NAME } from '../harness/longTexts';
+import { getButton, getField, getVisibleText, submitForm } from '../harness/steps/controls';
+import { openRecords } from '../harness/steps/records';
 import {
   fillBloodPressure,
-  getButton,
-  getField,
-  getVisibleText,
   getVitalCard,
-  openRecords,
   openVitalDetail,
   openVitalForm,
   putVitals,
-  submitForm,
-} from '../harness/records';
+} from '../harness/steps/vitals';
 
 const LONG_NOTE =
   '散歩から帰ってすぐに測りました。少し息が上がっていたので、次は休んでから測ります。'.repeat(3);

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { storeSignIn, createTokenStorage } from '../../src/lib/session/credentials';
 import { getProfileKeyPrefix } from '../../src/lib/storage/records/partitions';
 import type { Keychain } from '../../src/platform/services';
-import { createProfile } from '../factories';
+import { createProfile } from '../factories/records';
 import { DEVICE_COUNT, sequence, type Command, type Sequence } from './commands';
 import { runEdit, type EditContext } from './runEdit';
 import { SimulatedDevice } from './simulatedDevice';

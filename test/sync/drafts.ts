@@ -12,7 +12,7 @@ import {
   createMedication,
   createVital,
   PROFILE_ID,
-} from '../factories';
+} from '../factories/records';
 
 // Few values, so that writes collide. The dates span a month's end and the 30 days of a check.
 const DATES = ['2025-01-31', '2025-02-01', '2025-03-02'];

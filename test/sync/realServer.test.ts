@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { signOutOthers } from '../../src/api/auth';
 import { createTokenStorage } from '../../src/lib/session/credentials';
 import { createSelfProfile } from '../../src/lib/session/profileWrites';
-import { createFamilyProfile, createMeal, createProfile, PROFILE_ID } from '../factories';
+import { createFamilyProfile, createMeal, createProfile, PROFILE_ID } from '../factories/records';
 import type { SimulatedDevice } from './simulatedDevice';
 import { readServerChanges } from './snapshots';
 import { startSyncBackend, type SyncBackend } from './syncBackend';

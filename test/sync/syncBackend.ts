@@ -3,7 +3,7 @@ import { Client } from 'pg';
 import type { Backend } from '../../dev/runner/backend';
 import { getDatabaseUrl } from '../../dev/runner/database';
 import { CONSENT_VERSION } from '../../server/src/domain/privacyPolicy';
-import { startTestBackend } from '../startTestBackend';
+import { startTestBackend } from '../support/startTestBackend';
 import { SimulatedDevice } from './simulatedDevice';
 
 /** Parents first. Deleting from `profiles` cascades to all but `tombstones`. */

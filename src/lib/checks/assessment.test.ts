@@ -1,6 +1,6 @@
 import { createAnswers } from '../../../dev/demo/checks';
-import { createAnswersWithScore } from '../../../test/checkAnswers';
-import { createCheck } from '../../../test/factories';
+import { createAnswersWithScore } from '../../../test/factories/checkAnswers';
+import { createCheck } from '../../../test/factories/records';
 import { assessCheck } from './assessment';
 
 function assessRisks(kind, riskItemNumbers) {

@@ -1,4 +1,4 @@
-import { createCheck } from '../../../test/factories';
+import { createCheck } from '../../../test/factories/records';
 import { calculateTrend, findPreviousResult } from './history';
 
 describe('calculateTrend', () => {

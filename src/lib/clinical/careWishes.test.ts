@@ -1,5 +1,5 @@
-import { createCareWish } from '../../../test/clinicalFactories';
-import { createTestI18n } from '../../../test/translator';
+import { createCareWish } from '../../../test/factories/clinical';
+import { createTestI18n } from '../../../test/support/translator';
 import { createFormatter } from '../../i18n/formatter';
 import { describeDeputy, listWishTopics } from './careWishes';
 

@@ -1,4 +1,4 @@
-import { createTestResult } from '../../../test/clinicalFactories';
+import { createTestResult } from '../../../test/factories/clinical';
 import { listRevisions, listVisitItems } from './grouping';
 
 const getDate = (result) => result.testDate;

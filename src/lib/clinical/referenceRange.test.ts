@@ -1,5 +1,5 @@
-import { createTestResult } from '../../../test/clinicalFactories';
-import { createTestI18n } from '../../../test/translator';
+import { createTestResult } from '../../../test/factories/clinical';
+import { createTestI18n } from '../../../test/support/translator';
 import { calculateRangePosition, formatRange } from './referenceRange';
 
 describe('formatRange', () => {

@@ -1,7 +1,7 @@
 import { TEST_EMAIL } from '../../../test/api/inMemoryApi';
-import { createClinicalData, createTestResult, LINK_CODE } from '../../../test/clinicalFactories';
-import { createProfile, PROFILE_ID } from '../../../test/factories';
-import { createSeededApi, startTestApp } from '../../../test/startTestApp';
+import { createClinicalData, createTestResult, LINK_CODE } from '../../../test/factories/clinical';
+import { createProfile, PROFILE_ID } from '../../../test/factories/records';
+import { createSeededApi, startTestApp } from '../../../test/support/startTestApp';
 import { getClinicalCacheKey } from './cache';
 import { refreshClinicalCache } from './refreshCache';
 

@@ -1,4 +1,4 @@
-import { createTestResult } from '../../../test/clinicalFactories';
+import { createTestResult } from '../../../test/factories/clinical';
 import { listChartedResults, listItemResults } from './testHistory';
 
 function listNumbers(...results) {

@@ -1,6 +1,6 @@
-import { createTestServices } from '../../../test/createTestServices';
-import { createTestStore } from '../../../test/createTestStore';
-import { createProfile, PROFILE_ID } from '../../../test/factories';
+import { createProfile, PROFILE_ID } from '../../../test/factories/records';
+import { createTestServices } from '../../../test/support/createTestServices';
+import { createTestStore } from '../../../test/support/createTestStore';
 import { HealthSync, MIN_SYNC_INTERVAL_MS } from './healthSync';
 import { getHealthCondition, isPartialAccessDismissed } from './status';
 

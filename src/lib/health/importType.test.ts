@@ -1,6 +1,6 @@
-import { createScriptedHealthStore } from '../../../test/createScriptedHealthStore';
-import { createTestStore } from '../../../test/createTestStore';
-import { PROFILE_ID } from '../../../test/factories';
+import { PROFILE_ID } from '../../../test/factories/records';
+import { createScriptedHealthStore } from '../../../test/support/createScriptedHealthStore';
+import { createTestStore } from '../../../test/support/createTestStore';
 import { getCursorKey } from './documents';
 import { importType } from './importType';
 

@@ -1,4 +1,4 @@
-import { createMeal } from '../../../test/factories';
+import { createMeal } from '../../../test/factories/records';
 import { listMealSlots } from './mealSlots';
 
 it('lists every meal, and an empty slot for each type without one', () => {

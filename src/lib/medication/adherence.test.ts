@@ -1,5 +1,5 @@
 import { listDoses } from '../../../server/src/domain/doses';
-import { createDoseLog, createMedication } from '../../../test/factories';
+import { createDoseLog, createMedication } from '../../../test/factories/records';
 import { calculateAdherence, getDayAdherence } from './adherence';
 
 const TODAY = '2026-06-15';

@@ -1,11 +1,11 @@
-import { createTestStore } from '../../../test/createTestStore';
 import {
   createDoseLog,
   createMedication,
   createProfile,
   MEDICATION_ID,
   PROFILE_ID,
-} from '../../../test/factories';
+} from '../../../test/factories/records';
+import { createTestStore } from '../../../test/support/createTestStore';
 import { saveMedication, stopMedication } from './medicationWrites';
 
 const REFERENCE = { id: MEDICATION_ID, profileId: PROFILE_ID };

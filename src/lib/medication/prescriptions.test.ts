@@ -1,4 +1,4 @@
-import { createMedication } from '../../../test/factories';
+import { createMedication } from '../../../test/factories/records';
 import { findSameDrug, getDosePerAdministration } from './prescriptions';
 
 it.each([

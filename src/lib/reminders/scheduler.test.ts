@@ -1,5 +1,3 @@
-import { createTestServices } from '../../../test/createTestServices';
-import { createTestStore } from '../../../test/createTestStore';
 import {
   createDoseLog,
   createFamilyProfile,
@@ -7,7 +5,9 @@ import {
   createProfile,
   FAMILY_PROFILE_ID,
   PROFILE_ID,
-} from '../../../test/factories';
+} from '../../../test/factories/records';
+import { createTestServices } from '../../../test/support/createTestServices';
+import { createTestStore } from '../../../test/support/createTestStore';
 import { getRemindersEnabledKey } from './documents';
 import { startReminderScheduler } from './scheduler';
 

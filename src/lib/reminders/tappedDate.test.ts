@@ -1,5 +1,5 @@
-import { createTestStore } from '../../../test/createTestStore';
-import { createDoseLog, createMedication, PROFILE_ID } from '../../../test/factories';
+import { createDoseLog, createMedication, PROFILE_ID } from '../../../test/factories/records';
+import { createTestStore } from '../../../test/support/createTestStore';
 import { findTappedDate } from './tappedDate';
 
 const TODAY = '2026-06-15';

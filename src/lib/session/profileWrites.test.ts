@@ -1,7 +1,7 @@
 import { createInMemoryApi, TEST_EMAIL } from '../../../test/api/inMemoryApi';
-import { createTestClock } from '../../../test/createTestServices';
-import { createProfile, PROFILE_ID } from '../../../test/factories';
-import { createSeededApi, startTestApp } from '../../../test/startTestApp';
+import { createProfile, PROFILE_ID } from '../../../test/factories/records';
+import { createTestClock } from '../../../test/support/createTestServices';
+import { createSeededApi, startTestApp } from '../../../test/support/startTestApp';
 import { createSelfProfile, saveProfile } from './profileWrites';
 
 const LINK_CODE = 'ABCD-EFGH-JKMN';

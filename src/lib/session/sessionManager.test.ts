@@ -1,14 +1,14 @@
 import { createStorageStandIn } from '../../../dev/standIns/storage';
 import { SIGN_IN_CODE, TEST_EMAIL } from '../../../test/api/inMemoryApi';
-import { createTestServices } from '../../../test/createTestServices';
-import { createMeal, PROFILE_ID } from '../../../test/factories';
+import { createMeal, PROFILE_ID } from '../../../test/factories/records';
+import { createTestServices } from '../../../test/support/createTestServices';
 import {
   createSeededApi,
   getSession,
   relaunchApp,
   startManager,
   startTestApp,
-} from '../../../test/startTestApp';
+} from '../../../test/support/startTestApp';
 
 const OTHER_EMAIL = 'hana@example.com';
 const TODAY = { from: '2026-06-15', to: '2026-06-15' };

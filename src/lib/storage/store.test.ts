@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { createTestStore } from '../../../test/createTestStore';
 import {
   createDoseLog,
   createFamilyProfile,
@@ -10,7 +9,8 @@ import {
   createVital,
   FAMILY_PROFILE_ID,
   PROFILE_ID,
-} from '../../../test/factories';
+} from '../../../test/factories/records';
+import { createTestStore } from '../../../test/support/createTestStore';
 
 const JUNE = { from: '2026-06-01', to: '2026-06-30' };
 const FAMILY_NOTE = { name: 'note', profileId: FAMILY_PROFILE_ID, schema: z.string() };

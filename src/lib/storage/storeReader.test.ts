@@ -1,5 +1,4 @@
 import { listDates } from '../../../server/src/domain/dates';
-import { createTestStore } from '../../../test/createTestStore';
 import {
   createDoseLog,
   createFamilyProfile,
@@ -8,7 +7,8 @@ import {
   createVital,
   MEDICATION_ID,
   PROFILE_ID,
-} from '../../../test/factories';
+} from '../../../test/factories/records';
+import { createTestStore } from '../../../test/support/createTestStore';
 
 const TODAY = { from: '2026-06-15', to: '2026-06-15' };
 

@@ -1,4 +1,3 @@
-import { createTestStore } from '../../../test/createTestStore';
 import {
   createDoseLog,
   createFamilyProfile,
@@ -7,7 +6,8 @@ import {
   createVital,
   FAMILY_PROFILE_ID,
   PROFILE_ID,
-} from '../../../test/factories';
+} from '../../../test/factories/records';
+import { createTestStore } from '../../../test/support/createTestStore';
 
 const JUNE = { from: '2026-06-01', to: '2026-06-30' };
 const DELETED_AT = '2026-06-15T00:00:00.000Z';

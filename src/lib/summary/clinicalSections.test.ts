@@ -4,8 +4,8 @@ import {
   createClinicalData,
   createPrescription,
   createTestResult,
-} from '../../../test/clinicalFactories';
-import { buildSection, listRowTexts } from '../../../test/summary';
+} from '../../../test/factories/clinical';
+import { buildSection, listRowTexts } from '../../../test/factories/summary';
 
 function buildTestSection(...results) {
   const clinicalData = createClinicalData({ tests: results.map(createTestResult) });

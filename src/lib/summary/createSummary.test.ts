@@ -1,6 +1,6 @@
-import { LINK_CODE } from '../../../test/clinicalFactories';
-import { createCheck, createProfile, createVital } from '../../../test/factories';
-import { buildSection, buildSummary, listRowTexts } from '../../../test/summary';
+import { LINK_CODE } from '../../../test/factories/clinical';
+import { createCheck, createProfile, createVital } from '../../../test/factories/records';
+import { buildSection, buildSummary, listRowTexts } from '../../../test/factories/summary';
 
 async function listFigures(kind, ...vitals) {
   const { figures } = await buildSection(kind, { records: { vitals: vitals.map(createVital) } });

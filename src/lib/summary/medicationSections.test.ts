@@ -1,5 +1,5 @@
-import { createDoseLog, createMedication } from '../../../test/factories';
-import { buildSection, listRowTexts } from '../../../test/summary';
+import { createDoseLog, createMedication } from '../../../test/factories/records';
+import { buildSection, listRowTexts } from '../../../test/factories/summary';
 
 const PAST_SCHEDULE = { times: ['08:00'], weekdays: null, doseText: '2 tablets' };
 

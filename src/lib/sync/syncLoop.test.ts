@@ -1,8 +1,13 @@
 import { TEST_EMAIL } from '../../../test/api/inMemoryApi';
-import { createTestClock, createTestServices } from '../../../test/createTestServices';
-import { createMeal } from '../../../test/factories';
-import { signIn } from '../../../test/signIn';
-import { createSeededApi, launchApp, relaunchApp, startTestApp } from '../../../test/startTestApp';
+import { createMeal } from '../../../test/factories/records';
+import { createTestClock, createTestServices } from '../../../test/support/createTestServices';
+import { signIn } from '../../../test/support/signIn';
+import {
+  createSeededApi,
+  launchApp,
+  relaunchApp,
+  startTestApp,
+} from '../../../test/support/startTestApp';
 
 beforeEach(() => {
   jest.useFakeTimers();

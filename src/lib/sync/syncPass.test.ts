@@ -1,5 +1,4 @@
 import { TEST_EMAIL } from '../../../test/api/inMemoryApi';
-import { createTestServices } from '../../../test/createTestServices';
 import {
   createDoseLog,
   createFamilyProfile,
@@ -8,9 +7,15 @@ import {
   createVital,
   FAMILY_PROFILE_ID,
   PROFILE_ID,
-} from '../../../test/factories';
-import { signIn } from '../../../test/signIn';
-import { createSeededApi, launchApp, relaunchApp, startTestApp } from '../../../test/startTestApp';
+} from '../../../test/factories/records';
+import { createTestServices } from '../../../test/support/createTestServices';
+import { signIn } from '../../../test/support/signIn';
+import {
+  createSeededApi,
+  launchApp,
+  relaunchApp,
+  startTestApp,
+} from '../../../test/support/startTestApp';
 
 const TODAY = { from: '2026-06-15', to: '2026-06-15' };
 const JUNE = { from: '2026-06-01', to: '2026-06-30' };

@@ -1,4 +1,4 @@
-import { createVital } from '../../../test/factories';
+import { createVital } from '../../../test/factories/records';
 import { calculateBloodPressureMeans, getMeasurementPeriod } from './bloodPressure';
 
 const createReading = (time, value1, value2) =>

@@ -1,4 +1,4 @@
-import { createDaySummary } from '../../../test/factories';
+import { createDaySummary } from '../../../test/factories/records';
 import { createChartBuckets } from './chartBuckets';
 
 describe('createChartBuckets', () => {

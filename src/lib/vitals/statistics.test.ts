@@ -1,4 +1,4 @@
-import { createDaySummary } from '../../../test/factories';
+import { createDaySummary } from '../../../test/factories/records';
 import { calculateStatistics } from './statistics';
 
 describe('calculateStatistics', () => {

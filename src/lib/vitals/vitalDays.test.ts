@@ -1,5 +1,5 @@
-import { createTestStore } from '../../../test/createTestStore';
-import { createMeal, createVital, PROFILE_ID } from '../../../test/factories';
+import { createMeal, createVital, PROFILE_ID } from '../../../test/factories/records';
+import { createTestStore } from '../../../test/support/createTestStore';
 import { listVitalDays, readVitalOverview } from './vitalDays';
 
 const RANGE = { from: '2026-06-09', to: '2026-06-15' };

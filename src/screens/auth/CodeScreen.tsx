@@ -10,9 +10,9 @@ import {
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
-import { useVerifyCode } from '../../hooks/useAuth';
-import { useForm } from '../../hooks/useForm';
-import { useMessages } from '../../hooks/useMessages';
+import { useForm } from '../../hooks/forms/useForm';
+import { useMessages } from '../../hooks/forms/useMessages';
+import { useVerifyCode } from '../../hooks/session/useAuth';
 import type { ScreenProps } from '../../navigation/stack';
 import { PromptCard } from './PromptCard';
 import { ResendCard } from './ResendCard';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
-import { useShowError } from '../../hooks/useFeedback';
+import { useShowError } from '../../hooks/forms/useFeedback';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useLanguage } from '../../i18n/LanguageProvider';
 import { resources } from '../../i18n/resources';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { useSignOut } from '../../hooks/useAuth';
-import { useShowError } from '../../hooks/useFeedback';
+import { useShowError } from '../../hooks/forms/useFeedback';
+import { useSignOut } from '../../hooks/session/useAuth';
 
 /** The way out of the first-time steps, before the account has any record on this device. */
 export function OtherAddressButton(): ReactElement {

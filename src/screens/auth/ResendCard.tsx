@@ -7,8 +7,8 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { FieldError } from '../../components/TextField';
 import { showToast } from '../../components/Toast';
-import { useMailSender, useRequestCode } from '../../hooks/useAuth';
-import { useMessages } from '../../hooks/useMessages';
+import { useMessages } from '../../hooks/forms/useMessages';
+import { useMailSender, useRequestCode } from '../../hooks/session/useAuth';
 import { useLanguage } from '../../i18n/LanguageProvider';
 
 const RESEND_DELAY_SECONDS = 60;

@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { CenteredScreen } from '../../components/CenteredScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { Text } from '../../components/Text';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useSyncStatus } from '../../hooks/session/useSyncStatus';
 import { formatNumber } from '../../i18n/formatter';
 import { useTheme } from '../../themes/ThemeProvider';
 import { OtherAddressButton } from './OtherAddressButton';

@@ -14,7 +14,7 @@ import { RowCard } from '../../components/Card';
 import { CenteredScreen } from '../../components/CenteredScreen';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { useSessionState } from '../../hooks/useSession';
+import { useSessionState } from '../../hooks/session/useSession';
 import type { ScreenProps } from '../../navigation/stack';
 import { LanguageToggle } from './LanguageToggle';
 

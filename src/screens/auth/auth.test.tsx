@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SIGN_IN_CODE, TEST_EMAIL } from '../../../test/api/inMemoryApi';
-import { renderApp } from '../../../test/renderApp';
+import { renderApp } from '../../../test/support/renderApp';
 
 async function enterEmail({ user, t }, email) {
   await user.press(await screen.findByRole('button', { name: t('auth:welcome.start') }));

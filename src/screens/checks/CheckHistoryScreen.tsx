@@ -8,7 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { QueryFallback } from '../../components/QueryFallback';
 import { ListScreen } from '../../components/Screen';
-import { useChecks } from '../../hooks/useChecks';
+import { useChecks } from '../../hooks/records/useChecks';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ScreenProps } from '../../navigation/stack';
 import { SyncBadge } from '../sync/SyncBadge';

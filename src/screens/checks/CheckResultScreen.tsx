@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { TapGuard } from '../../components/TapGuard';
-import { useChecks } from '../../hooks/useChecks';
+import { useChecks } from '../../hooks/records/useChecks';
 import { assessCheck } from '../../lib/checks/assessment';
 import type { ScreenProps } from '../../navigation/stack';
 import { AdviceCard } from './AdviceCard';

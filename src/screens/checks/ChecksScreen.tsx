@@ -6,7 +6,7 @@ import { CHECK_KINDS } from '../../../server/src/domain/records';
 import { Card } from '../../components/Card';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Text } from '../../components/Text';
-import { useChecks } from '../../hooks/useChecks';
+import { useChecks } from '../../hooks/records/useChecks';
 import { useTabProfile } from '../shell/TabProfileProvider';
 import { TabScreen, TabScroll } from '../shell/TabScreen';
 import { CheckCard } from './CheckCard';

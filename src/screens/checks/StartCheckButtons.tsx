@@ -9,8 +9,8 @@ import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
-import { useCheckDraft, useWriteCheckDraft } from '../../hooks/useCheckDraft';
-import { useShowError } from '../../hooks/useFeedback';
+import { useShowError } from '../../hooks/forms/useFeedback';
+import { useCheckDraft, useWriteCheckDraft } from '../../hooks/records/useCheckDraft';
 
 interface StartCheckButtonsProps {
   profile: Profile;

@@ -2,9 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { CHECK_DEFINITIONS } from '../../../server/src/domain/checks';
 import { CHECK_KINDS } from '../../../server/src/domain/records';
-import { createAnswersWithScore } from '../../../test/checkAnswers';
-import { createCheck } from '../../../test/factories';
-import { renderApp } from '../../../test/renderApp';
+import { createAnswersWithScore } from '../../../test/factories/checkAnswers';
+import { createCheck } from '../../../test/factories/records';
+import { renderApp } from '../../../test/support/renderApp';
 import { resources } from '../../i18n/resources';
 
 async function openChecks(checks = []) {

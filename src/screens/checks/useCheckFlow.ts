@@ -4,9 +4,9 @@ import { v4 as createUuid } from 'uuid';
 import { CHECK_DEFINITIONS, scoreCheck } from '../../../server/src/domain/checks';
 import { formatTimestamp } from '../../../server/src/domain/dates';
 import type { CheckResult } from '../../../server/src/domain/records';
-import { useWriteCheckDraft } from '../../hooks/useCheckDraft';
-import { useShowError } from '../../hooks/useFeedback';
-import { useSaveRecord } from '../../hooks/useRecordMutations';
+import { useShowError } from '../../hooks/forms/useFeedback';
+import { useWriteCheckDraft } from '../../hooks/records/useCheckDraft';
+import { useSaveRecord } from '../../hooks/store/useRecordMutations';
 import { useServices } from '../../hooks/useServices';
 import type { CheckRouteParams } from './routes';
 

@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useClinicalCache } from '../../hooks/useClinical';
+import { useClinicalCache } from '../../hooks/records/useClinical';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ClinicalData } from '../../lib/clinical/cache';
 import { describeDeputy, listWishTopics } from '../../lib/clinical/careWishes';

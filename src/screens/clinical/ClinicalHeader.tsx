@@ -11,9 +11,9 @@ import type { Profile } from '../../../server/src/domain/records';
 import { Banner } from '../../components/Banner';
 import { Button, IconButton } from '../../components/Button';
 import { Text } from '../../components/Text';
-import type { ClinicalRefresh } from '../../hooks/useClinical';
+import type { ClinicalRefresh } from '../../hooks/records/useClinical';
+import { useIsOffline } from '../../hooks/session/useSyncStatus';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useIsOffline } from '../../hooks/useSyncStatus';
 import type { ClinicalData } from '../../lib/clinical/cache';
 
 export interface ClinicalHeaderProps {

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 
 import type { Profile } from '../../../server/src/domain/records';
-import { useClinicalCache, useClinicalRefresh } from '../../hooks/useClinical';
+import { useClinicalCache, useClinicalRefresh } from '../../hooks/records/useClinical';
 import { useTabProfile } from '../shell/TabProfileProvider';
 import { TabScreen } from '../shell/TabScreen';
 import { ClinicalList } from './ClinicalList';

@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 
 import type { Profile } from '../../../server/src/domain/records';
-import { useClinicalRefresh } from '../../hooks/useClinical';
-import { useProfiles } from '../../hooks/useProfiles';
+import { useClinicalRefresh } from '../../hooks/records/useClinical';
+import { useProfiles } from '../../hooks/records/useProfiles';
+import { useIsOffline } from '../../hooks/session/useSyncStatus';
 import { useServices } from '../../hooks/useServices';
-import { useIsOffline } from '../../hooks/useSyncStatus';
 
 const BACKGROUND_MAX_AGE_MS = 15 * 60_000;
 

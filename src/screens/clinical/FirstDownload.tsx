@@ -8,8 +8,8 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Text } from '../../components/Text';
-import type { ClinicalRefresh } from '../../hooks/useClinical';
-import { useMessages } from '../../hooks/useMessages';
+import { useMessages } from '../../hooks/forms/useMessages';
+import type { ClinicalRefresh } from '../../hooks/records/useClinical';
 import { TabScroll } from '../shell/TabScreen';
 import { SummaryEntry } from './SummaryEntry';
 

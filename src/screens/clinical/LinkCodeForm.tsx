@@ -8,10 +8,10 @@ import type { Profile } from '../../../server/src/domain/records';
 import { Button } from '../../components/Button';
 import { LinkCodeField } from '../../components/LinkCodeField';
 import { showToast } from '../../components/Toast';
-import { useShowError } from '../../hooks/useFeedback';
-import { useForm } from '../../hooks/useForm';
-import { useMessages } from '../../hooks/useMessages';
-import { useSaveProfile } from '../../hooks/useProfiles';
+import { useShowError } from '../../hooks/forms/useFeedback';
+import { useForm } from '../../hooks/forms/useForm';
+import { useMessages } from '../../hooks/forms/useMessages';
+import { useSaveProfile } from '../../hooks/records/useProfiles';
 import { useServices } from '../../hooks/useServices';
 import { createNormalizedText } from '../../lib/forms/normalizedText';
 

@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { CardSlice } from '../../components/CardSlice';
 import { ListScreen, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useClinicalCache } from '../../hooks/useClinical';
+import { useClinicalCache } from '../../hooks/records/useClinical';
 import { useFormatter } from '../../hooks/useFormatter';
 import { listItemResults } from '../../lib/clinical/testHistory';
 import type { ScreenProps } from '../../navigation/stack';

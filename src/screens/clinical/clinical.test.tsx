@@ -5,9 +5,9 @@ import {
   createClinicalData,
   createTestResult,
   LINK_CODE,
-} from '../../../test/clinicalFactories';
-import { createMedication, createProfile, createVital } from '../../../test/factories';
-import { renderApp } from '../../../test/renderApp';
+} from '../../../test/factories/clinical';
+import { createMedication, createProfile, createVital } from '../../../test/factories/records';
+import { renderApp } from '../../../test/support/renderApp';
 
 async function openLinkedTab(overrides = {}) {
   const app = await renderApp({

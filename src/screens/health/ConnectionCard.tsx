@@ -9,8 +9,8 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { RowContent } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
-import { useShowError } from '../../hooks/useFeedback';
-import { useHealthSync } from '../../hooks/useHealthSync';
+import { useShowError } from '../../hooks/forms/useFeedback';
+import { useHealthSync } from '../../hooks/records/useHealthSync';
 import {
   getHealthCondition,
   listTypesWithOutcome,

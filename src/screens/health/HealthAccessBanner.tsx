@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { useShowError } from '../../hooks/useFeedback';
-import { useHealthSync, useHealthSyncStatus } from '../../hooks/useHealthSync';
+import { useShowError } from '../../hooks/forms/useFeedback';
+import { useHealthSync, useHealthSyncStatus } from '../../hooks/records/useHealthSync';
 import { getHealthCondition, isPartialAccessDismissed } from '../../lib/health/status';
 import { HealthNotice } from './HealthNotice';
 import { InstallButton, OpenSettingsButton } from './SystemButtons';

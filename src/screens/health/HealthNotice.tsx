@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { useHealthSyncStatus } from '../../hooks/useHealthSync';
+import { useHealthSyncStatus } from '../../hooks/records/useHealthSync';
 import { useServices } from '../../hooks/useServices';
 import type { HealthCondition } from '../../lib/health/status';
 import { useTheme } from '../../themes/ThemeProvider';

@@ -7,7 +7,7 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { useHealthSync, useHealthSyncStatus } from '../../hooks/useHealthSync';
+import { useHealthSync, useHealthSyncStatus } from '../../hooks/records/useHealthSync';
 import { getHealthCondition, needsAttention } from '../../lib/health/status';
 import { useTheme } from '../../themes/ThemeProvider';
 import { useStatusLabel, useHealthStoreName } from './useHealthLabels';

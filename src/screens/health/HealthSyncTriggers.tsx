@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/Toast';
-import { useHealthSync } from '../../hooks/useHealthSync';
-import { useActiveProfile } from '../../hooks/useProfiles';
+import { useHealthSync } from '../../hooks/records/useHealthSync';
+import { useActiveProfile } from '../../hooks/records/useProfiles';
 import { useServices } from '../../hooks/useServices';
 
 /** Imports at launch and on resume, and announces the points that an import earns. */

@@ -7,8 +7,8 @@ import { STEP_GOALS } from '../../../server/src/domain/points';
 import type { Profile } from '../../../server/src/domain/records';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { useHealthSyncStatus } from '../../hooks/records/useHealthSync';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useHealthSyncStatus } from '../../hooks/useHealthSync';
 import { getHealthCondition } from '../../lib/health/status';
 import { useHealthStoreName } from './useHealthLabels';
 

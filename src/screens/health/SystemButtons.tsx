@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '../../components/Button';
-import { useShowError } from '../../hooks/useFeedback';
+import { useShowError } from '../../hooks/forms/useFeedback';
 import { useServices } from '../../hooks/useServices';
 
 type SystemButtonProps = Pick<ButtonProps, 'variant' | 'isLarge'>;

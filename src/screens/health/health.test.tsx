@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../../../test/renderApp';
+import { renderApp } from '../../../test/support/renderApp';
 
 async function pressButton(user, name) {
   await user.press(await screen.findByRole('button', { name }));

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { useDayPlan } from '../../hooks/useDoses';
-import { useMeals } from '../../hooks/useMeals';
-import { useMedications } from '../../hooks/useMedications';
-import { useAwards, usePointTotal } from '../../hooks/usePoints';
-import { useProfiles } from '../../hooks/useProfiles';
+import { useDayPlan } from '../../hooks/records/useDoses';
+import { useMeals } from '../../hooks/records/useMeals';
+import { useMedications } from '../../hooks/records/useMedications';
+import { useAwards, usePointTotal } from '../../hooks/records/usePoints';
+import { useProfiles } from '../../hooks/records/useProfiles';
+import { useVitalDays } from '../../hooks/records/useVitalDays';
+import { useLatestVital } from '../../hooks/records/useVitals';
 import { useToday } from '../../hooks/useToday';
-import { useVitalDays } from '../../hooks/useVitalDays';
-import { useLatestVital } from '../../hooks/useVitals';
 import { getPeriodRange } from '../../lib/periods';
 
 /** The queries of Home's cards, with the same arguments. */

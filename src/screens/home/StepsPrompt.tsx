@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { Profile } from '../../../server/src/domain/records';
-import { useMedications } from '../../hooks/useMedications';
+import { useMedications } from '../../hooks/records/useMedications';
+import { useVitalDays } from '../../hooks/records/useVitalDays';
 import { useToday } from '../../hooks/useToday';
-import { useVitalDays } from '../../hooks/useVitalDays';
 import { getPeriodRange } from '../../lib/periods';
 import { StepsEmptyCard } from '../health/StepsEmptyCard';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createVital } from '../../../test/factories';
-import { renderApp } from '../../../test/renderApp';
+import { createVital } from '../../../test/factories/records';
+import { renderApp } from '../../../test/support/renderApp';
 
 it("shows today's steps, their points and the distance to the next award", async () => {
   await renderApp({ records: { vitals: [createVital({ type: 'steps', value1: 6_420 })] } });

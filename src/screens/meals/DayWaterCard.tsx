@@ -6,8 +6,8 @@ import type { LocalDate, Profile } from '../../../server/src/domain/records';
 import { QueryFallback } from '../../components/QueryFallback';
 import { ShortcutCard } from '../../components/ShortcutCard';
 import { ValueText } from '../../components/ValueText';
+import { useVitalDays } from '../../hooks/records/useVitalDays';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useVitalDays } from '../../hooks/useVitalDays';
 import type { DateRange } from '../../lib/storage/types';
 import { VITAL_ICONS } from '../vitals/vitalIcons';
 

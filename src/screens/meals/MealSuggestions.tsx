@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import type { MealType } from '../../../server/src/domain/records';
 import { Text } from '../../components/Text';
 import { FieldLabel } from '../../components/TextField';
-import { useMealPages } from '../../hooks/useMeals';
+import { useMealPages } from '../../hooks/records/useMeals';
 import { suggestDescriptions } from '../../lib/meals/suggestions';
 
 interface MealSuggestionsProps {

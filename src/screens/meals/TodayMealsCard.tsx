@@ -7,7 +7,7 @@ import { MEAL_TYPES, type Meal, type Profile } from '../../../server/src/domain/
 import { QueryFallback } from '../../components/QueryFallback';
 import { ShortcutCard } from '../../components/ShortcutCard';
 import { Text } from '../../components/Text';
-import { useMeals } from '../../hooks/useMeals';
+import { useMeals } from '../../hooks/records/useMeals';
 import { useToday } from '../../hooks/useToday';
 import { SyncBadge } from '../sync/SyncBadge';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createMeal } from '../../../test/factories';
-import { renderApp } from '../../../test/renderApp';
+import { createMeal } from '../../../test/factories/records';
+import { renderApp } from '../../../test/support/renderApp';
 
 it('shows the meals of the day chosen in the week strip', async () => {
   const meals = [createMeal({ description: 'Curry', eatenAt: '2026-06-14T19:00:00+09:00' })];

@@ -3,12 +3,12 @@ import { v4 as createUuid } from 'uuid';
 
 import { formatTimestamp, getLocalDate, getLocalTime } from '../../../server/src/domain/dates';
 import type { MealType, Timestamp } from '../../../server/src/domain/records';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useForm, type Form } from '../../hooks/useForm';
-import { useSaveRecord } from '../../hooks/useRecordMutations';
+import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
+import { useFeedback } from '../../hooks/forms/useFeedback';
+import { useForm, type Form } from '../../hooks/forms/useForm';
+import { useRejectionIssues } from '../../hooks/session/useSyncStatus';
+import { useSaveRecord } from '../../hooks/store/useRecordMutations';
 import { useServices } from '../../hooks/useServices';
-import { useRejectionIssues } from '../../hooks/useSyncStatus';
 import {
   createMealFormSchema,
   toMealFormValues,

@@ -7,7 +7,7 @@ import { RowCard } from '../../components/Card';
 import { PeriodPager } from '../../components/PeriodPager';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
-import { useDayPlan } from '../../hooks/useDoses';
+import { useDayPlan } from '../../hooks/records/useDoses';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/stack';

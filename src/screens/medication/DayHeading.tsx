@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { compareTimestamps } from '../../../server/src/domain/dates';
 import { countDoses } from '../../../server/src/domain/doses';
 import { Text } from '../../components/Text';
-import { useIsOffline } from '../../hooks/useSyncStatus';
+import { useIsOffline } from '../../hooks/session/useSyncStatus';
 import { listPlanDoses, type DayPlan } from '../../lib/medication/dayPlan';
 import { SyncBadge } from '../sync/SyncBadge';
 

@@ -6,9 +6,9 @@ import type { LocalTime, Profile } from '../../../server/src/domain/records';
 import { Divider } from '../../components/Card';
 import { ScreenTapGuard } from '../../components/TapGuard';
 import { Text } from '../../components/Text';
-import { useSetDoseStatus } from '../../hooks/useDoses';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useIsOffline } from '../../hooks/useSyncStatus';
+import { useFeedback } from '../../hooks/forms/useFeedback';
+import { useSetDoseStatus } from '../../hooks/records/useDoses';
+import { useIsOffline } from '../../hooks/session/useSyncStatus';
 import {
   isFinished,
   type DayPlan,

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { countDoses } from '../../../server/src/domain/doses';
 import type { Profile } from '../../../server/src/domain/records';
 import { Badge } from '../../components/Badge';
-import { useDoses } from '../../hooks/useDoses';
+import { useDoses } from '../../hooks/records/useDoses';
 import { findUnrecordedDose } from '../../lib/medication/dayPlan';
 import { getDayPeriod } from '../../lib/medication/doseTiming';
 import { useNow } from './useNow';

@@ -9,7 +9,7 @@ import { Card, Divider } from '../../components/Card';
 import { PeriodPager } from '../../components/PeriodPager';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Text } from '../../components/Text';
-import { useDoses } from '../../hooks/useDoses';
+import { useDoses } from '../../hooks/records/useDoses';
 import { useFormatter } from '../../hooks/useFormatter';
 import { calculateAdherence } from '../../lib/medication/adherence';
 import { getMonthStart } from '../../lib/periods';

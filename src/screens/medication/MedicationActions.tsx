@@ -9,9 +9,9 @@ import type { Medication, Profile } from '../../../server/src/domain/records';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { showToast } from '../../components/Toast';
-import { useFeedback, useShowError } from '../../hooks/useFeedback';
-import { useMedicationsByStatus, useStopMedication } from '../../hooks/useMedications';
-import { useDeleteRecord, useSaveRecord } from '../../hooks/useRecordMutations';
+import { useFeedback, useShowError } from '../../hooks/forms/useFeedback';
+import { useMedicationsByStatus, useStopMedication } from '../../hooks/records/useMedications';
+import { useDeleteRecord, useSaveRecord } from '../../hooks/store/useRecordMutations';
 import { useToday } from '../../hooks/useToday';
 
 interface MedicationActionsProps {

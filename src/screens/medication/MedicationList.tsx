@@ -11,7 +11,7 @@ import { Icon } from '../../components/Icon';
 import { ROW_CLASS_NAME, RowContent } from '../../components/ListRow';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Text } from '../../components/Text';
-import { useMedicationsByStatus } from '../../hooks/useMedications';
+import { useMedicationsByStatus } from '../../hooks/records/useMedications';
 import { TabList, TabScroll } from '../shell/TabScreen';
 import { HistoryCalendar } from './HistoryCalendar';
 import { MedicationRow } from './MedicationRow';

@@ -6,8 +6,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { useShowError } from '../../hooks/useFeedback';
-import { useNotificationAccess, useRequestNotificationPermission } from '../../hooks/useReminders';
+import { useShowError } from '../../hooks/forms/useFeedback';
+import {
+  useNotificationAccess,
+  useRequestNotificationPermission,
+} from '../../hooks/records/useReminders';
 import { useServices } from '../../hooks/useServices';
 
 /** What keeps reminders from ringing on time, with the button that fixes it. */

@@ -10,7 +10,7 @@ import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
 import { Dialog } from '../../components/Dialog';
 import { ListRow } from '../../components/ListRow';
-import { useClinicalData } from '../../hooks/useClinical';
+import { useClinicalData } from '../../hooks/records/useClinical';
 import { useFormatter } from '../../hooks/useFormatter';
 import { findSameDrug, listLatestPrescriptions } from '../../lib/medication/prescriptions';
 

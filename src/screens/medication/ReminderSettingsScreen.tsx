@@ -9,10 +9,10 @@ import { SwitchRow } from '../../components/ChoiceRow';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useShowError } from '../../hooks/useFeedback';
-import { useMedicationsByStatus } from '../../hooks/useMedications';
-import { useProfiles, useSelfProfile } from '../../hooks/useProfiles';
-import { useRemindersEnabled, useSetRemindersEnabled } from '../../hooks/useReminders';
+import { useShowError } from '../../hooks/forms/useFeedback';
+import { useMedicationsByStatus } from '../../hooks/records/useMedications';
+import { useProfiles, useSelfProfile } from '../../hooks/records/useProfiles';
+import { useRemindersEnabled, useSetRemindersEnabled } from '../../hooks/records/useReminders';
 import { formatTime } from '../../i18n/formatter';
 import { NotificationAccessBanner } from './NotificationAccessBanner';
 

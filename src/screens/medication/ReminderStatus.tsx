@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { Profile } from '../../../server/src/domain/records';
 import { RowCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { useNotificationAccess, useRemindersEnabled } from '../../hooks/useReminders';
+import { useNotificationAccess, useRemindersEnabled } from '../../hooks/records/useReminders';
 
 /** Whether the profile's reminders ring. It leads to the settings, which say how to fix that. */
 export function ReminderStatus({ profile }: { profile: Profile }): ReactElement | null {

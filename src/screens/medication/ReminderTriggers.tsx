@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { formatTimestamp, getLocalDate, getLocalTime } from '../../../server/src/domain/dates';
 import { showToast } from '../../components/Toast';
-import { useShowError } from '../../hooks/useFeedback';
-import { useSetActiveProfile } from '../../hooks/useProfiles';
+import { useShowError } from '../../hooks/forms/useFeedback';
+import { useSetActiveProfile } from '../../hooks/records/useProfiles';
+import { useSession } from '../../hooks/session/useSession';
 import { useServices } from '../../hooks/useServices';
-import { useSession } from '../../hooks/useSession';
 import { formatTime } from '../../i18n/formatter';
 import { startReminderScheduler } from '../../lib/reminders/scheduler';
 import { findTappedDate } from '../../lib/reminders/tappedDate';

@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { Text } from '../../components/Text';
 import { FieldError, FieldLabel } from '../../components/TextField';
-import type { Form } from '../../hooks/useForm';
+import type { Form } from '../../hooks/forms/useForm';
 import { WEEKDAYS } from '../../lib/medication/scheduleText';
 import { useTheme } from '../../themes/ThemeProvider';
 import { FREQUENCIES, type MedicationValues } from './medicationSchema';

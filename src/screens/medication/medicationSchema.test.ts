@@ -1,4 +1,4 @@
-import { createMedication } from '../../../test/factories';
+import { createMedication } from '../../../test/factories/records';
 import { listFieldIssues } from '../../lib/forms/zodIssues';
 import { createInitialValues, medicationSchema } from './medicationSchema';
 

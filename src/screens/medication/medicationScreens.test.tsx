@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createDoseLog, createMedication } from '../../../test/factories';
-import { renderApp } from '../../../test/renderApp';
+import { createDoseLog, createMedication } from '../../../test/factories/records';
+import { renderApp } from '../../../test/support/renderApp';
 import { TAP_GUARD_DURATION_MS } from '../../components/TapGuard';
 
 const TODAY = '2026-06-15';

@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { ListScreen, Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useAwardPages, usePointsOverview } from '../../hooks/usePoints';
+import { useAwardPages, usePointsOverview } from '../../hooks/records/usePoints';
 import { useToday } from '../../hooks/useToday';
 import { groupAwardsByDay } from '../../lib/points/awardDays';
 import { calculateStreaks } from '../../lib/points/streaks';

@@ -8,7 +8,7 @@ import { Badge } from '../../components/Badge';
 import { Divider, RowCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { useAwards } from '../../hooks/usePoints';
+import { useAwards } from '../../hooks/records/usePoints';
 import { useToday } from '../../hooks/useToday';
 import { REASON_ICONS } from './reasonIcons';
 

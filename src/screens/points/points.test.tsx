@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createMeal, createVital } from '../../../test/factories';
-import { renderApp } from '../../../test/renderApp';
+import { createMeal, createVital } from '../../../test/factories/records';
+import { renderApp } from '../../../test/support/renderApp';
 
 async function openPoints(records = {}) {
   const app = await renderApp({ records });

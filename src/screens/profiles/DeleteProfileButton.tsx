@@ -7,8 +7,8 @@ import type { Profile } from '../../../server/src/domain/records';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { showToast } from '../../components/Toast';
-import { useShowError } from '../../hooks/useFeedback';
-import { useDeleteRecord } from '../../hooks/useRecordMutations';
+import { useShowError } from '../../hooks/forms/useFeedback';
+import { useDeleteRecord } from '../../hooks/store/useRecordMutations';
 
 interface DeleteProfileButtonProps {
   profile: Profile;

@@ -13,8 +13,8 @@ import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { hideToast } from '../../components/Toast';
-import { useShowError } from '../../hooks/useFeedback';
-import { useProfiles, useSetActiveProfile } from '../../hooks/useProfiles';
+import { useShowError } from '../../hooks/forms/useFeedback';
+import { useProfiles, useSetActiveProfile } from '../../hooks/records/useProfiles';
 import { useTabProfile } from '../shell/TabProfileProvider';
 import { ProfileRow } from './ProfileRow';
 

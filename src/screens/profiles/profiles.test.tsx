@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { TEST_EMAIL } from '../../../test/api/inMemoryApi';
-import { createFamilyProfile, createProfile } from '../../../test/factories';
-import { renderApp } from '../../../test/renderApp';
+import { createFamilyProfile, createProfile } from '../../../test/factories/records';
+import { renderApp } from '../../../test/support/renderApp';
 
 describe('the profile switcher', () => {
   it('switches to the selected profile', async () => {

@@ -5,13 +5,13 @@ import { v4 as createUuid } from 'uuid';
 import { formatTimestamp } from '../../../server/src/domain/dates';
 import type { Profile } from '../../../server/src/domain/records';
 import { showToast } from '../../components/Toast';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useShowError } from '../../hooks/useFeedback';
-import { useForm, type Form } from '../../hooks/useForm';
-import { useMessages } from '../../hooks/useMessages';
-import { useSaveProfile, useSetActiveProfile } from '../../hooks/useProfiles';
+import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
+import { useShowError } from '../../hooks/forms/useFeedback';
+import { useForm, type Form } from '../../hooks/forms/useForm';
+import { useMessages } from '../../hooks/forms/useMessages';
+import { useSaveProfile, useSetActiveProfile } from '../../hooks/records/useProfiles';
+import { useRejectionIssues } from '../../hooks/session/useSyncStatus';
 import { useServices } from '../../hooks/useServices';
-import { useRejectionIssues } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import {
   createProfileFormSchema,

@@ -8,8 +8,8 @@ import { Avatar } from '../../components/Avatar';
 import { PressableCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { useSelfProfile } from '../../hooks/useProfiles';
-import { useSession } from '../../hooks/useSession';
+import { useSelfProfile } from '../../hooks/records/useProfiles';
+import { useSession } from '../../hooks/session/useSession';
 import { useTheme } from '../../themes/ThemeProvider';
 
 export function AccountCard(): ReactElement {

@@ -8,9 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { ListRow } from '../../components/ListRow';
 import { showToast } from '../../components/Toast';
-import { useSignOut, useSignOutOthers } from '../../hooks/useAuth';
-import { useShowError } from '../../hooks/useFeedback';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useShowError } from '../../hooks/forms/useFeedback';
+import { useSignOut, useSignOutOthers } from '../../hooks/session/useAuth';
+import { useSyncStatus } from '../../hooks/session/useSyncStatus';
 import { countUnsentRecords } from '../sync/syncSummary';
 import { SettingsSection } from './SettingsSection';
 

@@ -8,10 +8,10 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { showToast } from '../../components/Toast';
-import { useDeleteAccount } from '../../hooks/useAuth';
-import { useShowError } from '../../hooks/useFeedback';
-import { useForm } from '../../hooks/useForm';
-import { useSession } from '../../hooks/useSession';
+import { useShowError } from '../../hooks/forms/useFeedback';
+import { useForm } from '../../hooks/forms/useForm';
+import { useDeleteAccount } from '../../hooks/session/useAuth';
+import { useSession } from '../../hooks/session/useSession';
 import type { ScreenProps } from '../../navigation/stack';
 import { deletionFormSchema } from './deletionConfirmation';
 

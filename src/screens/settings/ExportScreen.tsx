@@ -9,9 +9,9 @@ import { ChoiceRow } from '../../components/ChoiceRow';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
-import { EXPORT_FORMATS, useExport, type ExportFormat } from '../../hooks/useExport';
-import { useShowError } from '../../hooks/useFeedback';
-import { useActiveProfile, useProfiles } from '../../hooks/useProfiles';
+import { useShowError } from '../../hooks/forms/useFeedback';
+import { useActiveProfile, useProfiles } from '../../hooks/records/useProfiles';
+import { EXPORT_FORMATS, useExport, type ExportFormat } from '../../hooks/sharing/useExport';
 import { SettingsSection } from './SettingsSection';
 
 export function ExportScreen(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { ChoiceRow } from '../../components/ChoiceRow';
-import { useShowError } from '../../hooks/useFeedback';
+import { useShowError } from '../../hooks/forms/useFeedback';
 import { usePreferences } from '../../hooks/usePreferences';
 import type { Preferences } from '../../lib/preferences';
 import { SettingsSection } from './SettingsSection';

@@ -10,7 +10,7 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useShowError } from '../../hooks/useFeedback';
+import { useShowError } from '../../hooks/forms/useFeedback';
 import { useServices } from '../../hooks/useServices';
 import { useLanguage } from '../../i18n/LanguageProvider';
 

@@ -12,9 +12,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { useHealthSyncStatus } from '../../hooks/useHealthSync';
+import { useHealthSyncStatus } from '../../hooks/records/useHealthSync';
+import { useSyncStatus } from '../../hooks/session/useSyncStatus';
 import { usePreferences } from '../../hooks/usePreferences';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/stack';
 import { useStatusLabel, useHealthStoreName } from '../health/useHealthLabels';
 import { getSyncSummary } from '../sync/syncSummary';

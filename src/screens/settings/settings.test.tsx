@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../../../test/renderApp';
+import { renderApp } from '../../../test/support/renderApp';
 
 async function openSetting({ user, t }, titleKey) {
   await user.press(screen.getByRole('button', { name: t('settings') }));

@@ -2,12 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { render, screen } from '@testing-library/react-native';
 import { useLayoutEffect } from 'react';
 
-import { createFamilyProfile, createProfile } from '../../../test/factories';
-import { useActiveProfile } from '../../hooks/useProfiles';
+import { createFamilyProfile, createProfile } from '../../../test/factories/records';
+import { useActiveProfile } from '../../hooks/records/useProfiles';
 import { TabProfileProvider, useTabProfile } from './TabProfileProvider';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
-jest.mock('../../hooks/useProfiles', () => ({ useActiveProfile: jest.fn() }));
+jest.mock('../../hooks/records/useProfiles', () => ({ useActiveProfile: jest.fn() }));
 
 /** Switches a hidden tab from Taro to Hana, and returns the name in each commit that follows. */
 function listCommittedNames({ isFocusedAfterSwitch }) {

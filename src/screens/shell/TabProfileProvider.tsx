@@ -8,7 +8,7 @@ import {
 } from 'react';
 
 import type { Profile } from '../../../server/src/domain/records';
-import { useActiveProfile } from '../../hooks/useProfiles';
+import { useActiveProfile } from '../../hooks/records/useProfiles';
 
 const TabProfileContext = createContext<Profile | null>(null);
 

@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GradientFill, ScreenGradient } from '../../components/Gradient';
 import { SCREEN_MARGIN } from '../../components/Screen';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/session/useSession';
 import { getTabBarOverlap } from '../../navigation/TabBar';
 import { useTheme } from '../../themes/ThemeProvider';
 import { TabHeader } from './TabHeader';

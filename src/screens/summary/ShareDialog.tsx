@@ -9,8 +9,8 @@ import { ChipGroup } from '../../components/Chip';
 import { Dialog } from '../../components/Dialog';
 import { Text } from '../../components/Text';
 import { FieldLabel } from '../../components/TextField';
-import { useMessages } from '../../hooks/useMessages';
-import { useSummaryShare } from '../../hooks/useVisitSummary';
+import { useMessages } from '../../hooks/forms/useMessages';
+import { useSummaryShare } from '../../hooks/sharing/useVisitSummary';
 import { useLanguage } from '../../i18n/LanguageProvider';
 import type { SummarySource } from '../../lib/summary/createSummary';
 

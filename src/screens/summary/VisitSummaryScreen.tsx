@@ -11,7 +11,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
-import { useSummarySource } from '../../hooks/useVisitSummary';
+import { useSummarySource } from '../../hooks/sharing/useVisitSummary';
 import { useLanguage } from '../../i18n/LanguageProvider';
 import { createSummary } from '../../lib/summary/createSummary';
 import type { ScreenProps } from '../../navigation/stack';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Resource } from '../../../server/src/domain/records';
 import { Badge } from '../../components/Badge';
-import { useRecordSyncState } from '../../hooks/useSyncStatus';
+import { useRecordSyncState } from '../../hooks/session/useSyncStatus';
 
 interface SyncBadgeProps {
   resource: Resource;

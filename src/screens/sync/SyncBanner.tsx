@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import { Banner } from '../../components/Banner';
-import { useSyncSelector } from '../../hooks/useSyncStatus';
+import { useSyncSelector } from '../../hooks/session/useSyncStatus';
 
 export function SyncBanner(): ReactElement | null {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import type { TextInput } from 'react-native';
 import { DIASTOLIC_LIMITS, VITAL_LIMITS } from '../../../server/src/domain/vitals';
 import { EqualColumns } from '../../components/AdaptiveRow';
 import { FieldError, TextField } from '../../components/TextField';
-import type { Form } from '../../hooks/useForm';
+import type { Form } from '../../hooks/forms/useForm';
 import { isNumberComplete, type VitalFormValues } from '../../lib/vitals/vitalForm';
 import { LastReading } from './LastReading';
 

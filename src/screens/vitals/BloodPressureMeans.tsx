@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { EqualColumns } from '../../components/AdaptiveRow';
 import { QueryFallback } from '../../components/QueryFallback';
 import { StatisticTile } from '../../components/StatisticTile';
-import { useVitals } from '../../hooks/useVitals';
+import { useVitals } from '../../hooks/records/useVitals';
 import type { DateRange } from '../../lib/storage/types';
 import { calculateBloodPressureMeans } from '../../lib/vitals/bloodPressure';
 

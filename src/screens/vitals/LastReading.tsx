@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import type { VitalType } from '../../../server/src/domain/records';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useLatestVital } from '../../hooks/records/useVitals';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useLatestVital } from '../../hooks/useVitals';
 import { useVitalText } from './useVitalText';
 
 interface LastReadingProps {

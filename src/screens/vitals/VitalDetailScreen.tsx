@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { ListScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useVitalPages } from '../../hooks/useVitals';
+import { useVitalPages } from '../../hooks/records/useVitals';
 import type { ScreenProps } from '../../navigation/stack';
 import { useVitalText } from './useVitalText';
 import { VITAL_ICONS } from './vitalIcons';

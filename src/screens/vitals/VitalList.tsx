@@ -2,8 +2,8 @@ import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 
 import type { Profile } from '../../../server/src/domain/records';
 import { QueryFallback } from '../../components/QueryFallback';
+import { useVitalOverviews } from '../../hooks/records/useVitalDays';
 import { useToday } from '../../hooks/useToday';
-import { useVitalOverviews } from '../../hooks/useVitalDays';
 import { getPeriodRange } from '../../lib/periods';
 import type { DateRange } from '../../lib/storage/types';
 import type { VitalOverview } from '../../lib/vitals/vitalDays';

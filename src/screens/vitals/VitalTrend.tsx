@@ -10,7 +10,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { StatisticTile } from '../../components/StatisticTile';
 import { Text } from '../../components/Text';
 import { ValueText } from '../../components/ValueText';
-import { useVitalDays } from '../../hooks/useVitalDays';
+import { useVitalDays } from '../../hooks/records/useVitalDays';
 import type { DateRange } from '../../lib/storage/types';
 import { calculateStatistics, sumDayValues } from '../../lib/vitals/statistics';
 import { isDailyTotal } from '../../lib/vitals/vitalTypes';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '../../components/TextField';
-import type { Form } from '../../hooks/useForm';
+import type { Form } from '../../hooks/forms/useForm';
 import type { VitalFormValues } from '../../lib/vitals/vitalForm';
 import { getFractionDigits } from '../../lib/vitals/vitalTypes';
 import { LastReading } from './LastReading';

@@ -3,13 +3,13 @@ import { v4 as createUuid } from 'uuid';
 
 import { createInstant, formatLocalDate, formatTimestamp } from '../../../server/src/domain/dates';
 import type { LocalDate, Timestamp } from '../../../server/src/domain/records';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useForm, type Form } from '../../hooks/useForm';
-import { useSaveRecord } from '../../hooks/useRecordMutations';
+import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
+import { useFeedback } from '../../hooks/forms/useFeedback';
+import { useForm, type Form } from '../../hooks/forms/useForm';
+import { useAddVitals } from '../../hooks/records/useVitals';
+import { useRejectionIssues } from '../../hooks/session/useSyncStatus';
+import { useSaveRecord } from '../../hooks/store/useRecordMutations';
 import { useServices } from '../../hooks/useServices';
-import { useRejectionIssues } from '../../hooks/useSyncStatus';
-import { useAddVitals } from '../../hooks/useVitals';
 import { getVitalAdvice, type VitalAdvice } from '../../lib/vitals/advice';
 import {
   createVitalDrafts,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createVital } from '../../../test/factories';
-import { renderApp } from '../../../test/renderApp';
+import { createVital } from '../../../test/factories/records';
+import { renderApp } from '../../../test/support/renderApp';
 
 async function openDetail(vitals) {
   const app = await renderApp({ records: { vitals } });

@@ -1,4 +1,3 @@
-import { createTestStore } from '../../../../test/createTestStore';
 import {
   createCheck,
   createDoseLog,
@@ -7,7 +6,8 @@ import {
   createVital,
   MEDICATION_ID,
   PROFILE_ID,
-} from '../../../../test/factories';
+} from '../../../../test/factories/records';
+import { createTestStore } from '../../../../test/support/createTestStore';
 import { createDoseLogDraft } from '../../medication/doseLogs';
 
 async function listAwards(store) {
