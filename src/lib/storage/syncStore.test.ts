@@ -164,6 +164,17 @@ describe('an answer to a push', () => {
 });
 
 describe('a rejected record', () => {
+  it('is discarded to the server version after imports on two dates', async () => {
+    const { store, syncStore } = createTestStore();
+    const vital = createVital();
+    await pullChanges(syncStore, createChange('vitals', vital));
+    await store.saveRecords('vitals', [{ ...vital, measuredAt: '2026-06-01T08:00:00+09:00' }]);
+    await store.saveRecords('vitals', [{ ...vital, value1: 999 }]);
+    await answerQueue(syncStore, 422);
+    await store.discardRejected('vitals', vital.id);
+    expect(await store.listVitals(PROFILE_ID, vital.type, JUNE)).toEqual([vital]);
+  });
+
   async function createStoreWithRejectedEdit(meal) {
     const testStore = createTestStore();
     await pullChanges(testStore.syncStore, createChange('meals', meal));

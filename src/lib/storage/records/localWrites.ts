@@ -70,12 +70,18 @@ async function writeVersion<R extends Resource>(
   resource: R,
   id: string,
   record: RecordByResource[R] | null,
-  { partitions, current, entry, editedAt }: LocalState<R>,
+  { partitions, entry, editedAt }: LocalState<R>,
 ): Promise<RecordEdit<RecordByResource[R]>[]> {
-  const serverRecord = entry ? entry.serverRecord : current;
+  const edits = await replaceRecord(transaction, resource, id, record, partitions);
+  // A replaced copy that is not the queued one came from the server. It can exist beside a queued
+  // one, because an import looks for an id only on the date of the new version.
+  const syncedCopy = edits
+    .map(({ before }) => before)
+    .find((copy) => copy !== null && !areRecordsEqual(copy, entry?.record ?? null));
+  const serverRecord = entry?.serverRecord ?? syncedCopy ?? null;
   queue.setEntry({ resource, id, record, editedAt, serverRecord, state: { status: 'pending' } });
   await setTombstone(transaction, resource, id, record ? null : editedAt);
-  return replaceRecord(transaction, resource, id, record, partitions);
+  return edits;
 }
 
 function prefetchRecords<R extends Resource>(
