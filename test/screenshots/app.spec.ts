@@ -56,11 +56,16 @@ defineScenarios('app', [
       await phone.launchApp(await createAccount());
       await expect(page.getByText(t('home:activity.firstHint'))).toBeVisible();
       // Every screen reads the clock while it renders.
-      await page.evaluate(() => {
-        window.device.clock.getTime = () => new Date(Number.NaN);
+      const restoreClock = await page.evaluateHandle(() => {
+        const { clock } = window.device;
+        const { getTime } = clock;
+        clock.getTime = () => new Date(Number.NaN);
+        return () => void (clock.getTime = getTime);
       });
       await phone.enterForeground();
       await expect(getButton(page, t('crash.restart'))).toBeVisible();
+      // Otherwise the tabs that preload later would fail too, after the list is cleared.
+      await restoreClock.evaluate((restore) => restore());
       consoleErrors.length = 0;
     },
   },
