@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
 import { createApiClient } from '../../test/apiClient.ts';
 import { advanceClock } from '../../test/clock.ts';
 import { startTestServer, useTestAccount, useTestServer } from '../../test/testServer.ts';
+import { verifyAccessToken } from './accessTokens.ts';
+import { countRequests } from './requestCountRepository.ts';
 
 const ENVIRONMENT = { RATE_LIMIT_PER_MINUTE: '2' };
 
@@ -78,17 +81,26 @@ test('concurrent requests to two servers cannot exceed the limit', async () => {
 });
 
 test('requests that share one statement each get their own result', async () => {
+  const session = await verifyAccessToken(server.dependencies.keys, account.accessToken);
+  const endedSession = { ...session, sessionId: randomUUID() };
+  const sessions = [session, endedSession, session, session];
+
+  const admissions = await countRequests(server.database, sessions, 2);
+
+  expect(admissions.toSorted((left, right) => left.index - right.index)).toEqual([
+    { index: 0, retryAt: null },
+    { index: 2, retryAt: null },
+    { index: 3, retryAt: expect.any(Date) },
+  ]);
+});
+
+test('concurrent requests of a live and an ended session each get their own status', async () => {
   const signedOutAccount = await server.createAccount();
   await signedOutAccount.post('/auth/sign-out').expect(204);
-  // Verifies the token once, so that all four below arrive in the same iteration.
-  await account.get('/profiles').expect(200);
-  const getStatus = ({ accessToken }) =>
-    server.dependencies.authenticateRequest(`Bearer ${accessToken}`).then(
-      () => 200,
-      ({ status }) => status,
-    );
 
-  const statuses = await Promise.all([account, signedOutAccount, account, account].map(getStatus));
+  const responses = await Promise.all(
+    [account, signedOutAccount, account].map((client) => client.get('/profiles')),
+  );
 
-  expect(statuses).toEqual([200, 401, 429, 429]);
+  expect(responses.map(({ status }) => status)).toEqual([200, 401, 200]);
 });

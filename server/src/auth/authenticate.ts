@@ -1,7 +1,7 @@
 import DataLoader from 'dataloader';
 import type { Queryable } from '../db/database.ts';
 import { createRateLimitError, HttpError } from '../http/httpError.ts';
-import { createAccessTokenVerifier, type Session } from './accessTokens.ts';
+import { verifyAccessToken, type Session } from './accessTokens.ts';
 import type { Keys } from './keys.ts';
 import { countRequests, type Admission } from './requestCountRepository.ts';
 
@@ -19,7 +19,6 @@ export function createAuthenticator(
   keys: Keys,
   limitPerMinute: number,
 ): Authenticator {
-  const verifyAccessToken = createAccessTokenVerifier(keys);
   // The requests of one event loop iteration share one statement. Nothing is cached, so a sign-out
   // on any process applies to the next request.
   const admissions = new DataLoader<Session, Admission | undefined>(
@@ -32,7 +31,7 @@ export function createAuthenticator(
   );
   return async (authorization = '') => {
     const token = BEARER_PATTERN.exec(authorization)?.[1];
-    const session = token === undefined ? null : await verifyAccessToken(token);
+    const session = token === undefined ? null : await verifyAccessToken(keys, token);
     if (!session) throw new HttpError(401, 'The access token is missing, invalid or expired');
     const admission = await admissions.load(session);
     if (!admission) throw createSessionEndedError();
