@@ -1,7 +1,9 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener, type Server } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
+import type { Express } from 'express';
 import { OperatorError } from '../operatorError.ts';
+import { createMessageClasses } from './messageClasses.ts';
 
 interface Listener {
   url: string;
@@ -26,12 +28,11 @@ async function closeGracefully(server: Server): Promise<void> {
   clearTimeout(abortTimer);
 }
 
-export async function startListener(
-  app: RequestListener,
-  host: string,
-  port: number,
-): Promise<Listener> {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+export async function startListener(app: Express, host: string, port: number): Promise<Listener> {
+  const server = createServer(
+    { ...createMessageClasses(app), keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    app,
+  );
   try {
     await once(server.listen(port, host), 'listening');
   } catch (error) {
