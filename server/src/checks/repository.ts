@@ -1,8 +1,8 @@
 import type { Queryable } from '../db/database.ts';
-import { selectPerId } from '../db/selectPerKey.ts';
 import type { Transaction } from '../db/transaction.ts';
 import type { CheckResult } from '../domain/records.ts';
 import { createPage, type Page } from '../http/pagination.ts';
+import { selectVersions } from '../records/repository.ts';
 import type { StoredRow } from '../records/resourceDefinition.ts';
 import type { TimelineQuery } from '../records/schema.ts';
 import { getTimelineValues } from '../records/timeline.ts';
@@ -44,16 +44,10 @@ export function listChecksSince(
   );
 }
 
-const FIND_ROWS = selectPerId(`SELECT ${COLUMNS}, dates, change_sequence AS "changeSequence"
-     FROM checks WHERE account_id = $1 AND id = key.id`);
-
-export function findCheckRows(
-  database: Queryable,
-  accountId: string,
-  ids: string[],
-): Promise<StoredRow<CheckResult>[]> {
-  return database.query(FIND_ROWS, [accountId, ids]);
-}
+export const FIND_CHECK_VERSIONS = selectVersions(
+  `SELECT ${COLUMNS}, dates, change_sequence AS "changeSequence"
+   FROM checks WHERE account_id = $1 AND id = key.id`,
+);
 
 export function upsertCheckRows(
   transaction: Transaction,

@@ -6,7 +6,12 @@ import type { CheckResult, LocalDate, PointReason } from '../domain/records.ts';
 import { replaceAwards } from '../points/repository.ts';
 import { loadProfileLookup } from '../profiles/lookup.ts';
 import { listChangedRecords, type ResourceDefinition } from '../records/resourceDefinition.ts';
-import { deleteCheckRow, findCheckRows, listChecksSince, upsertCheckRows } from './repository.ts';
+import {
+  deleteCheckRow,
+  FIND_CHECK_VERSIONS,
+  listChecksSince,
+  upsertCheckRows,
+} from './repository.ts';
 import type { CheckInput } from './schema.ts';
 
 const REASONS: PointReason[] = ['checkDone'];
@@ -24,7 +29,7 @@ export const checkResource: ResourceDefinition<CheckInput, CheckResult> = {
   isDeletionFinal: false,
   getProfileId: (check) => check.profileId,
   getDate,
-  findRows: findCheckRows,
+  findVersionsSql: FIND_CHECK_VERSIONS,
   upsertRows: upsertCheckRows,
   deleteRecord: deleteCheckRow,
 

@@ -5,8 +5,8 @@ import { runTransaction, type Transaction } from './transaction.ts';
 
 export interface Queryable {
   /**
-   * Runs one statement and returns its rows. Each distinct `sql` is prepared once per connection,
-   * so it must be a constant, with every value in `values`.
+   * Runs one statement and returns its rows. Each distinct `sql` with `values` is prepared once per
+   * connection, so it must be a constant, with every value in `values`.
    */
   query<Row extends object>(sql: string, values?: unknown[]): Promise<Row[]>;
 }
@@ -64,7 +64,9 @@ function createQueryable(client: pg.PoolClient): Queryable {
       // Sends the statements of one tick in one system call, the largest cost of a short statement.
       stream.cork();
       process.nextTick(() => stream.uncork());
-      return client.query(getStatement(sql), values).then(({ rows }) => rows, rethrowQueryError);
+      // BEGIN and COMMIT have no plan to keep, and take one protocol message instead of four.
+      const result = values ? client.query(getStatement(sql), values) : client.query(sql);
+      return result.then(({ rows }) => rows, rethrowQueryError);
     },
   };
 }

@@ -1,7 +1,8 @@
 import type { Queryable } from '../db/database.ts';
-import { selectPerId, selectPerKey } from '../db/selectPerKey.ts';
+import { selectPerKey } from '../db/selectPerKey.ts';
 import type { Transaction } from '../db/transaction.ts';
 import type { DoseLog, LocalDate } from '../domain/records.ts';
+import { selectVersions } from '../records/repository.ts';
 import type { StoredRow } from '../records/resourceDefinition.ts';
 
 const COLUMNS = `id, profile_id AS "profileId", medication_id AS "medicationId",
@@ -57,16 +58,10 @@ export async function listDoseAwardDates(
   return rows.map(({ date }) => date);
 }
 
-const FIND_ROWS = selectPerId(`SELECT ${COLUMNS}, dates, change_sequence AS "changeSequence"
-     FROM dose_logs WHERE account_id = $1 AND id = key.id`);
-
-export function findDoseLogRows(
-  database: Queryable,
-  accountId: string,
-  ids: string[],
-): Promise<StoredRow<DoseLog>[]> {
-  return database.query(FIND_ROWS, [accountId, ids]);
-}
+export const FIND_DOSE_LOG_VERSIONS = selectVersions(
+  `SELECT ${COLUMNS}, dates, change_sequence AS "changeSequence"
+   FROM dose_logs WHERE account_id = $1 AND id = key.id`,
+);
 
 export function upsertDoseLogRows(
   transaction: Transaction,

@@ -5,7 +5,7 @@ import { HttpError } from '../http/httpError.ts';
 import { findMedicationProfiles } from '../medications/repository.ts';
 import { listChangedRecords, type ResourceDefinition } from '../records/resourceDefinition.ts';
 import { updateDoseAwards } from './doseAwards.ts';
-import { deleteDoseLogRow, findDoseLogRows, upsertDoseLogRows } from './repository.ts';
+import { deleteDoseLogRow, FIND_DOSE_LOG_VERSIONS, upsertDoseLogRows } from './repository.ts';
 import type { DoseLogInput } from './schema.ts';
 
 function getDate({ scheduledAt }: DoseLog): LocalDate {
@@ -18,7 +18,7 @@ export const doseLogResource: ResourceDefinition<DoseLogInput, DoseLog> = {
   isDeletionFinal: false,
   getProfileId: (log) => log.profileId,
   getDate,
-  findRows: findDoseLogRows,
+  findVersionsSql: FIND_DOSE_LOG_VERSIONS,
   upsertRows: upsertDoseLogRows,
   deleteRecord: deleteDoseLogRow,
 

@@ -1,8 +1,9 @@
 import type { Queryable } from '../db/database.ts';
-import { selectPerId, selectPerKey } from '../db/selectPerKey.ts';
+import { selectPerKey } from '../db/selectPerKey.ts';
 import type { Transaction } from '../db/transaction.ts';
 import type { LocalDate, Meal } from '../domain/records.ts';
 import { createPage, type Page } from '../http/pagination.ts';
+import { selectVersions } from '../records/repository.ts';
 import type { StoredRow } from '../records/resourceDefinition.ts';
 import type { TimelineQuery } from '../records/schema.ts';
 import { getTimelineValues } from '../records/timeline.ts';
@@ -43,16 +44,10 @@ export function listMealTimes(
   return database.query(LIST_MEAL_TIMES, [accountId, profileId, dates]);
 }
 
-const FIND_ROWS = selectPerId(`SELECT ${COLUMNS}, dates, change_sequence AS "changeSequence"
-     FROM meals WHERE account_id = $1 AND id = key.id`);
-
-export function findMealRows(
-  database: Queryable,
-  accountId: string,
-  ids: string[],
-): Promise<StoredRow<Meal>[]> {
-  return database.query(FIND_ROWS, [accountId, ids]);
-}
+export const FIND_MEAL_VERSIONS = selectVersions(
+  `SELECT ${COLUMNS}, dates, change_sequence AS "changeSequence"
+   FROM meals WHERE account_id = $1 AND id = key.id`,
+);
 
 export function upsertMealRows(
   transaction: Transaction,

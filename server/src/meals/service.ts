@@ -5,7 +5,7 @@ import type { LocalDate, Meal, PointReason } from '../domain/records.ts';
 import { replaceAwards } from '../points/repository.ts';
 import { loadProfileLookup } from '../profiles/lookup.ts';
 import { listChangedRecords, type ResourceDefinition } from '../records/resourceDefinition.ts';
-import { deleteMealRow, findMealRows, listMealTimes, upsertMealRows } from './repository.ts';
+import { deleteMealRow, FIND_MEAL_VERSIONS, listMealTimes, upsertMealRows } from './repository.ts';
 import type { MealInput } from './schema.ts';
 
 const REASONS: PointReason[] = ['mealLogged'];
@@ -20,7 +20,7 @@ export const mealResource: ResourceDefinition<MealInput, Meal> = {
   isDeletionFinal: false,
   getProfileId: (meal) => meal.profileId,
   getDate,
-  findRows: findMealRows,
+  findVersionsSql: FIND_MEAL_VERSIONS,
   upsertRows: upsertMealRows,
   deleteRecord: deleteMealRow,
 

@@ -3,6 +3,7 @@ import type { Queryable } from '../db/database.ts';
 import type { Transaction } from '../db/transaction.ts';
 import type { Medication } from '../domain/records.ts';
 import { createPage, type Page } from '../http/pagination.ts';
+import { selectVersions } from '../records/repository.ts';
 import type { StoredRow } from '../records/resourceDefinition.ts';
 import type { MedicationQuery } from './schema.ts';
 
@@ -49,17 +50,10 @@ export function findMedicationProfiles(
   );
 }
 
-export function findMedicationRows(
-  database: Queryable,
-  accountId: string,
-  ids: string[],
-): Promise<StoredRow<Medication>[]> {
-  return database.query(
-    `SELECT ${COLUMNS}, '{}'::date[] AS dates, change_sequence AS "changeSequence"
-     FROM medications WHERE account_id = $1 AND id = ANY($2)`,
-    [accountId, ids],
-  );
-}
+export const FIND_MEDICATION_VERSIONS = selectVersions(
+  `SELECT ${COLUMNS}, '{}'::date[] AS dates, change_sequence AS "changeSequence"
+   FROM medications WHERE account_id = $1 AND id = key.id`,
+);
 
 export function upsertMedicationRows(
   transaction: Transaction,

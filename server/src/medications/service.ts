@@ -4,7 +4,11 @@ import type { Medication } from '../domain/records.ts';
 import { loadProfileLookup } from '../profiles/lookup.ts';
 import type { ResourceDefinition } from '../records/resourceDefinition.ts';
 import { getChangedRange } from './changedRange.ts';
-import { deleteMedicationRow, findMedicationRows, upsertMedicationRows } from './repository.ts';
+import {
+  deleteMedicationRow,
+  FIND_MEDICATION_VERSIONS,
+  upsertMedicationRows,
+} from './repository.ts';
 import type { MedicationInput } from './schema.ts';
 
 export const medicationResource: ResourceDefinition<MedicationInput, Medication> = {
@@ -12,7 +16,7 @@ export const medicationResource: ResourceDefinition<MedicationInput, Medication>
   immutableFields: ['profileId'],
   isDeletionFinal: true,
   getProfileId: (medication) => medication.profileId,
-  findRows: findMedicationRows,
+  findVersionsSql: FIND_MEDICATION_VERSIONS,
   upsertRows: upsertMedicationRows,
   deleteRecord: deleteMedicationRow,
 

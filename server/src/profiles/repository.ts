@@ -1,6 +1,7 @@
 import type { Queryable } from '../db/database.ts';
 import type { Transaction } from '../db/transaction.ts';
 import { createPage, type Page } from '../http/pagination.ts';
+import { selectVersions } from '../records/repository.ts';
 import type { StoredRow } from '../records/resourceDefinition.ts';
 import type { AccountProfile, ProfileQuery } from './schema.ts';
 
@@ -58,17 +59,10 @@ export async function findSelfProfileId(
   return profile?.id;
 }
 
-export function findProfileRows(
-  database: Queryable,
-  accountId: string,
-  ids: string[],
-): Promise<StoredRow<AccountProfile>[]> {
-  return database.query(
-    `SELECT ${COLUMNS}, '{}'::date[] AS dates, change_sequence AS "changeSequence"
-     FROM profiles WHERE account_id = $1 AND id = ANY($2)`,
-    [accountId, ids],
-  );
-}
+export const FIND_PROFILE_VERSIONS = selectVersions(
+  `SELECT ${COLUMNS}, '{}'::date[] AS dates, change_sequence AS "changeSequence"
+   FROM profiles WHERE account_id = $1 AND id = key.id`,
+);
 
 export function upsertProfileRows(
   transaction: Transaction,

@@ -7,7 +7,7 @@ import { deleteProfileTombstones } from '../records/repository.ts';
 import type { ResourceDefinition } from '../records/resourceDefinition.ts';
 import {
   deleteProfileRow,
-  findProfileRows,
+  FIND_PROFILE_VERSIONS,
   findSelfProfileId,
   upsertProfileRows,
 } from './repository.ts';
@@ -38,7 +38,7 @@ export const profileResource: ResourceDefinition<ProfileInput, AccountProfile> =
   immutableFields: ['isSelf'],
   isDeletionFinal: true,
   getProfileId: (profile) => profile.id,
-  findRows: findProfileRows,
+  findVersionsSql: FIND_PROFILE_VERSIONS,
   upsertRows: upsertProfileRows,
 
   deleteRecord(transaction, accountId, { id, isSelf }) {

@@ -2,7 +2,7 @@ import { groupBy } from '../collections.ts';
 import type { Queryable } from '../db/database.ts';
 import type { Transaction } from '../db/transaction.ts';
 import type { Timestamp } from '../domain/records.ts';
-import { deleteTombstone, findTombstones, upsertTombstones, type Tombstone } from './repository.ts';
+import { deleteTombstone, findVersions, upsertTombstones, type Tombstone } from './repository.ts';
 import type {
   EntrySource,
   FeedColumns,
@@ -25,28 +25,33 @@ export interface Entry<R> extends FeedColumns {
 /** By id. An id that was never written or deleted is absent. */
 export type Entries<R> = Map<string, Entry<R>>;
 
+function createRecordEntry<R extends SyncedRecord>(
+  definition: EntrySource<R>,
+  { dates, changeSequence, ...columns }: StoredRow<R>,
+): Entry<R> {
+  // TypeScript cannot infer that removing FeedColumns from a generic StoredRow<R> leaves R.
+  const record = columns as unknown as R;
+  const profileId = definition.getProfileId(record);
+  return { id: record.id, record, profileId, editedAt: record.updatedAt, dates, changeSequence };
+}
+
+function createTombstoneEntry({ deletedAt, ...columns }: Tombstone): Entry<never> {
+  return { record: null, editedAt: deletedAt, ...columns };
+}
+
 export async function loadEntries<R extends SyncedRecord>(
   database: Queryable,
   definition: EntrySource<R>,
   accountId: string,
   ids: string[],
 ): Promise<Entries<R>> {
-  const [rows, tombstones] = await Promise.all([
-    definition.findRows(database, accountId, ids),
-    findTombstones(database, accountId, definition.name, ids),
-  ]);
-  const entries: Entries<R> = new Map();
-  for (const { dates, changeSequence, ...columns } of rows) {
-    // TypeScript cannot infer that removing FeedColumns from a generic StoredRow<R> leaves R.
-    const record = columns as unknown as R;
-    const { id, updatedAt: editedAt } = record;
-    const profileId = definition.getProfileId(record);
-    entries.set(id, { id, record, profileId, editedAt, dates, changeSequence });
-  }
-  for (const { id, profileId, deletedAt, dates, changeSequence } of tombstones) {
-    entries.set(id, { id, record: null, profileId, editedAt: deletedAt, dates, changeSequence });
-  }
-  return entries;
+  const versions = await findVersions(database, definition, accountId, ids);
+  const entries = versions.map((version) =>
+    version.tombstone === null
+      ? createRecordEntry(definition, version.row)
+      : createTombstoneEntry(version.tombstone),
+  );
+  return new Map(entries.map((entry) => [entry.id, entry]));
 }
 
 /** Replaces the `stored` state of each id with its new entry. Returns the changes by profile id. */

@@ -2,7 +2,7 @@ import type { Queryable } from '../db/database.ts';
 import { selectPerId } from '../db/selectPerKey.ts';
 import type { Transaction } from '../db/transaction.ts';
 import type { Resource, Timestamp } from '../domain/records.ts';
-import type { FeedColumns } from './resourceDefinition.ts';
+import type { EntrySource, FeedColumns, StoredRow, SyncedRecord } from './resourceDefinition.ts';
 
 export interface Tombstone extends FeedColumns {
   id: string;
@@ -28,18 +28,32 @@ export async function lockAccount(
   return account?.firstSequence;
 }
 
-const FIND_TOMBSTONES =
-  selectPerId(`SELECT id, profile_id AS "profileId", deleted_at AS "deletedAt", dates,
-            change_sequence AS "changeSequence"
-     FROM tombstones WHERE account_id = $1 AND resource = $3 AND id = key.id`);
+/** The stored version of one id: either its row or its tombstone. */
+type StoredVersion<R> =
+  { row: StoredRow<R>; tombstone: null } | { row: null; tombstone: Tombstone };
 
-export function findTombstones(
+/**
+ * The SQL of `findVersions` for the resource whose row of `key.id` in account $1 is `selectRow`.
+ * JSON lets rows and tombstones share one statement, which every write runs.
+ */
+export function selectVersions(selectRow: string): string {
+  return selectPerId(
+    `SELECT to_json(stored) AS row, NULL AS tombstone FROM (${selectRow}) AS stored
+     UNION ALL
+     SELECT NULL, to_json(deleted) FROM (
+       SELECT id, profile_id AS "profileId", deleted_at AS "deletedAt", dates,
+              change_sequence AS "changeSequence"
+       FROM tombstones WHERE account_id = $1 AND resource = $3 AND id = key.id) AS deleted`,
+  );
+}
+
+export function findVersions<R extends SyncedRecord>(
   database: Queryable,
+  { name, findVersionsSql }: EntrySource<R>,
   accountId: string,
-  resource: Resource,
   ids: string[],
-): Promise<Tombstone[]> {
-  return database.query(FIND_TOMBSTONES, [accountId, ids, resource]);
+): Promise<StoredVersion<R>[]> {
+  return database.query(findVersionsSql, [accountId, ids, name]);
 }
 
 export function upsertTombstones(

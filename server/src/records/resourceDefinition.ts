@@ -1,4 +1,3 @@
-import type { Queryable } from '../db/database.ts';
 import type { Transaction } from '../db/transaction.ts';
 import type { LocalDate, Resource, Timestamp } from '../domain/records.ts';
 
@@ -49,7 +48,8 @@ export interface WriteRules<Input, R> {
 export interface EntrySource<R extends SyncedRecord> {
   name: Resource;
   getProfileId(record: R): string;
-  findRows(database: Queryable, accountId: string, ids: string[]): Promise<StoredRow<R>[]>;
+  /** The result of `selectVersions`. */
+  findVersionsSql: string;
 }
 
 /** What the shared write path needs to know about one resource. */

@@ -4,6 +4,7 @@ import type { Transaction } from '../db/transaction.ts';
 import type { LocalDate, Vital } from '../domain/records.ts';
 import type { StepRecord } from '../domain/vitals.ts';
 import { createPage, type Page } from '../http/pagination.ts';
+import { selectVersions } from '../records/repository.ts';
 import type { StoredRow } from '../records/resourceDefinition.ts';
 import type { TimelineQuery } from '../records/schema.ts';
 import { getTimelineValues } from '../records/timeline.ts';
@@ -74,16 +75,10 @@ export function findVitalsByExternalKey(
   ]);
 }
 
-const FIND_ROWS = selectPerId(`SELECT ${COLUMNS}, dates, change_sequence AS "changeSequence"
-     FROM vitals WHERE account_id = $1 AND id = key.id`);
-
-export function findVitalRows(
-  database: Queryable,
-  accountId: string,
-  ids: string[],
-): Promise<StoredRow<Vital>[]> {
-  return database.query(FIND_ROWS, [accountId, ids]);
-}
+export const FIND_VITAL_VERSIONS = selectVersions(
+  `SELECT ${COLUMNS}, dates, change_sequence AS "changeSequence"
+   FROM vitals WHERE account_id = $1 AND id = key.id`,
+);
 
 export function upsertVitalRows(
   transaction: Transaction,

@@ -6,7 +6,7 @@ import { loadProfileLookup } from '../profiles/lookup.ts';
 import type { ResourceDefinition } from '../records/resourceDefinition.ts';
 import {
   deleteVitalRow,
-  findVitalRows,
+  FIND_VITAL_VERSIONS,
   findVitalsByExternalKey,
   upsertVitalRows,
   type ExternalKey,
@@ -34,7 +34,7 @@ export const vitalResource: ResourceDefinition<VitalInput, Vital> = {
   isDeletionFinal: false,
   getProfileId: (vital) => vital.profileId,
   getDate: getVitalDate,
-  findRows: findVitalRows,
+  findVersionsSql: FIND_VITAL_VERSIONS,
   upsertRows: upsertVitalRows,
   deleteRecord: deleteVitalRow,
 
