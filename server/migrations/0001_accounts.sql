@@ -8,6 +8,13 @@ CREATE TABLE accounts (
   created_at timestamptz NOT NULL DEFAULT now()
 );
 
+-- Tells the devices of a deleted account to erase their copy. `id_hash` is the SHA-256 of its
+-- random id; nothing here derives from the address or the records.
+CREATE TABLE deleted_accounts (
+  id_hash bytea PRIMARY KEY,
+  expires_at timestamptz NOT NULL
+);
+
 CREATE TABLE sessions (
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
   id uuid NOT NULL DEFAULT gen_random_uuid(),

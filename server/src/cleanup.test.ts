@@ -16,11 +16,13 @@ describe.each([
   ['rate_limits', { minutes: 59 }, { minutes: 60 }],
   ['sessions', { days: 179 }, { days: 180 }],
   ['refresh_tokens', { days: 179 }, { days: 180 }],
+  ['deleted_accounts', { days: 729 }, { days: 730 }],
 ])('%s', (table, beforeExpiry, lifetime) => {
   beforeEach(async () => {
     const account = await server.createAccount();
     await account.get('/profiles').expect(200);
     await receiveCode(server, account.email);
+    await (await server.createAccount()).delete('/account').expect(204);
   });
 
   test('keeps a row until it expires', async () => {

@@ -7,6 +7,7 @@ const CLEANUP_INTERVAL_MS = 15 * 60_000;
 const STATEMENTS = [
   'DELETE FROM sign_in_codes WHERE expires_at <= $1',
   'DELETE FROM sessions WHERE expires_at <= $1',
+  'DELETE FROM deleted_accounts WHERE expires_at <= $1',
   'DELETE FROM rate_limits WHERE expires_at <= $1',
   // Requests lock several of these rows at once; never waiting for one rules out a deadlock.
   `DELETE FROM request_counts WHERE account_id IN (

@@ -40,3 +40,22 @@ export async function deleteAccountRow(
   );
   return account?.id;
 }
+
+export async function insertDeletionMarker(
+  transaction: Queryable,
+  accountId: string,
+  expiresAt: Date,
+): Promise<void> {
+  await transaction.query(
+    'INSERT INTO deleted_accounts (id_hash, expires_at) VALUES (sha256(uuid_send($1)), $2)',
+    [accountId, expiresAt],
+  );
+}
+
+export async function hasDeletionMarker(database: Queryable, accountId: string): Promise<boolean> {
+  const rows = await database.query(
+    'SELECT FROM deleted_accounts WHERE id_hash = sha256(uuid_send($1)) AND expires_at > $2',
+    [accountId, new Date()],
+  );
+  return rows.length > 0;
+}

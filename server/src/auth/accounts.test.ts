@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { advanceClock } from '../../test/clock.ts';
 import {
   createCheck,
   createDoseLog,
@@ -79,4 +80,40 @@ test('writes that race with the deletion either succeed or are a 401', async () 
   ]);
 
   expect([200, 204, 401]).toEqual(expect.arrayContaining(responses.map(({ status }) => status)));
+});
+
+test('deleting the account leaves no row with its address', async () => {
+  await account.delete('/account').expect(204);
+
+  expect(await listTablesContaining(account.email)).toEqual([]);
+});
+
+describe('the account status', () => {
+  async function isDeleted(accountId) {
+    return (await server.post('/auth/account-status', { accountId }).expect(200)).body.isDeleted;
+  }
+
+  test('is deleted after a deletion', async () => {
+    await account.delete('/account').expect(204);
+
+    expect(await isDeleted(account.accountId)).toBe(true);
+  });
+
+  test('is not deleted after a sign-out', async () => {
+    await account.post('/auth/sign-out').expect(204);
+
+    expect(await isDeleted(account.accountId)).toBe(false);
+  });
+
+  test('is not deleted for an id that the database lacks', async () => {
+    expect(await isDeleted(randomUUID())).toBe(false);
+  });
+
+  test('forgets a deletion after two years', async () => {
+    await account.delete('/account').expect(204);
+
+    advanceClock({ days: 730 });
+
+    expect(await isDeleted(account.accountId)).toBe(false);
+  });
 });

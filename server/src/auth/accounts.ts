@@ -1,12 +1,20 @@
 import type { Queryable } from '../db/database.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { deleteCounters } from '../rateLimits.ts';
-import { deleteAccountRow, findAccountEmail, upsertAccount } from './accountRepository.ts';
+import {
+  deleteAccountRow,
+  findAccountEmail,
+  insertDeletionMarker,
+  upsertAccount,
+} from './accountRepository.ts';
 import { deleteCode } from './codeRepository.ts';
 import type { Keys } from './keys.ts';
 import { deleteRequestCount } from './requestCountRepository.ts';
 import { startSession, type TokenPair } from './sessions.ts';
 import { consumeCode } from './signInCodes.ts';
+
+// The privacy policy states this period.
+const DELETION_MARKER_LIFETIME_MS = 730 * 86_400_000;
 
 export function signIn(
   dependencies: Dependencies,
@@ -29,6 +37,11 @@ export async function deleteAccountByEmail(
   await deleteCode(transaction, emailHash);
   const accountId = await deleteAccountRow(transaction, email);
   if (accountId === undefined) return false;
+  await insertDeletionMarker(
+    transaction,
+    accountId,
+    new Date(Date.now() + DELETION_MARKER_LIFETIME_MS),
+  );
   await deleteCounters(transaction, [accountId, emailHash]);
   // Last, because other accounts' requests can wait behind this row's lock.
   await deleteRequestCount(transaction, accountId);

@@ -1,7 +1,10 @@
 import { definePublicRoute, defineRoute, type Route } from '../http/route.ts';
 import { DEFAULT_LANGUAGE } from '../languages.ts';
+import { hasDeletionMarker } from './accountRepository.ts';
 import { deleteAccount, signIn } from './accounts.ts';
 import {
+  accountStatusRequestSchema,
+  accountStatusSchema,
   codeRequestSchema,
   codeVerificationSchema,
   mailSenderSchema,
@@ -55,6 +58,17 @@ export const authRoutes: Route[] = [
     response: tokenPairSchema,
     errorStatuses: [401],
     handle: (context) => refreshSession(context, context.body.refreshToken),
+  }),
+  definePublicRoute({
+    method: 'post',
+    path: '/auth/account-status',
+    operationId: 'getAccountStatus',
+    summary: 'Tell whether an account was deleted; an unknown id is answered like an existing one',
+    body: accountStatusRequestSchema,
+    response: accountStatusSchema,
+    handle: async ({ database, body }) => ({
+      isDeleted: await hasDeletionMarker(database, body.accountId),
+    }),
   }),
   defineRoute({
     method: 'post',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { IssueCode } from '../domain/issues.ts';
 import { normalizeEmail, normalizeSignInCode } from '../domain/signIn.ts';
-import { defaultToNull, textSchema } from '../http/schemas.ts';
+import { defaultToNull, idSchema, textSchema } from '../http/schemas.ts';
 import { LANGUAGES } from '../languages.ts';
 
 const MAX_CONSENT_VERSION_LENGTH = 100;
@@ -39,5 +39,11 @@ export const refreshRequestSchema = z.object({ refreshToken: z.string() });
 export const tokenPairSchema = z
   .object({ accessToken: z.string(), refreshToken: z.string() })
   .meta({ id: 'TokenPair' });
+
+export const accountStatusRequestSchema = z.object({ accountId: idSchema });
+
+export const accountStatusSchema = z
+  .object({ isDeleted: z.boolean() })
+  .meta({ id: 'AccountStatus' });
 
 export const mailSenderSchema = z.object({ address: z.string() });

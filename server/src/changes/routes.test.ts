@@ -134,6 +134,20 @@ test('a cursor from before a new epoch is a 410', async () => {
   expect((await account.get('/changes', { cursor })).status).toBe(410);
 });
 
+test('the start cursor precedes every change', async () => {
+  const { body } = await account.get('/changes/start');
+
+  expect(await pullChanges(account, { cursor: body.cursor })).toEqual(await pullChanges(account));
+});
+
+test('a start cursor from before a new epoch is a 410', async () => {
+  const { body } = await account.get('/changes/start');
+
+  await replaceEpoch(server.database);
+
+  expect((await account.get('/changes', { cursor: body.cursor })).status).toBe(410);
+});
+
 test("another account's cursor is a 410", async () => {
   const otherAccount = await server.createAccount();
 

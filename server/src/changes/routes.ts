@@ -1,6 +1,6 @@
 import { defineRoute, type Route } from '../http/route.ts';
-import { changePageSchema, changeQuerySchema } from './schema.ts';
-import { listChanges } from './service.ts';
+import { changePageSchema, changeQuerySchema, feedStartSchema } from './schema.ts';
+import { getStartCursor, listChanges } from './service.ts';
 
 export const changeRoutes: Route[] = [
   defineRoute({
@@ -12,5 +12,15 @@ export const changeRoutes: Route[] = [
     response: changePageSchema,
     errorStatuses: [410],
     handle: ({ database, accountId, query }) => listChanges(database, accountId, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/changes/start',
+    operationId: 'getFeedStart',
+    summary: 'Get the cursor that precedes every change and is valid until the next restore',
+    response: feedStartSchema,
+    handle: async ({ database, accountId }) => ({
+      cursor: await getStartCursor(database, accountId),
+    }),
   }),
 ];

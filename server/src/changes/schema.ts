@@ -41,6 +41,8 @@ export const changePageSchema = z
 
 export type ChangePage = z.output<typeof changePageSchema>;
 
+export const feedStartSchema = z.object({ cursor: z.string() }).meta({ id: 'FeedStart' });
+
 export const changeQuerySchema = z.object({
   /** The database epoch, the account id, and the last change sequence delivered. */
   cursor: createCursorSchema(z.tuple([idSchema, idSchema, z.int().min(0)])),

@@ -44,6 +44,13 @@ async function loadChanges(
   });
 }
 
+/** Unlike no cursor at all, this one becomes a 410 if the database is restored before its use. */
+export async function getStartCursor(database: Queryable, accountId: string): Promise<string> {
+  const head = await findFeedHead(database, accountId);
+  if (!head) throw createSessionEndedError();
+  return encodeCursor([head.epoch, accountId, 0]);
+}
+
 export async function listChanges(
   database: Queryable,
   accountId: string,
@@ -54,11 +61,14 @@ export async function listChanges(
   const { epoch, lastSequence: until } = head;
   const [cursorEpoch, cursorAccountId, after] = cursor ?? [epoch, accountId, 0];
   if (cursorEpoch !== epoch) {
-    const message = 'The database was restored; send every record again and pull without a cursor';
+    const message = 'The database was restored; send every record again and pull from the start';
     throw new HttpError(410, message, { type: EPOCH_CHANGED_PROBLEM });
   }
   if (cursorAccountId !== accountId || after > until) {
-    throw new HttpError(410, 'The cursor is obsolete; send every record again and pull without it');
+    throw new HttpError(
+      410,
+      'The cursor is obsolete; send every record again and pull from the start',
+    );
   }
   const keys =
     after < until

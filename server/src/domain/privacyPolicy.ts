@@ -72,6 +72,7 @@ const JAPANESE_POLICY: PrivacyPolicy = {
       heading: 'アカウントの削除',
       paragraphs: [
         'アプリの「設定」または運営者のアカウント削除ページから、いつでも削除できます。メールアドレスと、ご家族の分を含むすべての記録を、サーバーからすぐに消去します。元には戻せません。障害に備えたバックアップには、その保存期間が終わるまで残ります。',
+        'ほかのスマートフォンに残っている記録は、次に通信できる状態でアプリを開いたときに消去されます。そのために、アカウントの番号から作った符号だけを、削除から2年間サーバーに残します。この符号から、メールアドレスや記録が分かることはありません。2年を過ぎてから開いたスマートフォンでは、アプリを削除してください。',
         '医療ネットワークが持つ情報と閲覧の記録は、削除されません。閲覧の記録に残るのはアカウントの番号だけで、メールアドレスは残りません。',
       ],
     },
@@ -143,6 +144,7 @@ const ENGLISH_POLICY: PrivacyPolicy = {
       heading: 'Deleting your account',
       paragraphs: [
         'You can delete your account at any time in the app’s Settings or on the operator’s account deletion page. Your email address and all records, including your family members’, are erased from the server at once. This cannot be undone. Copies in backups remain until those backups expire.',
+        'Your other phones erase their copy the next time you open the app with a connection. For that purpose alone, the server keeps a code made from the account number for two years after the deletion. It reveals neither your email address nor any record. On a phone that you first open after those two years, please uninstall the app.',
         'The clinical network’s information and the access log are not deleted. The log holds only an account number, never your email address.',
       ],
     },

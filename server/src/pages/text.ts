@@ -38,7 +38,7 @@ const JAPANESE_TEXT = {
     restart: '別のメールアドレスを使う',
     deletedHeading: 'アカウントを削除しました',
     deleted:
-      'すべての記録をサーバーから消去しました。スマートフォンに残っている記録は、アプリを削除すると消えます。ご利用ありがとうございました。',
+      'すべての記録をサーバーから消去しました。スマートフォンに残っている記録は、通信できる状態でアプリを開くか、アプリを削除すると消えます。ご利用ありがとうございました。',
     notFoundHeading: 'アカウントが見つかりません',
     notFound:
       'このメールアドレスのアカウントはありません。すでに削除されたか、別のアドレスで登録されています。',
@@ -89,7 +89,7 @@ const ENGLISH_TEXT: typeof JAPANESE_TEXT = {
     restart: 'Use another email address',
     deletedHeading: 'Your account is deleted',
     deleted:
-      'All of its records are erased from the server. To erase the copy on your phone, uninstall the app. Thank you for using Ayumi.',
+      'All of its records are erased from the server. To erase the copy on your phone, open the app with a connection, or uninstall it. Thank you for using Ayumi.',
     notFoundHeading: 'No account found',
     notFound:
       'This email address has no account. It may already be deleted, or you may have used another address.',

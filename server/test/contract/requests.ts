@@ -68,6 +68,7 @@ function createBody({ path }: Operation, fixture: Fixture): unknown {
     '/auth/request-code': { email, language: 'en' },
     '/auth/verify-code': { email, code: '012345', consentVersion: '1' },
     '/auth/refresh': { refreshToken },
+    '/auth/account-status': { accountId: randomUUID() },
     '/visit-summary': createSummary(),
   };
   for (const [resource, record] of Object.entries(createRecords(fixture))) {
