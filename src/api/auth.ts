@@ -38,6 +38,14 @@ export async function signOutOthers(client: AxiosInstance): Promise<void> {
   await client.post('/auth/sign-out-others');
 }
 
+/** Needs no session. False for an account that the server merely lacks, as after a restore. */
+export async function isAccountDeleted(client: AxiosInstance, accountId: string): Promise<boolean> {
+  const { data } = await client.post<ApiSchemas['AccountStatus']>('/auth/account-status', {
+    accountId,
+  });
+  return data.isDeleted === true;
+}
+
 export async function deleteAccount(client: AxiosInstance): Promise<void> {
   await client.delete('/account');
 }

@@ -13,3 +13,8 @@ export async function getChanges(
   const params = { cursor: cursor ?? undefined, limit };
   return (await client.get<ChangePage>('/changes', { params })).data;
 }
+
+/** The cursor that precedes every change. Unlike `null`, it is refused after a later restore. */
+export async function getStartCursor(client: AxiosInstance): Promise<string> {
+  return (await client.get<ApiSchemas['FeedStart']>('/changes/start')).data.cursor;
+}

@@ -28,7 +28,7 @@ function issueTokens(state: ServerState, session: ServerSession): ApiResponse {
 
 /** Returns `null` for a route that needs a session. */
 export function handlePublicRoute(state: ServerState, request: ApiRequest): ApiResponse | null {
-  const body = (request.body ?? {}) as { email?: string; code?: string; refreshToken?: string };
+  const body = (request.body ?? {}) as Record<string, string | undefined>;
   const email = normalizeEmail(body.email ?? '');
   const invalidEmail = createProblem(422, [{ field: 'email', code: 'invalidEmail' }]);
   switch (`${request.method} ${request.path}`) {
@@ -49,6 +49,8 @@ export function handlePublicRoute(state: ServerState, request: ApiRequest): ApiR
       const session = state.sessions.find(({ refreshToken }) => refreshToken === body.refreshToken);
       return session ? issueTokens(state, session) : createProblem(401);
     }
+    case 'POST /auth/account-status':
+      return createOkResponse({ isDeleted: state.deletedAccountIds.has(body.accountId ?? '') });
     default:
       return null;
   }
@@ -70,6 +72,7 @@ export function handleSessionRoute(
       return NO_CONTENT;
     case 'DELETE /account':
       state.sessions = state.sessions.filter(isOtherAccount);
+      state.deletedAccountIds.add(getOrCreateAccount(state, session.email).id);
       state.accountsByEmail.delete(session.email);
       return NO_CONTENT;
     default:

@@ -102,6 +102,7 @@ export function createInMemoryApi(clock: Clock): InMemoryApi {
   const state: ServerState = {
     clock,
     accountsByEmail: new Map(),
+    deletedAccountIds: new Set(),
     sessions: [],
     patientsByLinkCode: new Map(),
     issuesByRecordId: new Map(),

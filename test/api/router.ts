@@ -19,6 +19,7 @@ function handleDataRoute(state: ServerState, email: string, request: ApiRequest)
   const [id] = parameters;
   const resource = RESOURCES.find((candidate) => candidate === name);
   if (method === 'GET') {
+    if (path === '/changes/start') return createOkResponse({ cursor: `${state.epoch}.0` });
     if (name === 'changes') return listChanges(state, account, query);
     if (name === 'clinical') return listClinicalRows(state, account, parameters, query);
     if (path === '/profiles')

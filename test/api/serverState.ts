@@ -19,6 +19,7 @@ export interface ServerSession {
 export interface ServerState {
   clock: Clock;
   accountsByEmail: Map<string, Account>;
+  deletedAccountIds: Set<string>;
   sessions: ServerSession[];
   patientsByLinkCode: Map<string, Patient>;
   /** Each write of one of these ids is a 422. */

@@ -26,8 +26,19 @@ export interface FaultCommand {
   editInFlight: EditCommand | null;
 }
 
+/** Restores the latest backup. The start of a sequence is the first one. */
+export interface RestoreCommand {
+  type: 'restore';
+  deviceIndex: number;
+  /** The device syncs at once, and the backup is restored again during this request of it. */
+  secondRestoreRequestIndex: number | null;
+}
+
 export type Command =
   | EditCommand
+  | RestoreCommand
+  | { type: 'backup' }
+  | { type: 'corrupt'; deviceIndex: number; keyChoice: number }
   | { type: 'sync'; deviceIndex: number; faults: FaultCommand[] }
   | { type: 'kill'; deviceIndex: number; writeCount: number }
   | { type: 'setClock'; deviceIndex: number; offsetMs: number }
@@ -36,8 +47,6 @@ export type Command =
 export interface Sequence {
   commands: Command[];
   pageSize: number | null;
-  /** The command indexes before which the database is backed up and restored. */
-  restore: { backupIndex: number; restoreIndex: number } | null;
 }
 
 const deviceIndex = fc.nat(DEVICE_COUNT - 1);
@@ -48,7 +57,7 @@ const editCommand: fc.Arbitrary<EditCommand> = fc.record({
   action: fc.constantFrom('create', 'create', 'update', 'update', 'staleUpdate', 'delete'),
   resource: fc.constantFrom(...RESOURCES, 'vitals', 'dose-logs'),
   choices: fc.array(fc.noBias(fc.nat(59)), { minLength: 5, maxLength: 5 }),
-  isInvalid: fc.noBias(fc.nat(9)).map((value) => value === 9),
+  isInvalid: fc.noBias(fc.nat(5)).map((value) => value === 5),
 });
 
 const faultCommand: fc.Arbitrary<FaultCommand> = fc.record({
@@ -59,7 +68,7 @@ const faultCommand: fc.Arbitrary<FaultCommand> = fc.record({
 const syncCommand = fc.record({
   type: fc.constant('sync'),
   deviceIndex,
-  faults: fc.array(faultCommand, { maxLength: 3 }),
+  faults: fc.array(faultCommand, { maxLength: 5 }),
 });
 
 const killCommand = fc.record({ type: fc.constant('kill'), deviceIndex, writeCount: fc.nat(3) });
@@ -80,12 +89,40 @@ const command: fc.Arbitrary<Command> = fc.oneof(
   { weight: 1, arbitrary: discardCommand },
 );
 
-const restore = fc
-  .tuple(fc.nat(12), fc.nat(18))
-  .map(([backupIndex, distance]) => ({ backupIndex, restoreIndex: backupIndex + distance }));
+const backupCommand = fc.record({ type: fc.constant('backup') });
+
+const restoreCommand = fc.record({
+  type: fc.constant('restore'),
+  deviceIndex,
+  secondRestoreRequestIndex: fc.option(fc.noBias(fc.nat(7)), { freq: 2 }),
+});
+
+const corruptCommand = fc.record({
+  type: fc.constant('corrupt'),
+  deviceIndex,
+  keyChoice: fc.noBias(fc.nat(999)),
+});
+
+const commandOrRestore: fc.Arbitrary<Command> = fc.oneof(
+  { weight: 25, arbitrary: command },
+  { weight: 1, arbitrary: backupCommand },
+  { weight: 2, arbitrary: restoreCommand },
+);
+
+function createList(item: fc.Arbitrary<Command>, maxLength: number): fc.Arbitrary<Command[]> {
+  return fc.array(item, { maxLength, size: 'max' });
+}
+
+// One corruption and no restore: a second loss can destroy the last copy of a record.
+const commandsWithCorruption = fc
+  .tuple(createList(command, 25), corruptCommand, createList(command, 14))
+  .map(([before, corruption, after]) => [...before, corruption, ...after]);
 
 export const sequence: fc.Arbitrary<Sequence> = fc.record({
-  commands: fc.array(command, { maxLength: 40, size: 'max' }),
+  commands: fc.oneof(
+    { weight: 1, arbitrary: createList(command, 40) },
+    { weight: 2, arbitrary: createList(commandOrRestore, 40) },
+    { weight: 1, arbitrary: commandsWithCorruption },
+  ),
   pageSize: fc.constantFrom(null, null, 3),
-  restore: fc.oneof({ weight: 3, arbitrary: fc.constant(null) }, { weight: 1, arbitrary: restore }),
 });

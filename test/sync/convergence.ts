@@ -5,51 +5,15 @@ import { storeSignIn, createTokenStorage } from '../../src/lib/session/credentia
 import { getProfileKeyPrefix } from '../../src/lib/storage/records/partitions';
 import type { Keychain } from '../../src/platform/services';
 import { createProfile } from '../factories/records';
-import { DEVICE_COUNT, sequence, type Command, type Sequence } from './commands';
-import { runEdit, type EditContext } from './runEdit';
+import { DEVICE_COUNT, sequence, type Sequence } from './commands';
+import { discardRejected, runCommand } from './runCommand';
+import type { EditContext } from './runEdit';
 import { SimulatedDevice } from './simulatedDevice';
 import { readDeviceSnapshot, readServerChanges, readServerSnapshot } from './snapshots';
 import type { SyncBackend } from './syncBackend';
 import { WriteHistory } from './writeHistory';
 
 const EMAIL = 'convergence@example.com';
-
-async function discardRejected(device: SimulatedDevice): Promise<void> {
-  const { store, sync } = device.session;
-  for (const { resource, record } of sync.getStatus().rejectedRecords) {
-    await store.discardRejected(resource, record.id).catch((error) => {
-      if (!device.isKilled) throw error;
-    });
-  }
-}
-
-async function runCommand(context: EditContext, command: Command): Promise<void> {
-  const device = context.devices[command.deviceIndex];
-  switch (command.type) {
-    case 'edit':
-      return runEdit(context, command);
-    case 'kill':
-      return device.killAfterWrites(command.writeCount);
-    case 'setClock':
-      return device.clockOffsetMs.setValue(command.offsetMs);
-    case 'discardRejected':
-      return discardRejected(device);
-    case 'sync': {
-      // The sync loop would report a failed edit as a failed request, so it is awaited again below.
-      const edits: Promise<void>[] = [];
-      device.faults = command.faults.map(({ drops, editInFlight }) => ({
-        dropsRequest: drops === 'request',
-        dropsResponse: drops === 'response',
-        async whileInFlight() {
-          if (editInFlight) edits.push(runEdit(context, editInFlight));
-          await edits.at(-1);
-        },
-      }));
-      await device.session.sync.syncNow();
-      await Promise.all(edits);
-    }
-  }
-}
 
 /** Syncs without faults: one round sends every queue, and the next delivers the result. */
 async function settleDevices(devices: SimulatedDevice[]): Promise<void> {
@@ -94,12 +58,12 @@ async function installApp(backend: SyncBackend, keychain: Keychain): Promise<Sim
 async function runSequence(
   backend: SyncBackend,
   keychains: Keychain[],
-  { commands, pageSize, restore }: Sequence,
+  { commands, pageSize }: Sequence,
 ): Promise<void> {
   await backend.deleteAllRecords();
   const devices = await Promise.all(keychains.map((keychain) => installApp(backend, keychain)));
   const history = new WriteHistory();
-  const context = { devices, history, allowsInvalidEdits: restore === null, editCount: 0 };
+  const context = { backend, devices, history, editCount: 0 };
   try {
     const record = await devices[0].session.store.saveRecord('profiles', createProfile(), null);
     const editedAt = record.updatedAt;
@@ -108,9 +72,8 @@ async function runSequence(
       device.pageSize = pageSize;
       await device.session.sync.syncNow();
     }
-    for (const [index, command] of commands.entries()) {
-      if (index === restore?.backupIndex) await backend.createBackup();
-      if (index === restore?.restoreIndex) await backend.restoreBackup();
+    if (commands.some(({ type }) => type === 'restore')) await backend.createBackup();
+    for (const command of commands) {
       await runCommand(context, command);
       for (const device of devices.filter(({ isKilled }) => isKilled)) await device.relaunch();
     }

@@ -1,4 +1,4 @@
-import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
+import { v5 as deriveUuid } from 'uuid';
 
 import { getImportedVitalIdName, ID_NAMESPACE } from '../../server/src/domain/ids';
 import { CHECK_KINDS, type Resource, type Vital } from '../../server/src/domain/records';
@@ -41,14 +41,17 @@ export function createBaseRecord(
   resource: Resource,
   parent: AnyRecord,
   choices: number[],
+  label: string,
 ): AnyRecord {
   const [dateChoice, timeChoice, kindChoice] = choices;
+  // Lists are ordered by id, so a random one would make a seed select other records in each run.
+  const id = deriveUuid(label, ID_NAMESPACE);
   const profileId = getProfileId(parent);
   switch (resource) {
     case 'profiles':
-      return createFamilyProfile({ id: createUuid() });
+      return createFamilyProfile({ id });
     case 'medications':
-      return createMedication({ id: createUuid(), profileId, startDate: DATE_RANGE.from });
+      return createMedication({ id, profileId, startDate: DATE_RANGE.from });
     case 'dose-logs': {
       const time = selectItem(['08:00', '08:00', '20:00'], timeChoice);
       const scheduledAt = `${selectItem(DATES, dateChoice)}T${time}:00+09:00`;
@@ -60,14 +63,14 @@ export function createBaseRecord(
       });
     }
     case 'meals':
-      return createMeal({ profileId });
+      return createMeal({ id, profileId });
     case 'checks':
-      return createCheck({ profileId, kind: selectItem(CHECK_KINDS.slice(1), kindChoice) });
+      return createCheck({ id, profileId, kind: selectItem(CHECK_KINDS.slice(1), kindChoice) });
     case 'vitals':
       return selectItem(
         [
-          createVital({ profileId }),
-          createVital({ profileId, type: 'steps' }),
+          createVital({ id, profileId }),
+          createVital({ id, profileId, type: 'steps' }),
           createImportedSteps(selectItem(['first', 'second'], timeChoice)),
         ],
         kindChoice,

@@ -10,8 +10,6 @@ import type { WriteHistory } from './writeHistory';
 export interface EditContext {
   devices: SimulatedDevice[];
   history: WriteHistory;
-  /** False if the sequence restores a backup, which a rejected edit's base does not survive. */
-  allowsInvalidEdits: boolean;
   editCount: number;
 }
 
@@ -40,6 +38,8 @@ async function applyEdit(context: EditContext, command: EditCommand): Promise<vo
   const { deviceIndex, resource, choices } = command;
   const device = context.devices[deviceIndex];
   const { store } = device.session;
+  // After the corruption of its profiles, the app offers no edit until it has pulled them.
+  if ((await store.listProfiles()).length === 0) return;
   const parents = await listDeviceRecords(
     store,
     resource === 'dose-logs' ? 'medications' : 'profiles',
@@ -62,9 +62,11 @@ async function applyEdit(context: EditContext, command: EditCommand): Promise<vo
     });
   }
 
-  const base = previous ?? createBaseRecord(resource, selectItem(parents, choices[4]), choices);
-  const draft = editRecord(base, choices, `Edit ${++context.editCount}`);
-  const invalidDraft = command.isInvalid && context.allowsInvalidEdits && invalidateRecord(draft);
+  const label = `Edit ${++context.editCount}`;
+  const base =
+    previous ?? createBaseRecord(resource, selectItem(parents, choices[4]), choices, label);
+  const draft = editRecord(base, choices, label);
+  const invalidDraft = command.isInvalid && invalidateRecord(draft);
   if (invalidDraft) {
     const hadQueuedWrite = (await device.readStoredQueue()).has(getEntryKey(resource, draft.id));
     await store.saveRecord(resource, invalidDraft, previous);

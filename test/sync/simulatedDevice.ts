@@ -1,22 +1,43 @@
-import axios, { AxiosError, type AxiosAdapter } from 'axios';
+import axios, { AxiosError, type AxiosAdapter, type AxiosResponse } from 'axios';
 
 import { createRunningClock } from '../../dev/standIns/clock';
 import { createDevice } from '../../dev/standIns/device';
 import { createState } from '../../dev/standIns/state';
 import type { Session, SessionServices } from '../../src/lib/session/session';
 import { createSessionManager, type SessionManager } from '../../src/lib/session/sessionManager';
-import { Database } from '../../src/lib/storage/database/database';
+import { PartitionCache } from '../../src/lib/storage/database/partitionCache';
+import { Transaction } from '../../src/lib/storage/database/transaction';
 import { readQueueEntries, type QueueEntries } from '../../src/lib/storage/database/writeQueue';
 import type { Keychain } from '../../src/platform/services';
+import type { AnyRecord } from '../api/account';
 
 /** What happens to one request. `whileInFlight` runs after the server has handled it. */
-interface RequestFault {
+export interface RequestFault {
+  /** Requests for other URLs pass until one has this URL. */
+  url?: string;
   dropsRequest?: boolean;
   dropsResponse?: boolean;
   whileInFlight?(): Promise<void>;
 }
 
+/** A version that the server has accepted, in a response that reached the device. */
+export interface Acknowledgement {
+  id: string;
+  editedAt: string;
+}
+
 const sendHttpRequest = axios.getAdapter('http');
+
+function listAcknowledgements({ config, data }: AxiosResponse<string>): Acknowledgement[] {
+  const { method, url = '', params } = config;
+  if (method === 'delete' && params) return [{ id: url.split('/')[2], editedAt: params.deletedAt }];
+  if (method !== 'put') return [];
+  const { items = [] }: { items?: AnyRecord[] } = JSON.parse(config.data);
+  const { results } = JSON.parse(data);
+  return items
+    .filter((_item, index) => results[index].status === 200)
+    .map(({ id, updatedAt }) => ({ id, editedAt: updatedAt }));
+}
 
 /** The app's real data layer on a phone that loses requests and kills the process on command. */
 export class SimulatedDevice {
@@ -25,6 +46,7 @@ export class SimulatedDevice {
   manager: SessionManager;
   /** Each request consumes one. */
   faults: RequestFault[] = [];
+  readonly acknowledgements: Acknowledgement[] = [];
   /** Replaces the page size of `/changes`, so that a few records span several pages. */
   pageSize: number | null = null;
   private remainingWriteCount = Infinity;
@@ -67,15 +89,23 @@ export class SimulatedDevice {
     this.remainingWriteCount = writeCount;
   }
 
-  async relaunch(): Promise<void> {
+  /** Ends the process, and cancels a pending kill. */
+  async stop(): Promise<void> {
     await this.manager.stop();
     this.remainingWriteCount = Infinity;
+  }
+
+  async relaunch(): Promise<void> {
+    await this.stop();
     this.manager = createSessionManager(this.services);
     await this.manager.start();
   }
 
   readStoredQueue(): Promise<QueueEntries> {
-    return new Database(this.services.storage, this.session.accountId).read(readQueueEntries);
+    const keyPrefix = `account/${this.session.accountId}/`;
+    return readQueueEntries(
+      new Transaction(this.services.storage, keyPrefix, new PartitionCache()),
+    );
   }
 
   private async runWrite(write: () => Promise<void>): Promise<void> {
@@ -85,7 +115,8 @@ export class SimulatedDevice {
   }
 
   private readonly sendRequest: AxiosAdapter = async (config) => {
-    const fault = this.faults.shift() ?? {};
+    const isFaulty = (this.faults[0]?.url ?? config.url) === config.url;
+    const fault = (isFaulty && this.faults.shift()) || {};
     const networkError = new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     if (fault.dropsRequest || this.isKilled) throw networkError;
     const isPaged = config.url === '/changes' && this.pageSize !== null;
@@ -94,6 +125,7 @@ export class SimulatedDevice {
     await response.catch(() => undefined);
     await fault.whileInFlight?.();
     if (fault.dropsResponse || this.isKilled) throw networkError;
+    this.acknowledgements.push(...listAcknowledgements(await response));
     return response;
   };
 }

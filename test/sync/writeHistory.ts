@@ -7,6 +7,7 @@ import { listParentIds } from '../../src/lib/storage/records/recordLocations';
 import { RECORD_SCHEMAS } from '../../src/lib/storage/records/recordSchemas';
 import { isParentResource } from '../../src/lib/storage/records/tombstones';
 import type { AnyRecord } from '../api/account';
+import type { Acknowledgement } from './simulatedDevice';
 import type { Change } from './snapshots';
 
 interface Write {
@@ -25,6 +26,8 @@ interface RecordedWrite extends Write {
   minStoredMs: number;
   /** The user has withdrawn it before it was certain to be sent. */
   isWithdrawn: boolean;
+  /** A device has stored the server's acceptance, so no withdrawal excuses a loss. */
+  isAcknowledged: boolean;
 }
 
 function isSourceOf(write: RecordedWrite, change: Change, storedAt: string): boolean {
@@ -54,10 +57,24 @@ export class WriteHistory {
         earlier.minStoredMs = Math.min(earlier.minStoredMs, nowMs);
       }
     }
-    this.writes.push({ ...write, isClamped, minStoredMs, isWithdrawn: false });
+    this.writes.push({
+      ...write,
+      isClamped,
+      minStoredMs,
+      isWithdrawn: false,
+      isAcknowledged: false,
+    });
   }
 
-  /** Excuses a device's writes of the record `id` and of its children. */
+  acknowledgeWrites(acknowledgements: Acknowledgement[]): void {
+    for (const write of this.writes) {
+      write.isAcknowledged ||= acknowledgements.some(
+        ({ id, editedAt }) => id === write.record.id && editedAt === write.editedAt,
+      );
+    }
+  }
+
+  /** Excuses a device's unacknowledged writes of the record `id` and of its children. */
   withdrawWrites(deviceIndex: number, id: string): void {
     for (const write of this.writes) {
       const isMatch = [write.record.id, ...listParentIds(write.record)].includes(id);
@@ -72,7 +89,7 @@ export class WriteHistory {
   /** Each write is on the server, or is beaten by a later write or by a final deletion. */
   assertNothingLost(changes: Change[]): void {
     const changesById = new Map(changes.map((change) => [change.id, change]));
-    for (const write of this.writes.filter(({ isWithdrawn }) => !isWithdrawn)) {
+    for (const write of this.writes.filter((item) => item.isAcknowledged || !item.isWithdrawn)) {
       const change = changesById.get(write.record.id);
       const details = JSON.stringify({ write, change });
       if (listParentIds(write.record).some((id) => !changesById.get(id)?.record)) {

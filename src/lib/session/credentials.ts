@@ -4,6 +4,7 @@ import type { Tokens } from '../../api/auth';
 import { getAccountId, type TokenStorage } from '../../api/tokenManager';
 import type { Keychain, KeyValueStorage, Services } from '../../platform/services';
 import { parseJson } from '../parseJson';
+import { findStoreId } from '../storage/database/database';
 import { StoreError } from '../storage/errors';
 
 const ACCOUNT_RECORD_KEY = 'session';
@@ -12,6 +13,7 @@ const accountRecordSchema = z.object({
   accountId: z.string(),
   /** Names the account's keys. It differs from `accountId` if the server has lost an account. */
   storeId: z.string(),
+  /** Empty after the stored record was corrupt. */
   email: z.string(),
   /** The server has ended the session. The account's data waits for the next sign-in. */
   isExpired: z.boolean(),
@@ -25,9 +27,13 @@ const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string(
  */
 export type AccountRecord = z.infer<typeof accountRecordSchema>;
 
+/** A corrupt record reads as an expired session, so that a sign-in finds the unsent writes. */
 export async function readAccountRecord(storage: KeyValueStorage): Promise<AccountRecord | null> {
-  const entries = await storage.getMany([ACCOUNT_RECORD_KEY]);
-  return parseJson(entries[ACCOUNT_RECORD_KEY] ?? null, accountRecordSchema);
+  const text = (await storage.getMany([ACCOUNT_RECORD_KEY]))[ACCOUNT_RECORD_KEY] ?? null;
+  const record = parseJson(text, accountRecordSchema);
+  if (record || text === null) return record;
+  const storeId = await findStoreId(storage);
+  return storeId ? { accountId: storeId, storeId, email: '', isExpired: true } : null;
 }
 
 export async function writeAccountRecord(

@@ -73,7 +73,7 @@ describe('createSelfProfile', () => {
 
   it('stores the profile on the server and on the device', async () => {
     const { api, app } = await startNewAccount();
-    const { id } = await createSelfProfile(app, { name: 'Taro' }, new Date());
+    const { id } = await createSelfProfile(app, { name: 'Taro' }, app.services.clock.getTime());
     expect(api.listRecords(TEST_EMAIL, 'profiles')).toMatchObject([{ id, isSelf: true }]);
     expect(await app.store.listProfiles()).toMatchObject([{ id }]);
   });
@@ -81,16 +81,16 @@ describe('createSelfProfile', () => {
   it('pulls the profile that another device has created meanwhile', async () => {
     const { api, app } = await startNewAccount();
     api.seed(TEST_EMAIL, 'profiles', [createProfile()]);
-    await createSelfProfile(app, { name: 'Jiro' }, new Date());
+    await createSelfProfile(app, { name: 'Jiro' }, app.services.clock.getTime());
     expect(await app.store.listProfiles()).toMatchObject([{ id: PROFILE_ID, name: 'Taro' }]);
   });
 
   it('stores nothing while offline', async () => {
     const { app } = await startNewAccount();
     app.services.network.setConnected(false);
-    await expect(createSelfProfile(app, { name: 'Taro' }, new Date())).rejects.toThrow(
-      'unreachable',
-    );
+    await expect(
+      createSelfProfile(app, { name: 'Taro' }, app.services.clock.getTime()),
+    ).rejects.toThrow('unreachable');
     expect(await app.store.listProfiles()).toEqual([]);
   });
 });

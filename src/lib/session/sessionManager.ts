@@ -6,6 +6,7 @@ import type { Unsubscribe } from '../../platform/services';
 import { createMutex } from '../mutex';
 import { createObservable } from '../observable';
 import { eraseAllAccounts } from '../storage/database/database';
+import { isDeletionConfirmed, watchAccountDeletion } from './accountDeletion';
 import {
   createTokenStorage,
   readAccountRecord,
@@ -14,7 +15,6 @@ import {
   writeAccountRecord,
   type AccountRecord,
 } from './credentials';
-import { isDeletionRequested, requestDeletion, watchDeletionRequest } from './deletionRequest';
 import { openSession, type OpenSession, type Session, type SessionServices } from './session';
 import { canAdoptStore } from './storeAdoption';
 
@@ -61,14 +61,16 @@ export function createSessionManager(services: SessionServices): SessionManager 
   const tokenStorage = createTokenStorage(keychain);
   const runExclusively = createMutex();
   let current: OpenSession | null = null;
+  let stopDeletionWatch: Unsubscribe | null = null;
 
   async function enterSession(record: AccountRecord): Promise<void> {
-    current = await openSession(services, record, (session) => void expireSession(session, record));
-    watchDeletionRequest(current.session);
+    current = await openSession(services, record, (session) => void endSession(session, record));
+    stopDeletionWatch?.();
     state.setValue({ status: 'signedIn', session: current.session });
   }
 
   async function leaveSession(nextState: SessionState): Promise<void> {
+    stopDeletionWatch?.();
     const closing = current?.close();
     current = null;
     state.setValue(nextState);
@@ -91,14 +93,30 @@ export function createSessionManager(services: SessionServices): SessionManager 
     await Promise.allSettled([eraseAllAccounts(storage), clearSystemState()]);
   }
 
-  function expireSession(session: Session, record: AccountRecord): Promise<void> {
+  function eraseDeletedAccount(accountId: string): Promise<void> {
     return runExclusively(async () => {
-      if (current?.session !== session) return;
-      if (await isDeletionRequested(session).catch(() => false)) return eraseDevice();
-      await leaveSession({ status: 'signedOut', email: record.email, reason: 'expired' });
-      // If this write fails, the missing tokens expire the session at the next launch.
-      const expiredRecord = { ...record, isExpired: true };
-      await Promise.allSettled([writeAccountRecord(storage, expiredRecord), clearSystemState()]);
+      // A sign-in to another account can have preceded the server's answer.
+      if ((await readAccountRecord(storage))?.accountId === accountId) await eraseDevice();
+    });
+  }
+
+  /** Keeps the data for the next sign-in, unless the account is deleted in the meantime. */
+  async function expireSession(record: AccountRecord): Promise<void> {
+    await leaveSession({ status: 'signedOut', email: record.email, reason: 'expired' });
+    // If this write fails, the missing tokens expire the session at the next launch.
+    const expiredRecord = { ...record, isExpired: true };
+    await Promise.allSettled([writeAccountRecord(storage, expiredRecord), clearSystemState()]);
+    stopDeletionWatch = watchAccountDeletion(services, record.accountId, () => {
+      // The next check repeats a failed erasure.
+      eraseDeletedAccount(record.accountId).catch(() => undefined);
+    });
+  }
+
+  /** The server has refused the session, which an expiry and a deletion both cause. */
+  async function endSession(session: Session, record: AccountRecord): Promise<void> {
+    const isDeleted = await isDeletionConfirmed(services, record.accountId);
+    await runExclusively(async () => {
+      if (current?.session === session) await (isDeleted ? eraseDevice() : expireSession(record));
     });
   }
 
@@ -110,9 +128,7 @@ export function createSessionManager(services: SessionServices): SessionManager 
       runExclusively(async () => {
         const record = await readAccountRecord(storage);
         if (record === null) return eraseDevice();
-        if (!record.isExpired) return enterSession(record);
-        state.setValue({ status: 'signedOut', email: record.email, reason: 'expired' });
-        return clearSystemState();
+        return record.isExpired ? expireSession(record) : enterSession(record);
       }),
 
     stop: () => runExclusively(() => leaveSession({ status: 'restoring' })),
@@ -145,7 +161,7 @@ export function createSessionManager(services: SessionServices): SessionManager 
       }),
 
     async deleteAccount(session) {
-      await requestDeletion(session, services.clock);
+      await authApi.deleteAccount(session.client);
       await runExclusively(eraseDevice);
     },
   };

@@ -1,23 +1,13 @@
-import { z } from 'zod';
-
 import type { Unsubscribe } from '../../platform/services';
 import type { Database } from './database/database';
-import type { Partition, Transaction } from './database/transaction';
 import type { QueueEntry } from './database/writeQueue';
 import { applyPulledChanges, type PulledChange } from './replication/pulledChanges';
+import { readPullState, updatePullState, type PullState } from './replication/pullState';
 import { applyPushResults, retryPrematureWrites, type PushResult } from './replication/pushResults';
+import { rebuildStore } from './replication/rebuild';
+import { REPAIR_REQUESTS } from './replication/repairRequests';
 import { listResendSources, queueSources, type ResendSource } from './replication/resend';
-
-const pullStateSchema = z.object({
-  cursor: z.string().nullable(),
-  isFirstPullComplete: z.boolean(),
-  /** The number of changes that the first pull has stored. */
-  pulledCount: z.number(),
-});
-
-export type PullState = z.infer<typeof pullStateSchema>;
-
-const PULL_STATE: Partition<PullState> = { key: 'pull-state', itemSchema: pullStateSchema };
+import type { RepairKind } from './types';
 
 export interface ChangePage {
   changes: PulledChange[];
@@ -35,14 +25,16 @@ export interface SyncStore {
   readPullState(): Promise<PullState>;
   /** Stores the changes and the cursor in one write. */
   applyPage(page: ChangePage): Promise<PullState>;
+  /** The repairs that corrupt values have requested and that no `restartPull` has covered. */
+  listRepairRequests(): Promise<readonly RepairKind[]>;
+  subscribeToRepairRequests(listener: () => void): Unsubscribe;
+  /** Recovers whatever needs no server, and finds every corrupt value. */
+  rebuild(): Promise<void>;
   listResendSources(): Promise<ResendSource[]>;
-  /** Returns the sources that are not queued yet. With the last one, the cursor is reset. */
+  /** Returns the sources that are not queued yet. */
   queueSources(sources: ResendSource[]): Promise<ResendSource[]>;
-}
-
-async function readPullState(transaction: Transaction): Promise<PullState> {
-  const [state] = await transaction.read(PULL_STATE);
-  return state ?? { cursor: null, isFirstPullComplete: false, pulledCount: 0 };
+  /** Stores `startCursor`, and removes the repair requests that `completedKind` covers. */
+  restartPull(startCursor: string, completedKind: RepairKind): Promise<void>;
 }
 
 export function createSyncStore(database: Database): SyncStore {
@@ -67,26 +59,32 @@ export function createSyncStore(database: Database): SyncStore {
       database.write(async (context) => {
         await applyPulledChanges(context, changes);
         const { isFirstPullComplete, pulledCount } = await readPullState(context.transaction);
-        const state = {
+        return updatePullState(context.transaction, {
           cursor,
           isFirstPullComplete: isFirstPullComplete || !hasMore,
           pulledCount: isFirstPullComplete ? pulledCount : pulledCount + changes.length,
-        };
-        await context.transaction.update(PULL_STATE, () => [state]);
-        return state;
+        });
       }),
 
-    listResendSources: () => database.write(({ transaction }) => listResendSources(transaction)),
+    listRepairRequests: () => database.read((transaction) => transaction.read(REPAIR_REQUESTS)),
 
-    queueSources: (sources) =>
-      database.write(async (context) => {
-        const remainingSources = await queueSources(context, sources);
-        if (remainingSources.length === 0) {
-          await context.transaction.update(PULL_STATE, (states) =>
-            states.map((state) => ({ ...state, cursor: null })),
-          );
-        }
-        return remainingSources;
+    subscribeToRepairRequests: (listener) =>
+      database.subscribe((changes) => {
+        if (changes.some(({ topic }) => topic === 'repairs')) listener();
+      }),
+
+    rebuild: () => rebuildStore(database),
+
+    listResendSources: () => database.write(listResendSources),
+
+    queueSources: (sources) => database.write((context) => queueSources(context, sources)),
+
+    restartPull: (startCursor, completedKind) =>
+      database.write(async ({ transaction }) => {
+        await updatePullState(transaction, { cursor: startCursor });
+        await transaction.update(REPAIR_REQUESTS, (kinds) =>
+          completedKind === 'resend' ? [] : kinds.filter((kind) => kind === 'resend'),
+        );
       }),
   };
 }

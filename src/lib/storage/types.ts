@@ -56,7 +56,10 @@ export interface DeletedRecord<R extends Resource> {
   record: RecordByResource[R];
 }
 
-export type Topic = Resource | 'points' | 'documents' | 'queue';
+/** What recovers a corrupt value: a full pull, or a resend of every record before that pull. */
+export type RepairKind = 'pull' | 'resend';
+
+export type Topic = Resource | 'points' | 'documents' | 'queue' | 'repairs';
 
 export interface StoreChange {
   topic: Topic;

@@ -3,7 +3,7 @@ import type { AxiosInstance } from 'axios';
 import { ApiError, parseFieldErrors } from '../../api/errors';
 import { deleteRecord, putRecords } from '../../api/records';
 import type { QueueEntry } from '../storage/database/writeQueue';
-import type { PushResult } from '../storage/replication/pushResults';
+import { getSendableWrite, type PushResult } from '../storage/replication/pushResults';
 import type { SyncStore } from '../storage/syncStore';
 import type { RequestSizer } from './requestSizer';
 
@@ -64,10 +64,6 @@ async function sendBatch(client: AxiosInstance, batch: QueueEntry[]): Promise<Pu
   }
 }
 
-export function isSendable(entry: QueueEntry): boolean {
-  return entry.state.status === 'pending';
-}
-
 /** Sends queued writes in order until the server has answered for all of them. */
 export async function pushQueue(
   client: AxiosInstance,
@@ -75,7 +71,9 @@ export async function pushQueue(
   sizer: RequestSizer,
 ): Promise<void> {
   for (;;) {
-    const entries = (await store.loadQueue()).filter(isSendable);
+    const entries = (await store.loadQueue())
+      .map(getSendableWrite)
+      .filter((write) => write !== null);
     const batch = selectBatch(entries, sizer.getMaxRecordCount());
     if (batch.length === 0) return;
     await store.applyPushResults(await sizer.observeRequest(() => sendBatch(client, batch)));

@@ -5,10 +5,11 @@ import type { Clock, Services, Unsubscribe } from '../../platform/services';
 import { createObservable, type Observable } from '../observable';
 import type { QueueEntry } from '../storage/database/writeQueue';
 import { StoreError } from '../storage/errors';
-import type { PullState, SyncStore } from '../storage/syncStore';
+import type { PullState } from '../storage/replication/pullState';
+import { getSendableWrite } from '../storage/replication/pushResults';
+import type { SyncStore } from '../storage/syncStore';
 import type { RejectedRecord } from '../storage/types';
 import { calculateRetryDelayMs } from './backoff';
-import { isSendable } from './push';
 import { createSyncPass } from './syncPass';
 
 export interface SyncStatus {
@@ -88,12 +89,11 @@ export function startSyncLoop(options: SyncLoopOptions): SyncLoop {
     status.setValue({ ...status.getValue(), ...changes, isOffline });
   }
 
-  const runPass = createSyncPass(
-    client,
-    store,
-    options.serverClock,
-    ({ isFirstPullComplete, pulledCount }) => updateStatus({ isFirstPullComplete, pulledCount }),
-  );
+  function reportPullProgress({ isFirstPullComplete, pulledCount }: PullState): void {
+    updateStatus({ isFirstPullComplete, pulledCount });
+  }
+
+  const runPass = createSyncPass(client, store, options.serverClock, reportPullProgress);
 
   function scheduleRetry(minDelayMs: number): void {
     clearTimeout(retryTimer);
@@ -143,9 +143,14 @@ export function startSyncLoop(options: SyncLoopOptions): SyncLoop {
 
   const unsubscribers = [
     store.subscribeToQueue((entries) => {
-      hasSendableEntries = entries.some(isSendable);
+      hasSendableEntries = entries.some((entry) => getSendableWrite(entry) !== null);
       updateStatus(summarizeQueue(entries));
       if (hasSendableEntries && !runningSync) requestSync();
+    }),
+    store.subscribeToRepairRequests(() => {
+      // The loss of the profiles restarts the first pull.
+      store.readPullState().then(reportPullProgress, () => updateStatus({ failure: 'storage' }));
+      requestSync();
     }),
     isServerReachable.subscribe(() => {
       updateStatus({});

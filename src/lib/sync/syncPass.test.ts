@@ -269,6 +269,7 @@ describe('pull', () => {
     await app.sync.syncNow();
     expect(listRoutes(api)).toEqual([
       'GET /changes',
+      'GET /changes/start',
       `DELETE /vitals/${deletedVital.id}`,
       'PUT /profiles',
       'PUT /medications',

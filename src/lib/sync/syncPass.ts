@@ -1,12 +1,28 @@
 import type { AxiosInstance } from 'axios';
 
-import { getChanges } from '../../api/changes';
+import { getChanges, getStartCursor } from '../../api/changes';
 import { hasStatus } from '../../api/errors';
 import type { Clock } from '../../platform/services';
+import type { PullState } from '../storage/replication/pullState';
 import type { ResendSource } from '../storage/replication/resend';
-import type { PullState, SyncStore } from '../storage/syncStore';
+import type { ChangePage, SyncStore } from '../storage/syncStore';
+import type { RepairKind } from '../storage/types';
 import { pushQueue } from './push';
 import { createRequestSizer } from './requestSizer';
+
+// Storage that corrupts a value again and again must not cause one full pull after another.
+const MIN_REPAIR_INTERVAL_MS = 3_600_000;
+
+/**
+ * The work that precedes a pull from the start, after a restore or a corruption. It is not stored:
+ * the old cursor and the repair request stay until it ends, so a relaunch starts it again.
+ */
+interface Repair {
+  kind: RepairKind;
+  /** Obtained before the resend, so that a restore during the resend invalidates it. */
+  startCursor: string;
+  resendSources: ResendSource[];
+}
 
 /**
  * Returns a function that pushes and pulls until the device and the server agree. It pushes before
@@ -19,31 +35,57 @@ export function createSyncPass(
   onPullProgress: (state: PullState) => void,
 ): () => Promise<void> {
   const sizer = createRequestSizer();
-  // Not stored: the old cursor stays until all are queued, so a restart receives 410 again.
-  let resendSources: ResendSource[] = [];
+  let repair: Repair | null = null;
+  let lastRepairMs = -Infinity;
 
-  /** Returns whether more work remains. */
-  async function pullPage(): Promise<boolean> {
+  /** `null` if the server was restored from a backup, and may lack what it acknowledged. */
+  async function fetchPage(limit: number): Promise<ChangePage | null> {
     const { cursor } = await store.readPullState();
     try {
-      const page = await sizer.observeRequest(() =>
-        getChanges(client, cursor, sizer.getMaxRecordCount()),
-      );
-      onPullProgress(await store.applyPage(page));
-      return page.hasMore;
+      return await sizer.observeRequest(() => getChanges(client, cursor, limit));
     } catch (error) {
-      if (!hasStatus(error, 410) || cursor === null) throw error;
-      // The server was restored from a backup, and may lack what it acknowledged.
-      resendSources = await store.listResendSources();
+      if (hasStatus(error, 410) && cursor !== null) return null;
+      throw error;
+    }
+  }
+
+  async function startRepair(needsResend: boolean): Promise<void> {
+    const startCursor = await getStartCursor(client);
+    // `startCursor` would hide a restore that only the old cursor shows.
+    const kind = needsResend || (await fetchPage(1)) === null ? 'resend' : 'pull';
+    await store.rebuild();
+    const resendSources = kind === 'resend' ? await store.listResendSources() : [];
+    repair = { kind, startCursor, resendSources };
+    lastRepairMs = Date.now();
+  }
+
+  async function continueRepair({ kind, startCursor, resendSources }: Repair): Promise<void> {
+    if (resendSources.length > 0) {
+      repair = { kind, startCursor, resendSources: await store.queueSources(resendSources) };
+    } else {
+      await store.restartPull(startCursor, kind);
+      repair = null;
+    }
+  }
+
+  /** Starts a repair or stores a page. Returns whether more work remains. */
+  async function pullPage(): Promise<boolean> {
+    const requestedKinds = await store.listRepairRequests();
+    if (requestedKinds.length > 0 && Date.now() - lastRepairMs >= MIN_REPAIR_INTERVAL_MS) {
+      await startRepair(requestedKinds.includes('resend'));
       return true;
     }
+    const page = await fetchPage(sizer.getMaxRecordCount());
+    if (page) onPullProgress(await store.applyPage(page));
+    else await startRepair(true);
+    return page?.hasMore ?? true;
   }
 
   return async () => {
     await store.retryPrematureWrites(serverClock.getTime().getTime());
     for (let hasMoreWork = true; hasMoreWork;) {
       await pushQueue(client, store, sizer);
-      if (resendSources.length > 0) resendSources = await store.queueSources(resendSources);
+      if (repair) await continueRepair(repair);
       else hasMoreWork = await pullPage();
     }
   };

@@ -2,6 +2,7 @@ import type { KeyValueStorage, Unsubscribe } from '../../../platform/services';
 import { createMutex } from '../../mutex';
 import { StoreError } from '../errors';
 import { PENDING_ERASURES } from '../records/partitions';
+import { requestRepair } from '../replication/repairRequests';
 import type { StoreChange } from '../types';
 import { PartitionCache } from './partitionCache';
 import { removeKeysWithPrefix } from './storedValues';
@@ -21,6 +22,12 @@ export function eraseAllAccounts(storage: KeyValueStorage): Promise<void> {
   return removeKeysWithPrefix(storage, ACCOUNT_KEY_PREFIX);
 }
 
+/** The device holds the keys of at most one account. */
+export async function findStoreId(storage: KeyValueStorage): Promise<string | null> {
+  const key = (await storage.getAllKeys()).find((item) => item.startsWith(ACCOUNT_KEY_PREFIX));
+  return key?.split('/')[1] ?? null;
+}
+
 /** One account's keys in the storage. Writes are atomic and run one at a time. */
 export class Database {
   private readonly storage: KeyValueStorage;
@@ -37,8 +44,17 @@ export class Database {
   }
 
   /** Does not wait for a running write; subscribers read again after its commit. */
-  read<T>(operation: (transaction: Transaction) => Promise<T>): Promise<T> {
-    return operation(this.createTransaction());
+  async read<T>(operation: (transaction: Transaction) => Promise<T>): Promise<T> {
+    const transaction = this.createTransaction();
+    const result = await operation(transaction);
+    const { corruptPartitions } = transaction;
+    if (corruptPartitions.length > 0) {
+      // Only a write can store the repair request. If it fails, the next read repeats it.
+      this.write((context) => context.transaction.prefetch(corruptPartitions)).catch(
+        () => undefined,
+      );
+    }
+    return result;
   }
 
   write<T>(operation: (context: WriteContext) => Promise<T>): Promise<T> {
@@ -47,6 +63,7 @@ export class Database {
       const transaction = this.createTransaction();
       const result = await operation({ transaction, queue });
       const queueEntries = await queue.flush(transaction);
+      if (transaction.corruptPartitions.length > 0) await requestRepair(transaction);
       const changes = await transaction.commit();
       this.queueEntries = queueEntries;
       this.notifyListeners(changes);
@@ -90,8 +107,12 @@ export class Database {
   private async openQueue(): Promise<QueueEntries> {
     if (this.isClosed) throw new StoreError('closed', 'The database is closed');
     if (this.queueEntries === null) {
-      this.queueEntries = await readQueueEntries(this.createTransaction());
-      this.notifyListeners([{ topic: 'queue', profileId: null }]);
+      const transaction = this.createTransaction();
+      const queueEntries = await readQueueEntries(transaction);
+      if (transaction.corruptPartitions.length > 0) await requestRepair(transaction);
+      const changes = await transaction.commit();
+      this.queueEntries = queueEntries;
+      this.notifyListeners([{ topic: 'queue', profileId: null }, ...changes]);
       await this.eraseRemovedProfiles();
     }
     return this.queueEntries;

@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '../../../platform/services';
 import { removeDuplicates, splitIntoBatches } from '../../collections';
 import { parseJson } from '../../parseJson';
 import { StoreError } from '../errors';
-import type { StoreChange } from '../types';
+import type { RepairKind, StoreChange } from '../types';
 import type { LoadedPartition, PartitionCache } from './partitionCache';
 import { encodeValue, readValues, removeKeys } from './storedValues';
 
@@ -23,19 +23,27 @@ export interface Partition<T> {
   itemSchema: z.ZodType<T>;
   /** What subscribers are told when the list changes. */
   change?: StoreChange;
+  /** Defaults to `pull`. With `none`, an invalid item is only skipped. */
+  repairKind?: RepairKind | 'none';
 }
 
 /** Skips invalid items, so that one of them never discards the others. */
-function parseItems<T>(text: string | null, itemSchema: z.ZodType<T>): T[] {
-  const items = parseJson(text, envelopeSchema)?.items ?? [];
-  return items.flatMap((item) => {
+function parseItems(
+  text: string | null,
+  itemSchema: z.ZodType,
+): { items: unknown[]; isIntact: boolean } {
+  const storedItems = text === null ? [] : parseJson(text, envelopeSchema)?.items;
+  const items = (storedItems ?? []).flatMap((item) => {
     const result = itemSchema.safeParse(item);
     return result.success ? [result.data] : [];
   });
+  return { items, isIntact: items.length === storedItems?.length };
 }
 
 /** Reads each partition once, and holds writes in memory until `commit` stores all or none. */
 export class Transaction {
+  /** The partitions that were read with an invalid value or item, and that a repair recovers. */
+  readonly corruptPartitions: Partition<unknown>[] = [];
   private readonly storage: KeyValueStorage;
   private readonly keyPrefix: string;
   private readonly cache: PartitionCache;
@@ -70,6 +78,13 @@ export class Transaction {
   async readAll<T>(partitions: readonly Partition<T>[]): Promise<T[]> {
     await this.prefetch(partitions);
     return partitions.flatMap(({ key }) => this.getLoaded(key).items as readonly T[]);
+  }
+
+  /** The committed keys of the account. */
+  async listKeys(): Promise<string[]> {
+    return (await this.storage.getAllKeys())
+      .filter((key) => key.startsWith(this.keyPrefix))
+      .map((key) => key.slice(this.keyPrefix.length));
   }
 
   async update<T>(
@@ -111,11 +126,15 @@ export class Transaction {
     const keys = partitions.map(({ key }) => this.keyPrefix + key);
     const { generation } = this.cache;
     const values = await readValues(this.storage, keys);
-    for (const { key, itemSchema } of partitions) {
+    for (const partition of partitions) {
+      const { key, itemSchema, repairKind } = partition;
       const stored = values.get(this.keyPrefix + key) ?? { text: null, chunkKeys: [] };
-      const partition = { stored, itemSchema, items: parseItems(stored.text, itemSchema) };
-      this.loaded.set(key, partition);
-      this.cache.addRead(key, partition, generation);
+      const { items, isIntact } = parseItems(stored.text, itemSchema);
+      const loaded = { stored, itemSchema, items };
+      this.loaded.set(key, loaded);
+      // A corrupt partition is not cached, so a write that replaces it always requests the repair.
+      if (isIntact || repairKind === 'none') this.cache.addRead(key, loaded, generation);
+      else this.corruptPartitions.push(partition);
     }
   }
 

@@ -14,17 +14,22 @@ const SEGMENT_LENGTH = 100;
 /** `blocked`: the server lacks the record's profile or medication. */
 export type EntryState = { status: 'pending' | 'blocked' } | ({ status: 'rejected' } & Rejection);
 
-/** The latest unsent version of one record. */
-export interface QueueEntry<R extends Resource = Resource> {
-  sequence: number;
-  resource: R;
-  id: string;
+export interface RecordVersion<R extends Resource = Resource> {
   /** `null` for a deletion. */
   record: RecordByResource[R] | null;
   /** The record's `updatedAt` or the time of deletion. It identifies the version. */
   editedAt: Timestamp;
-  /** The last version known to be on the server, which a discard restores. */
-  serverRecord: RecordByResource[R] | null;
+}
+
+/** The latest unsent version of one record. */
+export interface QueueEntry<R extends Resource = Resource> extends RecordVersion<R> {
+  sequence: number;
+  resource: R;
+  id: string;
+  /** The last version that the server acknowledged, which a discard restores. */
+  serverVersion: RecordVersion<R> | null;
+  /** The server may have lost `serverVersion`, which is sent if the latest version is rejected. */
+  needsResend: boolean;
   state: EntryState;
 }
 
@@ -43,22 +48,24 @@ const stateSchema = z.union([
 ]);
 
 const entrySchema: z.ZodType<QueueEntry> = z.union(
-  RESOURCES.map((resource) =>
-    z.object({
+  RESOURCES.map((resource) => {
+    const versionFields = { record: RECORD_SCHEMAS[resource].nullable(), editedAt: z.string() };
+    return z.object({
       sequence: z.number().int().nonnegative(),
       resource: z.literal(resource),
       id: z.string(),
-      record: RECORD_SCHEMAS[resource].nullable(),
-      editedAt: z.string(),
-      serverRecord: RECORD_SCHEMAS[resource].nullable(),
+      ...versionFields,
+      serverVersion: z.object(versionFields).nullable(),
+      needsResend: z.boolean(),
       state: stateSchema,
-    }),
-  ),
+    });
+  }),
 );
 
 function getPartition(partitionIndex: number): Partition<QueueEntry> {
   const change = { topic: 'queue', profileId: null } as const;
-  return { key: `queue/${partitionIndex}`, itemSchema: entrySchema, change };
+  // A record whose entry is lost looks synced, so only a resend of every record sends it.
+  return { key: `queue/${partitionIndex}`, itemSchema: entrySchema, change, repairKind: 'resend' };
 }
 
 function getPartitionIndex({ sequence }: QueueEntry): number {
@@ -95,8 +102,8 @@ export class WriteQueue {
   /** The entries of the records that belong to the profile or medication `parentId`. */
   listChildEntries(parentId: string): QueueEntry[] {
     return this.listEntries().filter((entry) => {
-      const record = entry.record ?? entry.serverRecord;
-      return record !== null && listParentIds(record).includes(parentId);
+      const record = entry.record ?? entry.serverVersion?.record;
+      return record && listParentIds(record).includes(parentId);
     });
   }
 

@@ -98,6 +98,18 @@ export async function updateMealAwards(
   await replaceAwards(transaction, profileId, date, ['mealLogged'], awards);
 }
 
+export async function replaceCheckAwards(
+  transaction: Transaction,
+  profileId: string,
+  dates: LocalDate[],
+): Promise<void> {
+  const awards = calculateCheckAwards(await transaction.read(getCheckList(profileId)));
+  for (const date of new Set(dates)) {
+    const dayAwards = awards.filter((award) => award.date === date);
+    await replaceAwards(transaction, profileId, date, ['checkDone'], dayAwards);
+  }
+}
+
 /** Covers `editedDates` and every later check, because an award depends on the earlier ones. */
 export async function updateCheckAwards(
   transaction: Transaction,
@@ -107,11 +119,8 @@ export async function updateCheckAwards(
   const firstDate = editedDates.reduce((first, date) => (date < first ? date : first));
   // In another time zone, a later check can have a date up to two days earlier.
   const fromDate = addDays(firstDate, -2);
-  const checks = await transaction.read(getCheckList(profileId));
-  const awards = calculateCheckAwards(checks);
-  const checkDates = checks.map((check) => getLocalDate(check.takenAt));
-  for (const date of new Set([...editedDates, ...checkDates.filter((day) => day >= fromDate)])) {
-    const dayAwards = awards.filter((award) => award.date === date);
-    await replaceAwards(transaction, profileId, date, ['checkDone'], dayAwards);
-  }
+  const laterDates = (await transaction.read(getCheckList(profileId)))
+    .map((check) => getLocalDate(check.takenAt))
+    .filter((date) => date >= fromDate);
+  await replaceCheckAwards(transaction, profileId, [...editedDates, ...laterDates]);
 }

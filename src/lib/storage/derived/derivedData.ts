@@ -12,27 +12,12 @@ import type {
 } from '../../../../server/src/domain/records';
 import { removeDuplicates } from '../../collections';
 import type { Transaction } from '../database/transaction';
-import {
-  getDoseLogDay,
-  getDoseLogIndex,
-  getMealDay,
-  getMealIndex,
-  getMedicationLogIndex,
-  getVitalDay,
-  getVitalIndex,
-  getVitalSummaryMonth,
-} from '../records/partitions';
+import { getDoseLogDay, getDoseLogIndex } from '../records/partitions';
 import type { RecordEdit } from '../records/recordEdits';
 import { getRecordPartition } from '../records/recordLocations';
-import {
-  AWARDED_VITAL_TYPES,
-  updateCheckAwards,
-  updateDoseAwards,
-  updateMealAwards,
-  updateVitalAwards,
-} from './awards';
-import { listIndexedDates, updateDateIndex } from './dateIndex';
-import { updateVitalSummary } from './vitalSummaries';
+import { updateCheckAwards, updateDoseAwards } from './awards';
+import { listIndexedDates } from './dateIndex';
+import { updateDoseLogDay, updateMealDay, updateMedicationDay, updateVitalDay } from './dayData';
 
 type Updater<T> = (transaction: Transaction, edits: RecordEdit<T>[]) => Promise<void>;
 
@@ -51,38 +36,22 @@ function selectOnePerPartition<R extends Resource>(
 
 const updateVitalData: Updater<Vital> = async (transaction, edits) => {
   for (const { profileId, type, measuredAt } of selectOnePerPartition('vitals', edits)) {
-    const date = getLocalDate(measuredAt);
-    const index = getVitalIndex(profileId, type);
-    await transaction.prefetch([index, getVitalSummaryMonth(profileId, type, date)]);
-    const vitals = await transaction.read(getVitalDay(profileId, type, date));
-    await updateDateIndex(transaction, index, date, vitals.length > 0);
-    await updateVitalSummary(transaction, profileId, type, date);
-    if (AWARDED_VITAL_TYPES.includes(type)) await updateVitalAwards(transaction, profileId, date);
+    await updateVitalDay(transaction, profileId, type, getLocalDate(measuredAt));
   }
 };
 
 const updateMealData: Updater<Meal> = async (transaction, edits) => {
   for (const { profileId, eatenAt } of selectOnePerPartition('meals', edits)) {
-    const date = getLocalDate(eatenAt);
-    const meals = await transaction.read(getMealDay(profileId, date));
-    await updateDateIndex(transaction, getMealIndex(profileId), date, meals.length > 0);
-    await updateMealAwards(transaction, profileId, date);
+    await updateMealDay(transaction, profileId, getLocalDate(eatenAt));
   }
 };
 
 const updateDoseLogData: Updater<DoseLog> = async (transaction, edits) => {
   for (const { profileId, medicationId, scheduledAt } of listVersions(edits)) {
-    const date = getLocalDate(scheduledAt);
-    const logs = await transaction.read(getDoseLogDay(profileId, date));
-    const hasLogs = logs.some((log) => log.medicationId === medicationId);
-    const index = getMedicationLogIndex(profileId, medicationId);
-    await updateDateIndex(transaction, index, date, hasLogs);
+    await updateMedicationDay(transaction, profileId, medicationId, getLocalDate(scheduledAt));
   }
   for (const { profileId, scheduledAt } of selectOnePerPartition('dose-logs', edits)) {
-    const date = getLocalDate(scheduledAt);
-    const logs = await transaction.read(getDoseLogDay(profileId, date));
-    await updateDateIndex(transaction, getDoseLogIndex(profileId), date, logs.length > 0);
-    await updateDoseAwards(transaction, profileId, date);
+    await updateDoseLogDay(transaction, profileId, getLocalDate(scheduledAt));
   }
 };
 

@@ -1,7 +1,7 @@
 import type { RecordByResource, Resource, Timestamp } from '../../../../server/src/domain/records';
 import type { WriteContext } from '../database/database';
 import type { Partition } from '../database/transaction';
-import type { QueueEntry } from '../database/writeQueue';
+import type { QueueEntry, RecordVersion } from '../database/writeQueue';
 import { updateDerivedData } from '../derived/derivedData';
 import { StoreError } from '../errors';
 import type { Draft } from '../types';
@@ -19,6 +19,7 @@ import {
   getTombstonePartition,
   readDeletedParentIds,
   setTombstone,
+  type Tombstone,
 } from './tombstones';
 
 export interface RecordSave<R extends Resource> {
@@ -36,6 +37,7 @@ interface LocalState<R extends Resource> {
   partitions: Partition<RecordByResource[R]>[];
   current: RecordByResource[R] | null;
   entry: QueueEntry<R> | null;
+  tombstone: Tombstone | null;
   /** `nowMs`, or 1 ms after the latest known version if that is later. */
   editedAt: Timestamp;
 }
@@ -61,7 +63,22 @@ async function readLocalState<R extends Resource>(
     (timestamp) => (timestamp ? [Date.parse(timestamp) + 1] : []),
   );
   const editedAt = new Date(Math.max(nowMs, ...laterTimesMs)).toISOString();
-  return { partitions, current, entry, editedAt };
+  return { partitions, current, entry, tombstone, editedAt };
+}
+
+/** The version that the server has acknowledged, for a write that has made `edits`. */
+function findServerVersion<R extends Resource>(
+  { entry, tombstone }: LocalState<R>,
+  edits: RecordEdit<RecordByResource[R]>[],
+): RecordVersion<R> | null {
+  if (entry?.serverVersion) return entry.serverVersion;
+  if (tombstone && !entry) return { record: null, editedAt: tombstone.deletedAt };
+  // A replaced copy that is not the queued one came from the server. It can exist beside a queued
+  // one, because an import looks for an id only on the date of the new version.
+  const record = edits
+    .map(({ before }) => before)
+    .find((copy) => copy !== null && !areRecordsEqual(copy, entry?.record ?? null));
+  return record ? { record, editedAt: record.updatedAt } : null;
 }
 
 /** Stores and queues `record`, or the deletion of `id` if `record` is `null`. */
@@ -70,16 +87,19 @@ async function writeVersion<R extends Resource>(
   resource: R,
   id: string,
   record: RecordByResource[R] | null,
-  { partitions, entry, editedAt }: LocalState<R>,
+  localState: LocalState<R>,
 ): Promise<RecordEdit<RecordByResource[R]>[]> {
+  const { partitions, entry, editedAt } = localState;
   const edits = await replaceRecord(transaction, resource, id, record, partitions);
-  // A replaced copy that is not the queued one came from the server. It can exist beside a queued
-  // one, because an import looks for an id only on the date of the new version.
-  const syncedCopy = edits
-    .map(({ before }) => before)
-    .find((copy) => copy !== null && !areRecordsEqual(copy, entry?.record ?? null));
-  const serverRecord = entry?.serverRecord ?? syncedCopy ?? null;
-  queue.setEntry({ resource, id, record, editedAt, serverRecord, state: { status: 'pending' } });
+  queue.setEntry({
+    resource,
+    id,
+    record,
+    editedAt,
+    serverVersion: findServerVersion(localState, edits),
+    needsResend: entry?.needsResend ?? false,
+    state: { status: 'pending' },
+  });
   await setTombstone(transaction, resource, id, record ? null : editedAt);
   return edits;
 }

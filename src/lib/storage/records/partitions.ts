@@ -60,6 +60,7 @@ export const PROFILES: Partition<Profile> = {
 export const PENDING_ERASURES: Partition<string> = {
   key: 'pending-erasures',
   itemSchema: z.string(),
+  repairKind: 'none',
 };
 
 export function getMedicationList(profileId: string): Partition<Medication> {
@@ -130,5 +131,6 @@ export function getDocumentPartition<T>({ name, profileId, schema }: DocumentKey
     key: getDocumentKeyPrefix(profileId) + name,
     itemSchema: schema,
     change: { topic: 'documents', profileId, documentName: name },
+    repairKind: 'none',
   };
 }

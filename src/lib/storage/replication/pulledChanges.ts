@@ -67,7 +67,10 @@ async function applyChange<R extends Resource>(
   const isFinalDeletion = isParent && record === null;
   if (entry && !isFinalDeletion) {
     // The server decides between the two versions when the queued one reaches it.
-    queue.setEntry({ ...entry, serverRecord: record });
+    const editedAt = record?.updatedAt ?? deletedAt;
+    // A version that awaits its resend can be later than the pulled one.
+    if (editedAt && !entry.needsResend)
+      queue.setEntry({ ...entry, serverVersion: { record, editedAt } });
     // A copy on another date would outlive a discard of the queued version.
     return replaceRecord(transaction, resource, id, entry.record, partitions);
   }

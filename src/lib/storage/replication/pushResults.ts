@@ -1,6 +1,6 @@
 import { isInFuture } from '../../../../server/src/domain/dates';
 import type { WriteContext } from '../database/database';
-import type { QueueEntry, WriteQueue } from '../database/writeQueue';
+import type { QueueEntry, RecordVersion, WriteQueue } from '../database/writeQueue';
 import { isParentResource } from '../records/tombstones';
 import type { Rejection } from '../types';
 import { discardEntry } from './discard';
@@ -8,6 +8,14 @@ import { discardEntry } from './discard';
 /** The server's final answer for the version in `entry`. */
 export interface PushResult extends Rejection {
   entry: QueueEntry;
+}
+
+/** The write to send for `entry`: its latest version, or the one that a restore may have lost. */
+export function getSendableWrite(entry: QueueEntry): QueueEntry | null {
+  const { state, serverVersion, needsResend } = entry;
+  if (state.status === 'pending') return entry;
+  const isResend = state.status === 'rejected' && needsResend && serverVersion;
+  return isResend ? { ...entry, ...serverVersion } : null;
 }
 
 /** Makes the writes that waited for the server to have `parentId` pending again. */
@@ -34,6 +42,44 @@ export function retryPrematureWrites(queue: WriteQueue, serverNowMs: number): vo
   }
 }
 
+/** A restored server refuses a link code that is newer than its backup; the rest is still valid. */
+function removeLinkCode({ record, editedAt }: RecordVersion): RecordVersion | null {
+  if (!record || !('isSelf' in record) || record.clinicalLinkCode === null) return null;
+  return { record: { ...record, clinicalLinkCode: null }, editedAt };
+}
+
+/** `entry` after the server has refused to take its `serverVersion` back. */
+function replaceRefusedVersion(entry: QueueEntry): QueueEntry {
+  const serverVersion = entry.serverVersion && removeLinkCode(entry.serverVersion);
+  return { ...entry, serverVersion, needsResend: serverVersion !== null };
+}
+
+/** `entry` after the answer for the `serverVersion` that was sent in place of a rejected edit. */
+function resolveResend(entry: QueueEntry, httpStatus: number): QueueEntry {
+  if (httpStatus < 300) return { ...entry, needsResend: false };
+  return httpStatus === 404
+    ? { ...entry, state: { status: 'blocked' } }
+    : replaceRefusedVersion(entry);
+}
+
+async function applyRefusal(
+  context: WriteContext,
+  entry: QueueEntry,
+  { httpStatus, issues }: Rejection,
+): Promise<void> {
+  const isResent = entry.needsResend && entry.serverVersion?.editedAt === entry.editedAt;
+  const refusedEntry = isResent ? replaceRefusedVersion(entry) : entry;
+  if (entry.record === null) {
+    // A refused deletion has no record to mark, so the record returns.
+    await discardEntry(context, refusedEntry);
+  } else if (httpStatus === 404) {
+    // Either the next pull brings the parent's deletion, or the parent is sent later.
+    context.queue.setEntry({ ...entry, state: { status: 'blocked' } });
+  } else {
+    context.queue.setEntry({ ...refusedEntry, state: { status: 'rejected', httpStatus, issues } });
+  }
+}
+
 export async function applyPushResults(
   context: WriteContext,
   results: PushResult[],
@@ -44,19 +90,17 @@ export async function applyPushResults(
     if (!entry) continue;
     const isAccepted = httpStatus < 300;
     if (isAccepted && isParentResource(entry.resource)) unblockChildren(queue, entry.id);
-    if (entry.editedAt !== sentEntry.editedAt) {
+    if (sentEntry.state.status === 'rejected') {
+      // An edit or a discard during the request has made the entry pending, so it is sent again.
+      if (entry.state.status === 'rejected') queue.setEntry(resolveResend(entry, httpStatus));
+    } else if (entry.editedAt !== sentEntry.editedAt) {
       // The record was edited while the request was in flight; that version has no answer yet.
-      if (isAccepted) queue.setEntry({ ...entry, serverRecord: sentEntry.record });
+      const serverVersion = { record: sentEntry.record, editedAt: sentEntry.editedAt };
+      if (isAccepted) queue.setEntry({ ...entry, serverVersion, needsResend: false });
     } else if (isAccepted) {
       queue.removeEntry(entry);
-    } else if (entry.record === null) {
-      // A refused deletion has no record to mark, so the record returns.
-      await discardEntry(context, entry);
-    } else if (httpStatus === 404) {
-      // Either the next pull brings the parent's deletion, or the parent is sent later.
-      queue.setEntry({ ...entry, state: { status: 'blocked' } });
     } else {
-      queue.setEntry({ ...entry, state: { status: 'rejected', httpStatus, issues } });
+      await applyRefusal(context, entry, { httpStatus, issues });
     }
   }
 }

@@ -1,3 +1,4 @@
+import { compareTimestamps } from '../../../../server/src/domain/dates';
 import {
   VITAL_TYPES,
   type LocalDate,
@@ -6,7 +7,7 @@ import {
 } from '../../../../server/src/domain/records';
 import type { WriteContext } from '../database/database';
 import type { Partition, Transaction } from '../database/transaction';
-import type { QueueEntry } from '../database/writeQueue';
+import type { QueueEntry, WriteQueue } from '../database/writeQueue';
 import { listIndexedDates, type DateIndex } from '../derived/dateIndex';
 import {
   getCheckList,
@@ -19,6 +20,9 @@ import {
   getVitalIndex,
   PROFILES,
 } from '../records/partitions';
+import { areRecordsEqual } from '../records/recordEdits';
+import { listStoredProfiles } from '../records/storedProfiles';
+import { storeVersion } from '../records/storeVersion';
 import { TOMBSTONE_PARTITIONS, type Tombstone } from '../records/tombstones';
 
 type StoredWrite = Pick<QueueEntry, 'resource' | 'id' | 'record' | 'editedAt'>;
@@ -78,31 +82,59 @@ async function listProfileSources(
   return sources;
 }
 
+/** The partitions hold only the latest version of a queued record, and a discard can move it. */
+function markQueueForResend(queue: WriteQueue): void {
+  for (const entry of queue.listEntries()) {
+    if (entry.serverVersion && !entry.needsResend) queue.setEntry({ ...entry, needsResend: true });
+  }
+}
+
 /** Every record and deletion on this device, parents before their children. */
-export async function listResendSources(transaction: Transaction): Promise<ResendSource[]> {
+export async function listResendSources({
+  transaction,
+  queue,
+}: WriteContext): Promise<ResendSource[]> {
+  markQueueForResend(queue);
   let sources = [
     ...TOMBSTONE_PARTITIONS.map(createTombstoneSource),
     createRecordSource('profiles', PROFILES),
   ];
-  for (const profile of await transaction.read(PROFILES)) {
-    sources = sources.concat(await listProfileSources(transaction, profile.id));
+  for (const { profileId } of await listStoredProfiles(transaction)) {
+    sources = sources.concat(await listProfileSources(transaction, profileId));
   }
   return sources;
 }
 
+async function queueWrite({ transaction, queue }: WriteContext, write: StoredWrite): Promise<void> {
+  const version = { record: write.record, editedAt: write.editedAt };
+  const resendFields = { serverVersion: version, needsResend: true };
+  const entry = queue.getEntry(write.resource, write.id);
+  if (!entry) return queue.setEntry({ ...write, ...resendFields, state: { status: 'pending' } });
+  if (areRecordsEqual(entry.record, write.record)) return;
+  // An import has left a second copy on another date. The restored server may not know that date,
+  // so no pull would remove the older copy.
+  const isResent = entry.serverVersion?.editedAt === entry.editedAt;
+  if (isResent && compareTimestamps(write.editedAt, entry.editedAt) > 0) {
+    queue.setEntry({ ...entry, ...version, ...resendFields });
+    await storeVersion(transaction, entry, version, entry.record);
+  } else {
+    if (!entry.serverVersion) queue.setEntry({ ...entry, ...resendFields });
+    await storeVersion(transaction, entry, entry, write.record);
+  }
+}
+
 /** Queues the first of `sources` with their original edit times, and returns the others. */
 export async function queueSources(
-  { transaction, queue }: WriteContext,
+  context: WriteContext,
   sources: ResendSource[],
 ): Promise<ResendSource[]> {
+  markQueueForResend(context.queue);
   let writeCount = 0;
   for (const [index, source] of sources.entries()) {
     if (writeCount >= RESEND_BATCH_SIZE) return sources.slice(index);
-    for (const write of await source(transaction)) {
-      // The pull that follows tells which version the restored server has.
-      queue.setEntry({ ...write, serverRecord: null, state: { status: 'pending' } });
-      writeCount += 1;
-    }
+    const writes = await source(context.transaction);
+    for (const write of writes) await queueWrite(context, write);
+    writeCount += writes.length;
   }
   return [];
 }
