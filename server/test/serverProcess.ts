@@ -15,6 +15,8 @@ interface ProcessOptions {
   /** Relative to the package. */
   entry?: string;
   nodeArguments?: string[];
+  /** Without it, the server cannot send mail. */
+  smtpUrl?: string;
 }
 
 /** Reads the log until a line has a `url`, then discards the rest. */
@@ -26,10 +28,14 @@ async function readUrl(stdout: NodeJS.ReadableStream): Promise<string> {
   throw new Error('The server process exited before it listened');
 }
 
-/** Starts the server as its own process, from source by default. It cannot send mail. */
+/** Starts the server as its own process, from source by default. */
 export async function startServerProcess(
   databaseUrl: string,
-  { entry = 'src/main.ts', nodeArguments = ['--import', 'tsx'] }: ProcessOptions = {},
+  {
+    entry = 'src/main.ts',
+    nodeArguments = ['--import', 'tsx'],
+    smtpUrl = 'smtp://mail.invalid',
+  }: ProcessOptions = {},
 ): Promise<ServerProcess> {
   const child = fork(entry, {
     cwd: fileURLToPath(new URL('..', import.meta.url)),
@@ -39,7 +45,7 @@ export async function startServerProcess(
       ...process.env,
       ...TEST_ENVIRONMENT,
       DATABASE_URL: databaseUrl,
-      SMTP_URL: 'smtp://mail.invalid',
+      SMTP_URL: smtpUrl,
       RATE_LIMIT_PER_MINUTE: '1000000',
     },
   });

@@ -15,8 +15,8 @@ export function toFullWidthDigits(text: string): string {
   return text.replace(/\d/g, (digit) => '０１２３４５６７８９'.charAt(Number(digit)));
 }
 
-export function getLatestCode(server: TestServer): string {
-  return server.smtp.mails.at(-1)?.text.match(/\d{6}/)?.[0] ?? '';
+export function getLatestCode({ smtp }: Pick<TestServer, 'smtp'>): string {
+  return smtp.mails.at(-1)?.text.match(/\d{6}/)?.[0] ?? '';
 }
 
 /** Requests a code and reads it from the mail. */
