@@ -40,6 +40,8 @@ export async function startSmtpSink(): Promise<SmtpSink> {
         }, callback);
     },
   });
+  // A client that resets its connection during a mail would otherwise be an uncaught exception.
+  server.on('error', () => undefined);
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   const sink: SmtpSink = {

@@ -6,6 +6,8 @@ import { OperatorError } from '../src/operatorError.ts';
 
 interface TemporaryDatabase {
   url: string;
+  /** Keeps a slow disk from delaying the commits of later connections until requests time out. */
+  disableSynchronousCommit(): Promise<void>;
   drop(): Promise<void>;
 }
 
@@ -46,6 +48,8 @@ export async function createEmptyDatabase(): Promise<TemporaryDatabase> {
   await runAdminStatement(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
   return {
     url: getDatabaseUrl(name),
+    disableSynchronousCommit: () =>
+      runAdminStatement(`ALTER DATABASE ${name} SET synchronous_commit = off`),
     async drop() {
       // Not WITH (FORCE): that fails on an autovacuum worker unless the role is a superuser.
       await runAdminStatement(

@@ -63,6 +63,7 @@ export function useTestServer(environment: NodeJS.ProcessEnv = {}): TestServer {
   beforeAll(async () => {
     const database = await createTemporaryDatabase();
     cleanups.unshift(database.drop);
+    await database.disableSynchronousCommit();
     Object.assign(server, await startTestServer(database.url, environment));
     cleanups.unshift(server.close);
   });

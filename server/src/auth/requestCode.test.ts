@@ -79,7 +79,8 @@ describe('limits', () => {
   test('300 requests from one IP address block that address only', async () => {
     const email = createEmail();
     const requestCodeFrom = (ipAddress, to) => requestCode(to).set('X-Forwarded-For', ipAddress);
-    await repeatRequest(300, () => requestCodeFrom('192.0.2.1', email));
+    // One at a time, because a request that waits 5 seconds for a connection is an uncounted 503.
+    for (let count = 0; count < 300; count += 1) await requestCodeFrom('192.0.2.1', email);
 
     expect((await requestCodeFrom('192.0.2.1', createEmail())).status).toBe(429);
     expect((await requestCodeFrom('192.0.2.2', createEmail())).status).toBe(204);

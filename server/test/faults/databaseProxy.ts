@@ -4,17 +4,27 @@ import pg from 'pg';
 
 interface DatabaseProxy {
   url: string;
-  /** Drops every connection and refuses new ones, as a stopped PostgreSQL server does. */
-  stop(): Promise<void>;
-  start(): Promise<void>;
+  /** Drops every connection, and each new one until `endOutage`. */
+  startOutage(): void;
+  endOutage(): void;
+  close(): Promise<void>;
 }
 
-/** A loopback TCP proxy in front of `databaseUrl`, to simulate an outage of a shared server. */
+/**
+ * A loopback TCP proxy in front of `databaseUrl`, to simulate an outage of a shared server. It
+ * listens during the outage too, because a parallel test could bind a released port.
+ */
 export async function startDatabaseProxy(databaseUrl: string): Promise<DatabaseProxy> {
   const { host, port, user = '', password, database } = new pg.Client(databaseUrl);
   const target = host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
   const sockets = new Set<Socket>();
+  const dropConnections = (): void => sockets.forEach((socket) => socket.destroy());
+  let isAvailable = true;
   const server = createServer((client) => {
+    if (!isAvailable) {
+      client.destroy();
+      return;
+    }
     const upstream = connect(target);
     for (const socket of [client, upstream]) {
       sockets.add(socket);
@@ -28,13 +38,16 @@ export async function startDatabaseProxy(databaseUrl: string): Promise<DatabaseP
   const credentials = [user, password ?? ''].map(encodeURIComponent).join(':');
   return {
     url: `postgresql://${credentials}@127.0.0.1:${proxyPort}/${database}`,
-    async stop() {
-      const closed = once(server.close(), 'close');
-      sockets.forEach((socket) => socket.destroy());
-      await closed;
+    startOutage() {
+      isAvailable = false;
+      dropConnections();
     },
-    async start() {
-      await once(server.listen(proxyPort, '127.0.0.1'), 'listening');
+    endOutage() {
+      isAvailable = true;
+    },
+    async close() {
+      dropConnections();
+      await once(server.close(), 'close');
     },
   };
 }
