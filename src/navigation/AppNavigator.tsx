@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 
@@ -28,9 +27,7 @@ function StackNavigator({ children }: { children: ReactNode }): ReactElement {
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
-      </BottomSheetModalProvider>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
     </NavigationContainer>
   );
 }

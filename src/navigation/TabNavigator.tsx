@@ -9,6 +9,7 @@ import { HealthSyncTriggers } from '../screens/health/HealthSyncTriggers';
 import { HomePreloader } from '../screens/home/HomePreloader';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ReminderTriggers } from '../screens/medication/ReminderTriggers';
+import { ProfileSheetProvider } from '../screens/profiles/ProfileSheetProvider';
 import { RecordsScreen } from '../screens/records/RecordsScreen';
 import { TabProfileProvider } from '../screens/shell/TabProfileProvider';
 import type { TabParams } from './stack';
@@ -46,7 +47,7 @@ function useShouldPreload(): boolean {
 export function TabNavigator(): ReactElement {
   const shouldPreload = useShouldPreload();
   return (
-    <>
+    <ProfileSheetProvider>
       <Tab.Navigator
         tabBar={renderTabBar}
         screenLayout={renderTabLayout}
@@ -61,6 +62,6 @@ export function TabNavigator(): ReactElement {
       <HealthSyncTriggers />
       <ReminderTriggers />
       <ClinicalTriggers />
-    </>
+    </ProfileSheetProvider>
   );
 }

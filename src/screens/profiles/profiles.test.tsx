@@ -1,23 +1,77 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { TEST_EMAIL } from '../../../test/api/inMemoryApi';
-import { createFamilyProfile, createProfile } from '../../../test/factories/records';
+import {
+  createFamilyProfile,
+  createProfile,
+  createVital,
+  FAMILY_PROFILE_ID,
+} from '../../../test/factories/records';
 import { renderApp } from '../../../test/support/renderApp';
 
-describe('the profile switcher', () => {
+const INCLUDE_HIDDEN = { includeHiddenElements: true };
+
+async function renderOpenSheet() {
+  const app = await renderApp({
+    records: {
+      profiles: [createProfile(), createFamilyProfile()],
+      vitals: [createVital({ profileId: FAMILY_PROFILE_ID, value1: 142, value2: 92 })],
+    },
+  });
+  const name = app.t('profiles:switcher.open', { name: 'Taro' });
+  await app.user.press(screen.getByRole('button', { name }));
+  await screen.findByRole('radio', { name: /Hana/ });
+  return app;
+}
+
+describe('the profile sheet', () => {
   it('switches to the selected profile', async () => {
-    const { user, t } = await renderApp({
-      records: { profiles: [createProfile(), createFamilyProfile()] },
-    });
-    await user.press(
-      screen.getByRole('button', { name: t('profiles:switcher.open', { name: 'Taro' }) }),
+    const { user, t } = await renderOpenSheet();
+
+    await user.press(screen.getByRole('radio', { name: /Hana/ }));
+
+    const name = t('profiles:switcher.open', { name: 'Hana' });
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  it('hides the tabs from screen readers while it is open', async () => {
+    const { t } = await renderOpenSheet();
+
+    expect(screen.queryByRole('button', { name: t('settings') })).toBeNull();
+  });
+
+  it('is hidden from screen readers as soon as it starts to close', async () => {
+    const { t } = await renderOpenSheet();
+
+    fireEvent.press(screen.getByRole('button', { name: t('actions.close') }));
+
+    expect(screen.getByText(t('profiles:switcher.title'), INCLUDE_HIDDEN)).not.toBeVisible();
+  });
+
+  it("leaves only the form's Close button when it opens a form", async () => {
+    const { t } = await renderOpenSheet();
+
+    fireEvent.press(screen.getByRole('button', { name: t('profiles:switcher.add') }));
+
+    expect(screen.getAllByRole('button', { name: t('actions.close') })).toHaveLength(1);
+  });
+
+  it("closes when a reminder's screen covers it", async () => {
+    const { t, services } = await renderOpenSheet();
+
+    act(() => services.notifications.simulateTap(FAMILY_PROFILE_ID));
+
+    await waitFor(() =>
+      expect(screen.queryByText(t('profiles:switcher.title'), INCLUDE_HIDDEN)).toBeNull(),
     );
-    await user.press(await screen.findByText('Hana'));
-    expect(
-      await screen.findAllByLabelText(t('profiles:switcher.open', { name: 'Hana' }), {
-        includeHiddenElements: true,
-      }),
-    ).not.toHaveLength(0);
+  });
+
+  it("shows none of another profile's records after it closes without a selection", async () => {
+    const { user, t } = await renderOpenSheet();
+
+    await user.press(screen.getByRole('button', { name: t('actions.close') }));
+
+    expect(screen.queryByText('142/92')).toBeNull();
   });
 });
 
