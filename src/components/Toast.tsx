@@ -2,7 +2,7 @@ import Award from 'lucide-react-native/icons/award';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { startTransition, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,10 +34,9 @@ interface ToastOptions {
 export function showToast(options: ToastOptions): void {
   const { message, kind = 'success', action } = options;
   AccessibilityInfo.announceForAccessibility(message);
-  NativeToast.show({
-    visibilityTime: action ? ACTION_DURATION_MS : KINDS[kind].durationMs,
-    props: options,
-  });
+  const visibilityTime = action ? ACTION_DURATION_MS : KINDS[kind].durationMs;
+  // In a transition, so that the change that the toast reports is drawn first.
+  startTransition(() => NativeToast.show({ visibilityTime, props: options }));
 }
 
 export function hideToast(): void {

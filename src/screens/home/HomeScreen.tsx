@@ -1,39 +1,28 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Activity, useDeferredValue, type ReactElement } from 'react';
 
-import { Text } from '../../components/Text';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useToday } from '../../hooks/useToday';
-import { HealthAccessBanner } from '../health/HealthAccessBanner';
-import { HealthSyncChip } from '../health/HealthSyncChip';
-import { TodayMealsCard } from '../meals/TodayMealsCard';
-import { TodayDosesCard } from '../medication/TodayDosesCard';
+import { useProfiles } from '../../hooks/records/useProfiles';
+import { useIsProfileSheetOpen } from '../profiles/ProfileSheetProvider';
 import { useTabProfile } from '../shell/TabProfileProvider';
 import { TabScreen, TabScroll } from '../shell/TabScreen';
-import { ActivityCard } from './ActivityCard';
-import { BloodPressureCard } from './BloodPressureCard';
-import { StepsPrompt } from './StepsPrompt';
+import { HomeCards } from './HomeCards';
+
+/** While the profile sheet is open, the other profiles' cards render hidden, ready for a switch. */
+function ProfileCards(): ReactElement[] {
+  const activeProfile = useTabProfile();
+  const { data: profiles = [] } = useProfiles();
+  const isSwitchExpected = useDeferredValue(useIsProfileSheetOpen());
+  return (isSwitchExpected ? profiles : [activeProfile]).map((profile) => (
+    <Activity key={profile.id} mode={profile.id === activeProfile.id ? 'visible' : 'hidden'}>
+      <HomeCards profile={profile} />
+    </Activity>
+  ));
+}
 
 export function HomeScreen(): ReactElement {
-  const profile = useTabProfile();
-  const today = useToday();
-  const { formatDate } = useFormatter();
   return (
     <TabScreen>
       <TabScroll>
-        <View className="min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-gap gap-y-1">
-          <Text role="heading" variant="title" className="pl-1">
-            {formatDate(today, 'dayWithWeekday')}
-          </Text>
-          {profile.isSelf && <HealthSyncChip />}
-        </View>
-        {profile.isSelf && <HealthAccessBanner />}
-        <ActivityCard profile={profile} />
-        <StepsPrompt profile={profile} position="top" />
-        <TodayDosesCard key={profile.id} profile={profile} />
-        <BloodPressureCard profile={profile} />
-        <TodayMealsCard profile={profile} />
-        <StepsPrompt profile={profile} position="bottom" />
+        <ProfileCards />
       </TabScroll>
     </TabScreen>
   );

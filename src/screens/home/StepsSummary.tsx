@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -16,6 +16,25 @@ import { useTheme } from '../../themes/ThemeProvider';
 const RING_SIZE = 140;
 const STACKED_RING_SIZE = 200;
 const STACKED_RING_TEXT_SCALE = 1.4;
+
+const StepsRing = memo(function StepsRing({ steps }: { steps: number }): ReactElement {
+  const { t } = useTranslation('home');
+  const { isStacked } = useTheme();
+  const ringTextScale = isStacked ? STACKED_RING_TEXT_SCALE : 1;
+  return (
+    <ProgressRing
+      progress={steps / DAILY_STEP_GOAL}
+      size={isStacked ? STACKED_RING_SIZE : RING_SIZE}
+    >
+      <Text variant={steps < 100_000 ? 'value' : 'title'} weight="bold" maxScale={ringTextScale}>
+        {formatNumber(steps)}
+      </Text>
+      <Text variant="caption" color="muted" maxScale={ringTextScale}>
+        {t('activity.stepGoal', { steps: formatNumber(DAILY_STEP_GOAL) })}
+      </Text>
+    </ProgressRing>
+  );
+});
 
 interface StepsSummaryProps {
   steps: number;
@@ -33,7 +52,6 @@ export function StepsSummary({
 }: StepsSummaryProps): ReactElement {
   const { t } = useTranslation(['home', 'points']);
   const { isStacked } = useTheme();
-  const ringTextScale = isStacked ? STACKED_RING_TEXT_SCALE : 1;
   const nextAward = getNextStepAward(steps);
   const goalText = nextAward
     ? t('activity.nextAward', {
@@ -55,17 +73,7 @@ export function StepsSummary({
       onPress={onPress}
       className={`items-center gap-4 active:opacity-70 ${isStacked ? 'flex-col' : 'flex-row'}`}
     >
-      <ProgressRing
-        progress={steps / DAILY_STEP_GOAL}
-        size={isStacked ? STACKED_RING_SIZE : RING_SIZE}
-      >
-        <Text variant={steps < 100_000 ? 'value' : 'title'} weight="bold" maxScale={ringTextScale}>
-          {formatNumber(steps)}
-        </Text>
-        <Text variant="caption" color="muted" maxScale={ringTextScale}>
-          {t('activity.stepGoal', { steps: formatNumber(DAILY_STEP_GOAL) })}
-        </Text>
-      </ProgressRing>
+      <StepsRing steps={steps} />
       <View className={`items-start gap-0.5 ${isStacked ? 'self-stretch' : 'flex-1'}`}>
         <View className="flex-row items-center self-stretch">
           <View className="flex-1">
