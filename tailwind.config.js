@@ -18,10 +18,26 @@ const colorTokens = [
   'dangerTint',
 ];
 
+// Each of these declares CSS variables on every element of the preview, whether it is used or not.
+const unusedPlugins = [
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+];
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
+  corePlugins: Object.fromEntries(unusedPlugins.map((name) => [name, false])),
   theme: {
     colors: {
       transparent: 'transparent',

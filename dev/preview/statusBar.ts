@@ -18,10 +18,11 @@ function drawStatusBar(time: string, isConnected: boolean): string {
 
 /** Keeps the time and the airplane-mode icon of the simulated status bar current. */
 export function startStatusBar({ clock, network }: Device): void {
+  const { style } = document.querySelector('.status-bar') as HTMLElement;
   const updateStatusBar = (): void => {
     const time = formatLocalTime(clock.getTime());
     const image = encodeURIComponent(drawStatusBar(time, network.isConnected()));
-    document.body.style.setProperty('--status-bar-image', `url("data:image/svg+xml,${image}")`);
+    style.maskImage = `url("data:image/svg+xml,${image}")`;
   };
   network.subscribe(updateStatusBar);
   setInterval(updateStatusBar, REFRESH_INTERVAL_MS);

@@ -6,6 +6,7 @@ import { useTheme } from '../themes/ThemeProvider';
 import { useSvgId } from './Gradient';
 
 const STROKE_WIDTH = 12;
+const START_AT_TOP = { transform: [{ rotate: '-90deg' }] };
 
 interface ProgressRingProps {
   /** From 0 to 1. */
@@ -24,7 +25,7 @@ export function ProgressRing({ progress, size, children }: ProgressRingProps): R
   const circle = { cx: center, cy: center, r: radius, fill: 'none', strokeWidth: STROKE_WIDTH };
   return (
     <View className="items-center justify-center" style={{ width: size, height: size }}>
-      <View aria-hidden className="absolute inset-0 -rotate-90">
+      <View aria-hidden className="absolute inset-0" style={START_AT_TOP}>
         <Svg width={size} height={size}>
           <Defs>
             <LinearGradient id={id} x1={1} y1={0} x2={0} y2={0}>

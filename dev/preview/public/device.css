@@ -27,29 +27,37 @@ textarea {
   outline: none;
 }
 
+/* A phone keeps the layout of a covered screen, which the web stack's `display: none` discards. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
+/* A phone does not draw the hidden tabs, which the web navigator paints behind the focused one. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}
+
 /* A page cannot set env(safe-area-inset-*), so this overrides the padding that is read from it. */
 [style*='safe-area-inset'] {
   padding: 47px 0 24px !important;
 }
 
-/* react-native-web's switch (track, thumb, input), with the size and shape of a phone's. */
-div:has(> input[role='switch']) {
-  width: 51px !important;
-  height: 31px !important;
+/*
+ * Draws a phone's switch over react-native-web's. Do not select its parent with `:has()`, which
+ * makes Chromium restyle the whole document after each change of any element.
+ */
+input[role='switch'] {
+  inset: -5.5px 0 auto auto;
+  width: 51px;
+  height: 31px;
+  border-radius: 16px;
+  background: radial-gradient(circle, white 13px, transparent 14px) left / 31px no-repeat
+    var(--inputBorder);
 
-  > :nth-child(1) {
-    height: 100%;
-    border-radius: 16px !important;
-  }
-  > :nth-child(2) {
-    width: 27px !important;
-    height: 27px !important;
-    margin-top: 2px;
-    margin-left: 2px !important;
-    background-color: white !important;
-  }
-  &:has(:checked) > :nth-child(2) {
-    margin-left: -29px !important;
+  &:checked {
+    background-position: right;
+    background-color: var(--accent);
   }
 }
 
@@ -64,7 +72,7 @@ div:has(> input[role='switch']) {
 .status-bar {
   inset: 0 0 auto;
   height: 47px;
-  mask: var(--status-bar-image, linear-gradient(transparent 0 0)) center / contain no-repeat;
+  mask: linear-gradient(transparent 0 0) center / contain no-repeat;
 }
 .home-indicator {
   inset: auto 33% 8px;
