@@ -2,12 +2,13 @@ import Award from 'lucide-react-native/icons/award';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { startTransition, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import NativeToast, { type ToastConfig } from 'react-native-toast-message';
 
+import { waitForNextFrame } from '../lib/nextFrame';
 import { FLOATING_SHADOW } from '../themes/shadows';
 import { Badge } from './Badge';
 import { Button } from './Button';
@@ -35,8 +36,12 @@ export function showToast(options: ToastOptions): void {
   const { message, kind = 'success', action } = options;
   AccessibilityInfo.announceForAccessibility(message);
   const visibilityTime = action ? ACTION_DURATION_MS : KINDS[kind].durationMs;
-  // In a transition, so that the change that the toast reports is drawn first.
-  startTransition(() => NativeToast.show({ visibilityTime, props: options }));
+  // The change that the toast reports is drawn first.
+  void waitForNextFrame().then(() => {
+    // Clears the previous toast's timer, which could otherwise fire before this one has rendered.
+    hideToast();
+    NativeToast.show({ visibilityTime, props: options });
+  });
 }
 
 export function hideToast(): void {

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { VitalType } from '../../../server/src/domain/records';
+import { waitForNextFrame } from '../../lib/nextFrame';
 import type { DateRange, VitalDaySummary } from '../../lib/storage/types';
 import { listVitalDays, readVitalOverview, type VitalOverview } from '../../lib/vitals/vitalDays';
 import { VITAL_DISPLAY_ORDER } from '../../lib/vitals/vitalTypes';
@@ -28,9 +29,12 @@ export function useVitalOverviews(
     key: ['vitalOverviews', range],
     profileId,
     topics: ['vitals', 'meals'],
-    read: (store) =>
-      Promise.all(
+    read: async (store) => {
+      // Reading every type would delay the frame that closes a form after its save.
+      await waitForNextFrame();
+      return Promise.all(
         VITAL_DISPLAY_ORDER.map((type) => readVitalOverview(store, profileId, type, range)),
-      ),
+      );
+    },
   });
 }
