@@ -134,7 +134,7 @@ export function Sheet({ isOpen, ...content }: SheetProps): ReactElement | null {
 
   if (!isMounted) return null;
   return (
-    <View aria-hidden={!isOpen} className="absolute inset-0">
+    <View aria-hidden={!isOpen} collapsable={false} className="absolute inset-0">
       <SheetPanel sheetRef={sheetRef} {...content} />
       {/* The second half of a double tap would hit the row that slides under the finger. */}
       {!isOpen && <View collapsable={false} className="absolute inset-0" />}

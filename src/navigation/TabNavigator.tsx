@@ -1,12 +1,12 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { startTransition, useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { useShouldPreload } from '../hooks/useShouldPreload';
 import { ChecksScreen } from '../screens/checks/ChecksScreen';
 import { ClinicalScreen } from '../screens/clinical/ClinicalScreen';
 import { ClinicalTriggers } from '../screens/clinical/ClinicalTriggers';
 import { HealthSyncTriggers } from '../screens/health/HealthSyncTriggers';
-import { HomePreloader } from '../screens/home/HomePreloader';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ReminderTriggers } from '../screens/medication/ReminderTriggers';
 import { ProfileSheetProvider } from '../screens/profiles/ProfileSheetProvider';
@@ -14,9 +14,6 @@ import { RecordsScreen } from '../screens/records/RecordsScreen';
 import { TabProfileProvider } from '../screens/shell/TabProfileProvider';
 import type { TabParams } from './stack';
 import { TabBar } from './TabBar';
-
-/** Long enough for Home to fill, which the preloading must not delay. */
-const PRELOAD_DELAY_MS = 1_000;
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -31,16 +28,6 @@ function renderTabLayout({ children }: { children: ReactElement }): ReactElement
       <TabProfileProvider>{children}</TabProfileProvider>
     </ErrorBoundary>
   );
-}
-
-/** Becomes true in a transition, so that a tap can interrupt the render of the hidden tabs. */
-function useShouldPreload(): boolean {
-  const [shouldPreload, setShouldPreload] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setShouldPreload(true)), PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return shouldPreload;
 }
 
 /** The bottom of the stack, so it stays mounted for as long as the account is signed in. */
@@ -58,7 +45,6 @@ export function TabNavigator(): ReactElement {
         <Tab.Screen name="Checks" component={ChecksScreen} />
         <Tab.Screen name="Clinical" component={ClinicalScreen} />
       </Tab.Navigator>
-      {shouldPreload && <HomePreloader />}
       <HealthSyncTriggers />
       <ReminderTriggers />
       <ClinicalTriggers />

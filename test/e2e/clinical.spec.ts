@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { TEST_DAYS_AGO } from '../../dev/demo/patients';
 import { addDays } from '../../server/src/domain/dates';
 import { createFormatter } from '../../src/i18n/formatter';
-import { expect, test, TODAY, type Phone } from '../harness';
+import { expect, test, TODAY } from '../harness';
 import {
   openClinicalTab,
   openHanaClinical,
@@ -24,10 +24,6 @@ function formatDaysAgo(dayCount: number) {
 function getEditControls(page: Page) {
   const buttons = page.getByRole('button', { name: /^(Edit|Delete|Add|Save)\b/ });
   return buttons.or(page.getByRole('textbox')).or(page.getByRole('switch'));
-}
-
-async function readStorageText(phone: Phone) {
-  return JSON.stringify(await phone.readStorage());
 }
 
 test('a linked profile lists prescriptions with drug, usage and date, read-only', async ({
@@ -107,12 +103,12 @@ test('a revoked code erases the data from the phone', async ({
   linkCode,
 }) => {
   await openLinkedClinical({ page, phone, t }, account, linkCode);
-  expect(await readStorageText(phone)).toContain('HbA1c');
+  expect(await phone.readStorageText()).toContain('HbA1c');
   await backend.runClinicalCommand('revoke-code', linkCode);
   await getButton(page, t('clinical:refresh')).click();
 
   await expect(page.getByRole('heading', { name: 'Code not recognised' })).toBeVisible();
-  await expect.poll(() => readStorageText(phone)).not.toContain('HbA1c');
+  await expect.poll(() => phone.readStorageText()).not.toContain('HbA1c');
 });
 
 test('a reissued code restores the data', async ({
@@ -143,7 +139,7 @@ test('removing the code erases the data from the phone', async ({
   await phone.enterForeground();
 
   await expect(page.getByText(t('clinical:link.title'))).toBeVisible();
-  await expect.poll(() => readStorageText(phone)).not.toContain('HbA1c');
+  await expect.poll(() => phone.readStorageText()).not.toContain('HbA1c');
 });
 
 test("a relative's data is there offline although her tab was never opened", async ({
@@ -153,7 +149,7 @@ test("a relative's data is there offline although her tab was never opened", asy
   demoAccount,
 }) => {
   await phone.launchApp(demoAccount);
-  await expect.poll(() => readStorageText(phone), { timeout: 30_000 }).toContain('ヘモグロビン');
+  await expect.poll(() => phone.readStorageText(), { timeout: 30_000 }).toContain('ヘモグロビン');
   await phone.setAirplaneMode(true);
   await phone.restartApp();
   await selectProfile(page, '花');

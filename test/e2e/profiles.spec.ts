@@ -74,7 +74,7 @@ test('a deleted profile and its records are gone after a reload', async ({
   await openSwitcher(page);
 
   await expect(page.getByRole('radio')).toHaveCount(1);
-  expect(JSON.stringify(await phone.readStorage())).not.toContain('bpSys_bpDia');
+  expect(await phone.readStorageText()).not.toContain('bpSys_bpDia');
   await expect(
     account.api.listRecords('vitals', { profileId: hana.profileId, from: TODAY }),
   ).rejects.toThrow('404');
@@ -92,6 +92,7 @@ test('the selected profile stays selected after a restart', async ({ page, phone
   await putFamilyProfile(account);
   await phone.launchApp(account);
   await selectProfile(page, 'Hana');
+  await expect.poll(() => phone.readStorageText()).toContain('active-profile-id');
   await phone.restartApp();
 
   await expect(getButton(page, t('profiles:switcher.open', { name: 'Hana' }))).toBeVisible();

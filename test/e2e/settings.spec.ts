@@ -125,6 +125,7 @@ test('the chosen language stays after a restart', async ({ page, phone, account,
   await openSetting(page, t, 'settings:language.title');
   await page.getByRole('radio', { name: '日本語' }).click();
   await expect(page.getByRole('heading', { name: '言語' })).toBeVisible();
+  await expect.poll(async () => (await phone.readStorage()).preferences).toContain('"ja"');
   await phone.restartApp();
 
   await expect(page.getByRole('tab', { name: 'ホーム' })).toBeVisible();

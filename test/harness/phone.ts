@@ -98,6 +98,10 @@ export class Phone {
     });
   }
 
+  async readStorageText(): Promise<string> {
+    return JSON.stringify(await this.readStorage());
+  }
+
   async writeStorage(entries: Record<string, string>): Promise<void> {
     await this.page.evaluate((value) => window.device.storage.setMany(value), entries);
   }

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { defineScenarios, expect, type ScenarioContext } from '../harness';
-import { getButton } from '../harness/steps/controls';
+import { getButton, getVisibleText } from '../harness/steps/controls';
 
 /** From now on, each storage read of a key that contains `keyPart` stays pending or rejects. */
 async function interceptReads(page: Page, keyPart: string, outcome: 'pending' | 'rejected') {
@@ -22,7 +22,7 @@ async function interceptReads(page: Page, keyPart: string, outcome: 'pending' | 
 /** Leaves the account's records in the storage and none in the app's caches. */
 async function syncAndCloseApp({ page, phone, t, createDemoAccount }: ScenarioContext) {
   await phone.launchApp(await createDemoAccount());
-  await expect(page.getByText(t('home:activity.pointsToday'))).toBeVisible();
+  await expect(getVisibleText(page, t('home:activity.pointsToday'))).toBeVisible();
   await phone.closeApp();
 }
 

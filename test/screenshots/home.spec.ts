@@ -9,7 +9,7 @@ defineScenarios('home', [
     isFilled: true,
     async setUp({ page, phone, t, createDemoAccount }) {
       await phone.launchApp(await createDemoAccount());
-      await expect(page.getByText(t('home:activity.pointsToday'))).toBeVisible();
+      await expect(getVisibleText(page, t('home:activity.pointsToday'))).toBeVisible();
     },
   },
   {

@@ -1,5 +1,7 @@
+import { createMedication } from '../factories/records';
 import { defineScenarios, expect } from '../harness';
-import { getButton } from '../harness/steps/controls';
+import { getButton, getVisibleText } from '../harness/steps/controls';
+import { MEDICATION_NAME } from '../harness/steps/medication';
 import { putFamilyProfile } from '../harness/steps/profiles';
 import { addRejectedVital } from '../harness/steps/rejections';
 import { openSetting } from '../harness/steps/settings';
@@ -22,6 +24,13 @@ async function addUnsentVital({ page, phone, t, createAccount }) {
   await expect(getButton(page, t('settings'))).toBeVisible();
   await phone.setAirplaneMode(true);
   await addBloodPressure(page, t);
+}
+
+/** Closes the app, and writes `value` under the account's `key`. */
+async function replaceStoredValue(phone, key, value) {
+  await phone.closeApp();
+  const { storeId } = JSON.parse((await phone.readStorage()).session);
+  await phone.writeStorage({ [`account/${storeId}/${key}`]: value });
 }
 
 defineScenarios('settings', [
@@ -76,6 +85,46 @@ defineScenarios('settings', [
     },
   },
   {
+    name: 'sync-discard-medication',
+    isFilled: true,
+    async setUp({ page, phone, t, createAccount }) {
+      const account = await createAccount();
+      const record = createMedication({ profileId: account.profileId, name: MEDICATION_NAME });
+      const entry = {
+        sequence: 0,
+        resource: 'medications',
+        id: record.id,
+        record,
+        editedAt: record.updatedAt,
+        serverVersion: null,
+        needsResend: false,
+        state: { status: 'rejected', httpStatus: 422, issues: [] },
+      };
+      await phone.launchApp(account);
+      await expect(getButton(page, t('settings'))).toBeVisible();
+      await replaceStoredValue(phone, 'queue/0', JSON.stringify({ version: 1, items: [entry] }));
+      await phone.launchApp();
+      await getButton(page, t('sync.rejectedBanner', { count: 1 })).click();
+      await getButton(page, t('settings:sync.discard')).click();
+      await expect(
+        getButton(page, t('settings:sync.discardDialogs.medication.confirm')),
+      ).toBeVisible();
+    },
+  },
+  {
+    name: 'sync-repair-pending',
+    isFilled: true,
+    async setUp({ page, phone, t, createAccount }) {
+      const account = await createAccount();
+      await phone.launchApp(account);
+      await expect(getButton(page, t('settings'))).toBeVisible();
+      await replaceStoredValue(phone, `profile/${account.profileId}/medications/all`, '{');
+      await phone.setAirplaneMode(true);
+      await phone.launchApp();
+      await expect(page.getByText(t('sync.repairingOffline'))).toBeVisible();
+    },
+  },
+  {
     name: 'sign-out-unsent',
     async setUp(context) {
       await addUnsentVital(context);
@@ -90,7 +139,7 @@ defineScenarios('settings', [
     async setUp({ page, phone, t, createDemoAccount }) {
       await phone.writeStorage({ preferences: JSON.stringify({ accent }) });
       await phone.launchApp(await createDemoAccount());
-      await expect(page.getByText(t('home:activity.pointsToday'))).toBeVisible();
+      await expect(getVisibleText(page, t('home:activity.pointsToday'))).toBeVisible();
     },
   })),
 ]);

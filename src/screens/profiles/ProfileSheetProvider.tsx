@@ -9,18 +9,13 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Sheet } from '../../components/Sheet';
 import { hideToast } from '../../components/Toast';
 import { ProfileList } from './ProfileList';
 
 const OpenSheetContext = createContext<(() => void) | null>(null);
-const IsSheetOpenContext = createContext(false);
-
-export function useIsProfileSheetOpen(): boolean {
-  return useContext(IsSheetOpenContext);
-}
 
 export function useOpenProfileSheet(): () => void {
   const openSheet = useContext(OpenSheetContext);
@@ -34,7 +29,8 @@ export function ProfileSheetProvider({ children }: { children: ReactNode }): Rea
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = useCallback(() => setIsOpen(false), []);
   const openSheet = useCallback(() => {
-    // A toast would cover a profile's row.
+    // A toast or the keyboard would cover a profile's row.
+    Keyboard.dismiss();
     hideToast();
     setIsOpen(true);
   }, []);
@@ -45,7 +41,7 @@ export function ProfileSheetProvider({ children }: { children: ReactNode }): Rea
   return (
     <OpenSheetContext.Provider value={openSheet}>
       <View aria-hidden={isOpen} collapsable={false} className="flex-1">
-        <IsSheetOpenContext.Provider value={isOpen}>{children}</IsSheetOpenContext.Provider>
+        {children}
       </View>
       <Sheet isOpen={isOpen} title={t('switcher.title')} onClose={closeSheet}>
         {profileList}

@@ -10,7 +10,7 @@ export function getField(page: Page, name: string): Locator {
   return page.getByRole('textbox', { name });
 }
 
-/** Covered screens and the other tabs stay in the document, so plain text needs this filter. */
+/** Covered screens, hidden tabs and other profiles' cards stay in the document. */
 export function getVisibleText(page: Page, text: string): Locator {
   const outsideHiddenScreen = page.locator(':not([aria-hidden="true"] *)');
   return page.getByText(text, { exact: true }).and(outsideHiddenScreen).filter({ visible: true });
