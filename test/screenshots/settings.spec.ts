@@ -121,7 +121,7 @@ defineScenarios('settings', [
       await replaceStoredValue(phone, `profile/${account.profileId}/medications/all`, '{');
       await phone.setAirplaneMode(true);
       await phone.launchApp();
-      await expect(page.getByText(t('sync.repairingOffline'))).toBeVisible();
+      await expect(page.getByRole('alert').getByText(t('sync.repairingOffline'))).toBeVisible();
     },
   },
   {

@@ -53,6 +53,29 @@ describe('after a restore', () => {
     expect(await device.session.store.listMeals(PROFILE_ID, TODAY)).toEqual([meal]);
   });
 
+  it('keeps the unsent writes of an adopted store whose session key is corrupt', async () => {
+    const { device, email } = await loseAccount();
+    await signInAgain(device, email);
+    await device.session.sync.syncNow();
+    const meal = await device.session.store.saveRecord('meals', createMeal(), null);
+    await device.stop();
+    await device.services.storage.setMany({ session: '{"accountId":' });
+    await device.relaunch();
+    await signInAgain(device, email);
+    await device.session.sync.syncNow();
+    expect(await listServerRecords(device)).toContainEqual(expect.objectContaining(meal));
+  });
+
+  it('sends back an account that the backup lacks if the pull state is corrupt', async () => {
+    const { device, email, meal } = await loseAccount();
+    const { storage } = device.services;
+    const key = (await storage.getAllKeys()).find((item) => item.endsWith('/pull-state'));
+    await storage.setMany({ [key]: '{"version":' });
+    await signInAgain(device, email);
+    await device.session.sync.syncNow();
+    expect(await listServerRecords(device)).toMatchObject([{ id: PROFILE_ID }, meal]);
+  });
+
   it('repeats a deletion that the backup lacks', async () => {
     const [first, second] = await setUpTwoDevices();
     const meal = await first.session.store.saveRecord('meals', createMeal(), null);

@@ -4,7 +4,7 @@ import type { Tokens } from '../../api/auth';
 import { getAccountId, type TokenStorage } from '../../api/tokenManager';
 import type { Keychain, KeyValueStorage, Services } from '../../platform/services';
 import { parseJson } from '../parseJson';
-import { findStoreId } from '../storage/database/database';
+import { findStoreId, getStoreKeyPrefix } from '../storage/database/database';
 import { StoreError } from '../storage/errors';
 
 const ACCOUNT_RECORD_KEY = 'session';
@@ -13,7 +13,7 @@ const accountRecordSchema = z.object({
   accountId: z.string(),
   /** Names the account's keys. It differs from `accountId` if the server has lost an account. */
   storeId: z.string(),
-  /** Empty after the stored record was corrupt. */
+  /** Empty after the stored record and its copy were both corrupt. */
   email: z.string(),
   /** The server has ended the session. The account's data waits for the next sign-in. */
   isExpired: z.boolean(),
@@ -27,21 +27,38 @@ const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string(
  */
 export type AccountRecord = z.infer<typeof accountRecordSchema>;
 
+/** The copy is among the store's keys, so it is erased with them. */
+function getRecordCopyKey(storeId: string): string {
+  return getStoreKeyPrefix(storeId) + ACCOUNT_RECORD_KEY;
+}
+
+async function readText(storage: KeyValueStorage, key: string): Promise<string | null> {
+  return (await storage.getMany([key]))[key] ?? null;
+}
+
 /** A corrupt record reads as an expired session, so that a sign-in finds the unsent writes. */
 export async function readAccountRecord(storage: KeyValueStorage): Promise<AccountRecord | null> {
-  const text = (await storage.getMany([ACCOUNT_RECORD_KEY]))[ACCOUNT_RECORD_KEY] ?? null;
+  const text = await readText(storage, ACCOUNT_RECORD_KEY);
   const record = parseJson(text, accountRecordSchema);
   if (record || text === null) return record;
   const storeId = await findStoreId(storage);
-  return storeId ? { accountId: storeId, storeId, email: '', isExpired: true } : null;
+  if (storeId === null) return null;
+  const copy = parseJson(await readText(storage, getRecordCopyKey(storeId)), accountRecordSchema);
+  return {
+    accountId: copy?.accountId ?? storeId,
+    storeId,
+    email: copy?.email ?? '',
+    isExpired: true,
+  };
 }
 
 export async function writeAccountRecord(
   storage: KeyValueStorage,
   record: AccountRecord,
 ): Promise<void> {
+  const text = JSON.stringify(record);
   try {
-    await storage.setMany({ [ACCOUNT_RECORD_KEY]: JSON.stringify(record) });
+    await storage.setMany({ [ACCOUNT_RECORD_KEY]: text, [getRecordCopyKey(record.storeId)]: text });
   } catch (error) {
     throw new StoreError('writeFailed', `Storage refused the key ${ACCOUNT_RECORD_KEY}`, error);
   }

@@ -26,7 +26,11 @@ export async function canAdoptStore(
   const client = createClient({ apiBaseUrl, httpAdapter });
   if (await isAccountDeleted(client, previous.accountId)) return false;
   const database = new Database(storage, previous.storeId);
-  const { cursor } = await database.read(readPullState).finally(() => database.close());
+  const { cursor, isRepairPending } = await database
+    .read(readPullState)
+    .finally(() => database.close());
+  // A corrupt pull state has lost the cursor, and with it the epoch.
+  if (cursor === null && isRepairPending) return true;
   client.defaults.headers.common.Authorization = `Bearer ${accessToken}`;
   try {
     await getChanges(client, cursor, 1);

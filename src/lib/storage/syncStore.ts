@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '../../platform/services';
-import type { Database } from './database/database';
+import type { Database, WriteContext } from './database/database';
 import type { QueueEntry } from './database/writeQueue';
 import { applyPulledChanges, type PulledChange } from './replication/pulledChanges';
 import { readPullState, updatePullState, type PullState } from './replication/pullState';
@@ -37,6 +37,23 @@ export interface SyncStore {
   restartPull(startCursor: string, completedKind: RepairKind): Promise<void>;
 }
 
+async function applyPage(
+  context: WriteContext,
+  { changes, cursor, hasMore }: ChangePage,
+): Promise<void> {
+  const { transaction } = context;
+  const { isFirstPullComplete, pulledCount, isRepairPending } = await readPullState(transaction);
+  await applyPulledChanges(context, changes);
+  // While a request exists, the cursor can be past the records that a corrupt value has lost.
+  const isComplete = !hasMore && (await transaction.read(REPAIR_REQUESTS)).length === 0;
+  await updatePullState(transaction, {
+    cursor,
+    isFirstPullComplete: isFirstPullComplete || isComplete,
+    pulledCount: isFirstPullComplete ? pulledCount : pulledCount + changes.length,
+    isRepairPending: isRepairPending && !isComplete,
+  });
+}
+
 export function createSyncStore(database: Database): SyncStore {
   return {
     loadQueue: async () => [...(await database.loadQueueEntries()).values()],
@@ -55,16 +72,11 @@ export function createSyncStore(database: Database): SyncStore {
 
     readPullState: () => database.read(readPullState),
 
-    applyPage: ({ changes, cursor, hasMore }) =>
-      database.write(async (context) => {
-        await applyPulledChanges(context, changes);
-        const { isFirstPullComplete, pulledCount } = await readPullState(context.transaction);
-        return updatePullState(context.transaction, {
-          cursor,
-          isFirstPullComplete: isFirstPullComplete || !hasMore,
-          pulledCount: isFirstPullComplete ? pulledCount : pulledCount + changes.length,
-        });
-      }),
+    async applyPage(page) {
+      await database.write((context) => applyPage(context, page));
+      // The commit changes the state again if the write has read a corrupt value.
+      return database.read(readPullState);
+    },
 
     listRepairRequests: () => database.read((transaction) => transaction.read(REPAIR_REQUESTS)),
 

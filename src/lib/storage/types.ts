@@ -48,7 +48,12 @@ export type RecordSyncState =
   { status: 'synced' } | { status: 'pending' } | ({ status: 'rejected' } & Rejection);
 
 export type RejectedRecord = {
-  [R in Resource]: { resource: R; record: RecordByResource[R] } & Rejection;
+  [R in Resource]: {
+    resource: R;
+    record: RecordByResource[R];
+    /** A discard also removes the records that belong to this profile or medication. */
+    discardRemovesChildren: boolean;
+  } & Rejection;
 }[Resource];
 
 export interface DeletedRecord<R extends Resource> {

@@ -5,6 +5,7 @@ import type { Clock, Services, Unsubscribe } from '../../platform/services';
 import { createObservable, type Observable } from '../observable';
 import type { QueueEntry } from '../storage/database/writeQueue';
 import { StoreError } from '../storage/errors';
+import { doesDiscardRemoveChildren } from '../storage/replication/discard';
 import type { PullState } from '../storage/replication/pullState';
 import { getSendableWrite } from '../storage/replication/pushResults';
 import type { SyncStore } from '../storage/syncStore';
@@ -26,6 +27,8 @@ export interface SyncStatus {
   isFirstPullComplete: boolean;
   /** The progress of the first pull. */
   pulledCount: number;
+  /** A stored value was corrupt, so records can be missing until a pull has recovered them. */
+  isRepairPending: boolean;
 }
 
 export interface SyncLoop {
@@ -50,11 +53,13 @@ interface SyncLoopOptions {
 function summarizeQueue(
   entries: QueueEntry[],
 ): Pick<SyncStatus, 'pendingCount' | 'rejectedRecords'> {
-  const rejectedRecords = entries.flatMap(({ resource, record, state }) =>
-    state.status === 'rejected' && record
-      ? [{ resource, record, httpStatus: state.httpStatus, issues: state.issues } as RejectedRecord]
-      : [],
-  );
+  const rejectedRecords = entries.flatMap((entry) => {
+    const { resource, record, state } = entry;
+    if (state.status !== 'rejected' || !record) return [];
+    const { httpStatus, issues } = state;
+    const discardRemovesChildren = doesDiscardRemoveChildren(entry);
+    return [{ resource, record, httpStatus, issues, discardRemovesChildren } as RejectedRecord];
+  });
   return { pendingCount: entries.length - rejectedRecords.length, rejectedRecords };
 }
 
@@ -75,6 +80,7 @@ export function startSyncLoop(options: SyncLoopOptions): SyncLoop {
     failure: null,
     isFirstPullComplete: initialPullState.isFirstPullComplete,
     pulledCount: initialPullState.pulledCount,
+    isRepairPending: initialPullState.isRepairPending,
   });
   let isConnected = true;
   let isRateLimited = false;
@@ -89,8 +95,12 @@ export function startSyncLoop(options: SyncLoopOptions): SyncLoop {
     status.setValue({ ...status.getValue(), ...changes, isOffline });
   }
 
-  function reportPullProgress({ isFirstPullComplete, pulledCount }: PullState): void {
-    updateStatus({ isFirstPullComplete, pulledCount });
+  function reportPullProgress({
+    isFirstPullComplete,
+    pulledCount,
+    isRepairPending,
+  }: PullState): void {
+    updateStatus({ isFirstPullComplete, pulledCount, isRepairPending });
   }
 
   const runPass = createSyncPass(client, store, options.serverClock, reportPullProgress);
@@ -112,7 +122,10 @@ export function startSyncLoop(options: SyncLoopOptions): SyncLoop {
     isRateLimited = false;
     updateStatus({ isSyncing: true });
     try {
-      await runPass();
+      const { repairDelayMs } = await runPass();
+      if (repairDelayMs !== null && !signal.aborted) {
+        retryTimer = setTimeout(requestSync, repairDelayMs);
+      }
       failureCount = 0;
       updateStatus({ failure: null, lastSyncedAt: services.clock.getTime() });
     } catch (error) {
@@ -141,14 +154,15 @@ export function startSyncLoop(options: SyncLoopOptions): SyncLoop {
     if (isConnected && !isRateLimited) void syncNow();
   }
 
+  function handleQueueChange(entries: QueueEntry[]): void {
+    hasSendableEntries = entries.some((entry) => getSendableWrite(entry) !== null);
+    updateStatus(summarizeQueue(entries));
+    if (hasSendableEntries && !runningSync) requestSync();
+  }
+
   const unsubscribers = [
-    store.subscribeToQueue((entries) => {
-      hasSendableEntries = entries.some((entry) => getSendableWrite(entry) !== null);
-      updateStatus(summarizeQueue(entries));
-      if (hasSendableEntries && !runningSync) requestSync();
-    }),
+    store.subscribeToQueue(handleQueueChange),
     store.subscribeToRepairRequests(() => {
-      // The loss of the profiles restarts the first pull.
       store.readPullState().then(reportPullProgress, () => updateStatus({ failure: 'storage' }));
       requestSync();
     }),
@@ -170,8 +184,8 @@ export function startSyncLoop(options: SyncLoopOptions): SyncLoop {
     clearTimeout(retryTimer);
     unsubscribers.forEach((unsubscribe) => unsubscribe());
   });
-  // Loading notifies the queue subscriber, which an offline launch needs for its pending count.
-  store.loadQueue().catch(() => updateStatus({ failure: 'storage' }));
+  // An offline launch runs no pass, and still needs its pending count.
+  store.loadQueue().then(handleQueueChange, () => updateStatus({ failure: 'storage' }));
 
   return { syncNow, getStatus: status.getValue, subscribe: status.subscribe };
 }

@@ -12,6 +12,8 @@ import { createRequestSizer } from './requestSizer';
 
 // Storage that corrupts a value again and again must not cause one full pull after another.
 const MIN_REPAIR_INTERVAL_MS = 3_600_000;
+// No screen is usable until the first pull is complete, so its repair cannot wait that long.
+const MIN_FIRST_PULL_REPAIR_INTERVAL_MS = 60_000;
 
 /**
  * The work that precedes a pull from the start, after a restore or a corruption. It is not stored:
@@ -24,6 +26,11 @@ interface Repair {
   resendSources: ResendSource[];
 }
 
+interface PassResult {
+  /** The time until a requested repair may start, or `null` if none is requested. */
+  repairDelayMs: number | null;
+}
+
 /**
  * Returns a function that pushes and pulls until the device and the server agree. It pushes before
  * each page, so that a long pull does not delay a save. Calls must not overlap.
@@ -33,7 +40,7 @@ export function createSyncPass(
   store: SyncStore,
   serverClock: Clock,
   onPullProgress: (state: PullState) => void,
-): () => Promise<void> {
+): () => Promise<PassResult> {
   const sizer = createRequestSizer();
   let repair: Repair | null = null;
   let lastRepairMs = -Infinity;
@@ -68,11 +75,19 @@ export function createSyncPass(
     }
   }
 
+  async function getRepairDelayMs(): Promise<number | null> {
+    if ((await store.listRepairRequests()).length === 0) return null;
+    const { isFirstPullComplete } = await store.readPullState();
+    const intervalMs = isFirstPullComplete
+      ? MIN_REPAIR_INTERVAL_MS
+      : MIN_FIRST_PULL_REPAIR_INTERVAL_MS;
+    return Math.max(0, lastRepairMs + intervalMs - Date.now());
+  }
+
   /** Starts a repair or stores a page. Returns whether more work remains. */
   async function pullPage(): Promise<boolean> {
-    const requestedKinds = await store.listRepairRequests();
-    if (requestedKinds.length > 0 && Date.now() - lastRepairMs >= MIN_REPAIR_INTERVAL_MS) {
-      await startRepair(requestedKinds.includes('resend'));
+    if ((await getRepairDelayMs()) === 0) {
+      await startRepair((await store.listRepairRequests()).includes('resend'));
       return true;
     }
     const page = await fetchPage(sizer.getMaxRecordCount());
@@ -88,5 +103,6 @@ export function createSyncPass(
       if (repair) await continueRepair(repair);
       else hasMoreWork = await pullPage();
     }
+    return { repairDelayMs: await getRepairDelayMs() };
   };
 }

@@ -10,13 +10,15 @@ import { FieldError } from '../../components/TextField';
 import { useShowError } from '../../hooks/forms/useFeedback';
 import { useMessages } from '../../hooks/forms/useMessages';
 import { useProfiles } from '../../hooks/records/useProfiles';
+import { useSession } from '../../hooks/session/useSession';
 import { useDiscardRejected } from '../../hooks/store/useRecordMutations';
 import { getProfileId } from '../../lib/storage/records/recordLocations';
 import type { RejectedRecord } from '../../lib/storage/types';
 import { useRejectedRecordDetails } from './useRejectedRecordDetails';
 
 export function RejectedRecordCard({ rejected }: { rejected: RejectedRecord }): ReactElement {
-  const { resource, record, issues } = rejected;
+  const { resource, record, issues, discardRemovesChildren } = rejected;
+  const { sync } = useSession();
   const { t } = useTranslation(['settings', 'common']);
   const { describeIssue } = useMessages();
   const confirm = useConfirm();
@@ -26,13 +28,19 @@ export function RejectedRecordCard({ rejected }: { rejected: RejectedRecord }): 
   const profile = useProfiles().data?.find(({ id }) => id === getProfileId(record));
 
   async function confirmDiscard(): Promise<void> {
+    const parentScope = resource === 'profiles' ? 'profile' : 'medication';
+    const scope = discardRemovesChildren ? parentScope : 'change';
     const isConfirmed = await confirm({
-      title: t('sync.discardTitle'),
-      message: t('sync.discardMessage'),
-      confirmLabel: t('sync.discard'),
+      title: t(`sync.discardDialogs.${scope}.title`),
+      message: t(`sync.discardDialogs.${scope}.message`),
+      confirmLabel: t(`sync.discardDialogs.${scope}.confirm`),
       isDestructive: true,
     });
-    if (isConfirmed) await discardRejected({ resource, id: record.id });
+    // A sync that runs while the dialog is open can change what the discard removes.
+    const latest = sync.getStatus().rejectedRecords.find((item) => item.record.id === record.id);
+    if (isConfirmed && latest?.discardRemovesChildren === discardRemovesChildren) {
+      await discardRejected({ resource, id: record.id });
+    }
   }
 
   return (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
@@ -13,7 +14,16 @@ export function SyncBanner(): ReactElement | null {
   const navigation = useNavigation();
   const isOffline = useSyncSelector((status) => status.isOffline);
   const rejectedCount = useSyncSelector((status) => status.rejectedRecords.length);
+  const isRepairPending = useSyncSelector((status) => status.isRepairPending);
 
+  // First, because a dose whose log is missing can be taken twice.
+  if (isRepairPending) {
+    return isOffline ? (
+      <Banner icon={WifiOff} tone="danger" message={t('sync.repairingOffline')} />
+    ) : (
+      <Banner icon={RefreshCw} tone="danger" message={t('sync.repairing')} />
+    );
+  }
   if (isOffline) return <Banner icon={WifiOff} message={t('sync.offline')} />;
   if (rejectedCount === 0) return null;
   const message = t('sync.rejectedBanner', { count: rejectedCount });

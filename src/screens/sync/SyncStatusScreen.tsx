@@ -26,6 +26,7 @@ const SUMMARY_ICONS = {
   pending: { icon: CloudUpload, tone: 'accent' },
   offline: { icon: WifiOff, tone: 'warning' },
   server: { icon: CloudOff, tone: 'warning' },
+  repairing: { icon: RefreshCw, tone: 'warning' },
   storage: { icon: TriangleAlert, tone: 'danger' },
   rejected: { icon: TriangleAlert, tone: 'danger' },
 } as const;

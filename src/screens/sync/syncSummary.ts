@@ -1,6 +1,7 @@
 import type { SyncStatus } from '../../lib/sync/syncLoop';
 
-type SyncSummary = 'rejected' | 'storage' | 'offline' | 'server' | 'pending' | 'synced';
+type SyncSummary =
+  'rejected' | 'storage' | 'offline' | 'server' | 'repairing' | 'pending' | 'synced';
 
 /** The one state to tell the user about; those that need the user come first. */
 export function getSyncSummary(status: SyncStatus): SyncSummary {
@@ -8,6 +9,7 @@ export function getSyncSummary(status: SyncStatus): SyncSummary {
   if (status.failure === 'storage') return 'storage';
   if (status.isOffline) return 'offline';
   if (status.failure === 'server') return 'server';
+  if (status.isRepairPending) return 'repairing';
   return status.pendingCount > 0 ? 'pending' : 'synced';
 }
 

@@ -22,10 +22,22 @@ export function eraseAllAccounts(storage: KeyValueStorage): Promise<void> {
   return removeKeysWithPrefix(storage, ACCOUNT_KEY_PREFIX);
 }
 
+export function getStoreKeyPrefix(storeId: string): string {
+  return `${ACCOUNT_KEY_PREFIX}${storeId}/`;
+}
+
 /** The device holds the keys of at most one account. */
 export async function findStoreId(storage: KeyValueStorage): Promise<string | null> {
   const key = (await storage.getAllKeys()).find((item) => item.startsWith(ACCOUNT_KEY_PREFIX));
   return key?.split('/')[1] ?? null;
+}
+
+/** Stores a repair request in the same write if the transaction has read a corrupt value. */
+async function commitTransaction(context: WriteContext): Promise<StoreChange[]> {
+  const { transaction } = context;
+  if (transaction.corruptPartitions.length === 0) return transaction.commit();
+  await requestRepair(context);
+  return [{ topic: 'repairs', profileId: null }, ...(await transaction.commit())];
 }
 
 /** One account's keys in the storage. Writes are atomic and run one at a time. */
@@ -40,21 +52,23 @@ export class Database {
 
   constructor(storage: KeyValueStorage, storeId: string) {
     this.storage = storage;
-    this.keyPrefix = `${ACCOUNT_KEY_PREFIX}${storeId}/`;
+    this.keyPrefix = getStoreKeyPrefix(storeId);
   }
 
-  /** Does not wait for a running write; subscribers read again after its commit. */
+  /**
+   * Does not wait for a running write; subscribers read again after its commit. If `operation`
+   * reads a corrupt value, it runs again after the write that restores the queued records.
+   */
   async read<T>(operation: (transaction: Transaction) => Promise<T>): Promise<T> {
     const transaction = this.createTransaction();
     const result = await operation(transaction);
     const { corruptPartitions } = transaction;
-    if (corruptPartitions.length > 0) {
-      // Only a write can store the repair request. If it fails, the next read repeats it.
-      this.write((context) => context.transaction.prefetch(corruptPartitions)).catch(
-        () => undefined,
-      );
-    }
-    return result;
+    if (corruptPartitions.length === 0) return result;
+    // Only a write can store the repair request. If it fails, the next read repeats it.
+    await this.write((context) => context.transaction.prefetch(corruptPartitions)).catch(
+      () => undefined,
+    );
+    return operation(this.createTransaction());
   }
 
   write<T>(operation: (context: WriteContext) => Promise<T>): Promise<T> {
@@ -63,8 +77,7 @@ export class Database {
       const transaction = this.createTransaction();
       const result = await operation({ transaction, queue });
       const queueEntries = await queue.flush(transaction);
-      if (transaction.corruptPartitions.length > 0) await requestRepair(transaction);
-      const changes = await transaction.commit();
+      const changes = await commitTransaction({ transaction, queue });
       this.queueEntries = queueEntries;
       this.notifyListeners(changes);
       if (changes.some(({ topic }) => topic === 'profiles')) await this.eraseRemovedProfiles();
@@ -109,8 +122,7 @@ export class Database {
     if (this.queueEntries === null) {
       const transaction = this.createTransaction();
       const queueEntries = await readQueueEntries(transaction);
-      if (transaction.corruptPartitions.length > 0) await requestRepair(transaction);
-      const changes = await transaction.commit();
+      const changes = await commitTransaction({ transaction, queue: new WriteQueue(queueEntries) });
       this.queueEntries = queueEntries;
       this.notifyListeners([{ topic: 'queue', profileId: null }, ...changes]);
       await this.eraseRemovedProfiles();

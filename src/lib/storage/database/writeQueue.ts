@@ -11,7 +11,7 @@ const PARTITION_COUNT = 32;
 // Consecutive entries share a partition, so that a batch rewrites few of them.
 const SEGMENT_LENGTH = 100;
 
-/** `blocked`: the server lacks the record's profile or medication. */
+/** `blocked`: the server lacks the record's profile or medication, or has another self profile. */
 export type EntryState = { status: 'pending' | 'blocked' } | ({ status: 'rejected' } & Rejection);
 
 export interface RecordVersion<R extends Resource = Resource> {

@@ -19,6 +19,7 @@ import {
   setTombstone,
 } from '../records/tombstones';
 import { unblockChildren } from './pushResults';
+import { convertSecondSelfProfile } from './selfProfileConflict';
 
 /** An item of the server's change feed. */
 export interface PulledChange {
@@ -113,4 +114,5 @@ export async function applyPulledChanges(
     const resourceChanges = changes.filter((change) => change.resource === resource);
     if (resourceChanges.length > 0) await applyResourceChanges(context, resource, resourceChanges);
   }
+  await convertSecondSelfProfile(context);
 }

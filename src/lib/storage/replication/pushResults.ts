@@ -4,6 +4,11 @@ import type { QueueEntry, RecordVersion, WriteQueue } from '../database/writeQue
 import { isParentResource } from '../records/tombstones';
 import type { Rejection } from '../types';
 import { discardEntry } from './discard';
+import {
+  convertToManualVital,
+  isImportedFamilyVital,
+  isSelfProfileConflict,
+} from './selfProfileConflict';
 
 /** The server's final answer for the version in `entry`. */
 export interface PushResult extends Rejection {
@@ -54,10 +59,16 @@ function replaceRefusedVersion(entry: QueueEntry): QueueEntry {
   return { ...entry, serverVersion, needsResend: serverVersion !== null };
 }
 
+/** A later pull or push resolves these refusals, so the user has nothing to correct or discard. */
+function isBlockingRefusal(entry: QueueEntry, httpStatus: number): boolean {
+  // After a 404, either the next pull brings the parent's deletion, or the parent is sent later.
+  return httpStatus === 404 || isSelfProfileConflict(entry, httpStatus);
+}
+
 /** `entry` after the answer for the `serverVersion` that was sent in place of a rejected edit. */
 function resolveResend(entry: QueueEntry, httpStatus: number): QueueEntry {
   if (httpStatus < 300) return { ...entry, needsResend: false };
-  return httpStatus === 404
+  return isBlockingRefusal(entry, httpStatus)
     ? { ...entry, state: { status: 'blocked' } }
     : replaceRefusedVersion(entry);
 }
@@ -72,9 +83,10 @@ async function applyRefusal(
   if (entry.record === null) {
     // A refused deletion has no record to mark, so the record returns.
     await discardEntry(context, refusedEntry);
-  } else if (httpStatus === 404) {
-    // Either the next pull brings the parent's deletion, or the parent is sent later.
+  } else if (isBlockingRefusal(entry, httpStatus)) {
     context.queue.setEntry({ ...entry, state: { status: 'blocked' } });
+  } else if (await isImportedFamilyVital(context.transaction, entry)) {
+    await convertToManualVital(context, entry);
   } else {
     context.queue.setEntry({ ...refusedEntry, state: { status: 'rejected', httpStatus, issues } });
   }

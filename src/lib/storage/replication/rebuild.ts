@@ -1,6 +1,6 @@
 import { addDays, getLocalDate, listDates } from '../../../../server/src/domain/dates';
 import { VITAL_TYPES } from '../../../../server/src/domain/records';
-import type { Database, WriteContext } from '../database/database';
+import type { Database } from '../database/database';
 import type { Transaction } from '../database/transaction';
 import { replaceCheckAwards } from '../derived/awards';
 import { getMonth } from '../derived/dateIndex';
@@ -21,11 +21,6 @@ import {
 import { listStoredProfiles } from '../records/storedProfiles';
 import { storeVersion } from '../records/storeVersion';
 import { readDeletedParentIds, TOMBSTONE_PARTITIONS } from '../records/tombstones';
-
-/** The server cannot return an unsent record, but its queue entry is a second copy. */
-async function restoreQueuedVersions({ transaction, queue }: WriteContext): Promise<void> {
-  for (const entry of queue.listEntries()) await storeVersion(transaction, entry, entry, null);
-}
 
 async function rebuildMonth(
   transaction: Transaction,
@@ -63,10 +58,9 @@ async function rebuildMonth(
  * one pull that follows recovers every corrupt value. Saves can run between two months.
  */
 export async function rebuildStore(database: Database): Promise<void> {
-  await database.write(async (context) => {
-    await context.transaction.prefetch([PROFILES, ...TOMBSTONE_PARTITIONS]);
-    await restoreQueuedVersions(context);
-  });
+  await database.write(({ transaction }) =>
+    transaction.prefetch([PROFILES, ...TOMBSTONE_PARTITIONS]),
+  );
   for (const { profileId, months } of await database.read(listStoredProfiles)) {
     const checks = await database.write(async ({ transaction }) => {
       await transaction.prefetch([getMedicationList(profileId)]);

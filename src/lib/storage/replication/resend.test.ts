@@ -1,6 +1,7 @@
 import {
   createFamilyProfile,
   createMeal,
+  createProfile,
   createVital,
   FAMILY_PROFILE_ID,
   PROFILE_ID,
@@ -77,6 +78,16 @@ describe('a resent profile whose link code the restored server refuses', () => {
     await store.discardRejected('profiles', FAMILY_PROFILE_ID);
     expect(await store.listProfiles()).toEqual([unlinkedProfile]);
   });
+});
+
+it('keeps a self profile that is refused with 409 when a discard is requested', async () => {
+  const { store, syncStore } = createTestStore();
+  const profile = await store.saveRecord('profiles', createProfile(), null);
+  await answerWrites(syncStore, 200);
+  await queueResend(syncStore);
+  await answerWrites(syncStore, 409);
+  await store.discardRejected('profiles', PROFILE_ID);
+  expect(await store.listProfiles()).toEqual([profile]);
 });
 
 it.each(['2026-06-01', '2026-06-30'])(
