@@ -22,8 +22,9 @@ const KINDS = {
   error: { icon: TriangleAlert, color: 'danger', durationMs: 7_000 },
 } as const;
 const ACTION_DURATION_MS = 10_000;
-/** Clears the tab bar and a screen's footer button. */
-const BOTTOM_OFFSET = 92;
+/** The height of the tab bar, and of a screen's footer button with its margin. */
+const BOTTOM_BAR_HEIGHT = 68;
+const SHADOW_MARGIN = 24;
 
 interface ToastOptions {
   message: string;
@@ -96,14 +97,21 @@ const TOAST_CONFIG: ToastConfig = {
   app: ({ isVisible, props }) => (isVisible ? <ToastCard {...(props as ToastOptions)} /> : null),
 };
 
+/** Clips the toast above the bottom bar, whose taps it would take while it slides across. */
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
-    <NativeToast
-      type="app"
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={bottom + BOTTOM_OFFSET}
-    />
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-0 top-0 overflow-hidden"
+      style={{ bottom: bottom + BOTTOM_BAR_HEIGHT }}
+    >
+      <NativeToast
+        type="app"
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={SHADOW_MARGIN}
+      />
+    </View>
   );
 }

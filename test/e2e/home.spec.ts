@@ -4,7 +4,7 @@ import { getButton, getField, getVisibleText, submitForm } from '../harness/step
 import { getDoseButton, putMedication } from '../harness/steps/medication';
 import { listPointEvents } from '../harness/steps/points';
 import { selectProfile } from '../harness/steps/profiles';
-import { fillBloodPressure, putVitals } from '../harness/steps/vitals';
+import { addBloodPressure, fillBloodPressure, putVitals } from '../harness/steps/vitals';
 
 test.use({ language: 'en' });
 
@@ -74,4 +74,27 @@ test("today's doses come before the prompt for steps", async ({ page, phone, acc
   const doseButton = getDoseButton({ page, t }, 'taken', '08:00');
 
   await expect(doseButton.or(stepsButton)).toHaveText(['Taken', 'Enter steps']);
+});
+
+test('an entering toast never covers the tab bar', async ({ page, phone, account, t }) => {
+  await phone.launchApp(account);
+  const tab = page.getByRole('tab', { name: t('tabs.Records'), exact: true });
+  const { x, y, width, height } = (await tab.boundingBox())!;
+  const coveredFrameCount = page.evaluate(
+    async ([centerX, centerY]) => {
+      let coveredCount = 0;
+      for (let toastFrameCount = 0; toastFrameCount < 30;) {
+        await new Promise(requestAnimationFrame);
+        if (toastFrameCount > 0 || document.querySelector('[role=status]')) toastFrameCount += 1;
+        if (document.elementFromPoint(centerX, centerY)?.closest('[role=status]'))
+          coveredCount += 1;
+      }
+      return coveredCount;
+    },
+    [x + width / 2, y + height / 2],
+  );
+
+  await addBloodPressure(page, t);
+
+  expect(await coveredFrameCount).toBe(0);
 });
