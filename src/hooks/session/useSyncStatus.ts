@@ -20,6 +20,10 @@ export function useIsOffline(): boolean {
   return useSyncSelector((status) => status.isOffline);
 }
 
+export function useIsRepairPending(): boolean {
+  return useSyncSelector((status) => status.isRepairPending);
+}
+
 export function useRecordSyncState(resource: Resource, id: string): RecordSyncState {
   const { store } = useSession();
   return useSyncExternalStore(store.subscribe, () => store.getRecordSyncState(resource, id));

@@ -8,9 +8,11 @@ import { PeriodPager } from '../../components/PeriodPager';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { useDayPlan } from '../../hooks/records/useDoses';
+import { useIsRepairPending } from '../../hooks/session/useSyncStatus';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/stack';
+import { RepairBanner } from '../sync/RepairBanner';
 import { DayHeading } from './DayHeading';
 import { DayPlanView } from './DayPlanView';
 
@@ -20,10 +22,12 @@ export function DayDosesScreen({ route, navigation }: ScreenProps<'DayDoses'>): 
   const { formatDate, formatDay } = useFormatter();
   const today = useToday();
   const plan = useDayPlan(profile.id, date);
+  const isRepairPending = useIsRepairPending();
   const moveDate = (dayCount: number): void =>
     navigation.setParams({ date: addDays(date, dayCount) });
   return (
     <Screen title={t('day.title')} profileName={profile.name}>
+      {isRepairPending && <RepairBanner />}
       <RowCard>
         <View className="pt-2">
           <PeriodPager

@@ -8,7 +8,7 @@ import { ScreenTapGuard } from '../../components/TapGuard';
 import { Text } from '../../components/Text';
 import { useFeedback } from '../../hooks/forms/useFeedback';
 import { useSetDoseStatus } from '../../hooks/records/useDoses';
-import { useIsOffline } from '../../hooks/session/useSyncStatus';
+import { useIsOffline, useIsRepairPending } from '../../hooks/session/useSyncStatus';
 import {
   isFinished,
   type DayPlan,
@@ -56,7 +56,7 @@ export function DayPlanView({ profile, plan, isCompact, cardTop }: DayPlanViewPr
 
   // Everything that moves or uncovers a button. A status moves others only when labels wrap.
   const layoutKey = JSON.stringify([
-    [useIsOffline(), changingDose === null, expandedTime],
+    [useIsOffline(), useIsRepairPending(), changingDose === null, expandedTime],
     [cardTop, plan.date, plan.previousPendingCount],
     plan.groups.map((group) => [group.time, isFinished(group), getTiming(group)]),
     plan.groups.map(({ doses }) => doses.map((dose) => [dose.name, hasLargeText && dose.status])),

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
@@ -7,23 +6,21 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import { Banner } from '../../components/Banner';
-import { useSyncSelector } from '../../hooks/session/useSyncStatus';
+import {
+  useIsOffline,
+  useIsRepairPending,
+  useSyncSelector,
+} from '../../hooks/session/useSyncStatus';
+import { RepairBanner } from './RepairBanner';
 
 export function SyncBanner(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOffline = useSyncSelector((status) => status.isOffline);
+  const isOffline = useIsOffline();
   const rejectedCount = useSyncSelector((status) => status.rejectedRecords.length);
-  const isRepairPending = useSyncSelector((status) => status.isRepairPending);
+  const isRepairPending = useIsRepairPending();
 
-  // First, because a dose whose log is missing can be taken twice.
-  if (isRepairPending) {
-    return isOffline ? (
-      <Banner icon={WifiOff} tone="danger" message={t('sync.repairingOffline')} />
-    ) : (
-      <Banner icon={RefreshCw} tone="danger" message={t('sync.repairing')} />
-    );
-  }
+  if (isRepairPending) return <RepairBanner />;
   if (isOffline) return <Banner icon={WifiOff} message={t('sync.offline')} />;
   if (rejectedCount === 0) return null;
   const message = t('sync.rejectedBanner', { count: rejectedCount });

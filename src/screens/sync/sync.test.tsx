@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createMedication, MEDICATION_ID } from '../../../test/factories/records';
+import { createMedication, MEDICATION_ID, PROFILE_ID } from '../../../test/factories/records';
 import { renderApp } from '../../../test/support/renderApp';
 import { launchApp } from '../../../test/support/startTestApp';
 
@@ -18,6 +18,14 @@ describe('the banner of a corrupt value', () => {
   it('asks for a connection while offline', async () => {
     const { t } = await renderCorruptedApp();
     expect(await screen.findByText(t('sync.repairingOffline'))).toBeOnTheScreen();
+  });
+
+  it('is also on the doses that a reminder opens', async () => {
+    const { services, t } = await renderCorruptedApp();
+    await screen.findByText(t('sync.repairingOffline'));
+    act(() => services.notifications.simulateTap(PROFILE_ID));
+    await screen.findByRole('heading', { name: t('medication:day.title') });
+    expect(screen.getByText(t('sync.repairingOffline'))).toBeOnTheScreen();
   });
 
   it('stays while the repair waits for the server', async () => {
