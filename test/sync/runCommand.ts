@@ -1,3 +1,5 @@
+import { isUnreachable } from '../../src/api/errors';
+import { discardRejectedRecord } from '../../src/lib/session/rejectedWrites';
 import type { Command, RestoreCommand } from './commands';
 import { selectItem } from './drafts';
 import { runEdit, type EditContext } from './runEdit';
@@ -10,10 +12,9 @@ interface CommandContext extends EditContext {
 }
 
 export async function discardRejected(device: SimulatedDevice): Promise<void> {
-  const { store, sync } = device.session;
-  for (const { resource, record } of sync.getStatus().rejectedRecords) {
-    await store.discardRejected(resource, record.id).catch((error) => {
-      if (!device.isKilled) throw error;
+  for (const rejected of device.session.sync.getStatus().rejectedRecords) {
+    await discardRejectedRecord(device.session, rejected).catch((error) => {
+      if (!device.isKilled && !isUnreachable(error)) throw error;
     });
   }
 }

@@ -1,12 +1,11 @@
-import type { RecordByResource, Resource } from '../../../server/src/domain/records';
-import type { RecordSave } from '../../lib/storage/records/localWrites';
-import type { DeletedRecord } from '../../lib/storage/types';
-import { useStoreWrite, type StoreWrite } from './useStoreQuery';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-interface RecordReference {
-  resource: Resource;
-  id: string;
-}
+import type { RecordByResource, Resource } from '../../../server/src/domain/records';
+import { discardRejectedRecord } from '../../lib/session/rejectedWrites';
+import type { RecordSave } from '../../lib/storage/records/localWrites';
+import type { DeletedRecord, RejectedRecord } from '../../lib/storage/types';
+import { useSession } from '../session/useSession';
+import { useStoreWrite, type StoreWrite } from './useStoreQuery';
 
 export function useSaveRecord<R extends Resource>(
   resource: R,
@@ -20,6 +19,7 @@ export function useDeleteRecord<R extends Resource>(
   return useStoreWrite((store, record) => store.deleteRecord(resource, record));
 }
 
-export function useDiscardRejected(): StoreWrite<RecordReference> {
-  return useStoreWrite((store, { resource, id }) => store.discardRejected(resource, id));
+export function useDiscardRejected(): UseMutationResult<void, Error, RejectedRecord> {
+  const session = useSession();
+  return useMutation({ mutationFn: (rejected) => discardRejectedRecord(session, rejected) });
 }

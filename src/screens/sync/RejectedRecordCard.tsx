@@ -10,7 +10,6 @@ import { FieldError } from '../../components/TextField';
 import { useShowError } from '../../hooks/forms/useFeedback';
 import { useMessages } from '../../hooks/forms/useMessages';
 import { useProfiles } from '../../hooks/records/useProfiles';
-import { useSession } from '../../hooks/session/useSession';
 import { useDiscardRejected } from '../../hooks/store/useRecordMutations';
 import { getProfileId } from '../../lib/storage/records/recordLocations';
 import type { RejectedRecord } from '../../lib/storage/types';
@@ -18,7 +17,6 @@ import { useRejectedRecordDetails } from './useRejectedRecordDetails';
 
 export function RejectedRecordCard({ rejected }: { rejected: RejectedRecord }): ReactElement {
   const { resource, record, issues, discardRemovesChildren } = rejected;
-  const { sync } = useSession();
   const { t } = useTranslation(['settings', 'common']);
   const { describeIssue } = useMessages();
   const confirm = useConfirm();
@@ -36,11 +34,7 @@ export function RejectedRecordCard({ rejected }: { rejected: RejectedRecord }): 
       confirmLabel: t(`sync.discardDialogs.${scope}.confirm`),
       isDestructive: true,
     });
-    // A sync that runs while the dialog is open can change what the discard removes.
-    const latest = sync.getStatus().rejectedRecords.find((item) => item.record.id === record.id);
-    if (isConfirmed && latest?.discardRemovesChildren === discardRemovesChildren) {
-      await discardRejected({ resource, id: record.id });
-    }
+    if (isConfirmed) await discardRejected.mutateAsync(rejected);
   }
 
   return (
@@ -63,6 +57,7 @@ export function RejectedRecordCard({ rejected }: { rejected: RejectedRecord }): 
         <Button
           variant="danger"
           label={t('sync.discard')}
+          isBusy={discardRejected.isPending}
           onPress={() => void confirmDiscard().catch(showError)}
         />
       </EqualColumns>
