@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { HealthStoreKind } from '../../../src/platform/healthStore';
 import type { Translate } from '../../support/translator';
+import { getButton } from './controls';
 
 export async function openHealthIntroduction(
   page: Page,
@@ -19,7 +20,7 @@ export async function connectHealthStore(
   kind: HealthStoreKind = 'appleHealth',
 ): Promise<void> {
   await openHealthIntroduction(page, t, kind);
-  const continueButton = page.getByRole('button', { name: t('health:introduction.continue') });
+  const continueButton = getButton(page, t('health:introduction.continue'));
   await continueButton.click();
   await page.getByRole('button', { name: t('health:introduction.ownerConfirm') }).click();
   await continueButton.waitFor({ state: 'hidden' });
