@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { TEST_EMAIL } from '../../../test/api/inMemoryApi';
 import {
@@ -9,6 +10,8 @@ import {
 import { renderApp } from '../../../test/support/renderApp';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
+
+afterEach(() => jest.restoreAllMocks());
 
 async function renderOpenSheet() {
   const app = await renderApp({
@@ -50,6 +53,17 @@ describe('the profile sheet', () => {
     fireEvent.press(screen.getByRole('button', { name: t('profiles:switcher.add') }));
 
     expect(screen.getAllByRole('button', { name: t('actions.close') })).toHaveLength(1);
+  });
+
+  it("closes on Android's back button", async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderOpenSheet();
+    const [, pressBack] = addListener.mock.lastCall;
+
+    act(() => void pressBack());
+
+    expect(screen.queryByRole('radio')).toBeNull();
   });
 
   it("closes when a reminder's screen covers it", async () => {
