@@ -33,6 +33,17 @@ async function replaceStoredValue(phone, key, value) {
   await phone.writeStorage({ [`account/${storeId}/${key}`]: value });
 }
 
+async function showPendingRepair({ page, phone, t, createAccount }) {
+  const account = await createAccount();
+  await phone.launchApp(account);
+  await expect(getButton(page, t('settings'))).toBeVisible();
+  await replaceStoredValue(phone, `profile/${account.profileId}/medications/all`, '{');
+  await phone.setAirplaneMode(true);
+  await phone.launchApp();
+  await expect(page.getByRole('alert').getByText(t('sync.repairingOffline'))).toBeVisible();
+  return account;
+}
+
 defineScenarios('settings', [
   {
     name: 'list',
@@ -111,17 +122,15 @@ defineScenarios('settings', [
       ).toBeVisible();
     },
   },
+  { name: 'sync-repair-pending', isFilled: true, setUp: showPendingRepair },
   {
-    name: 'sync-repair-pending',
+    name: 'sync-repair-pending-doses',
     isFilled: true,
-    async setUp({ page, phone, t, createAccount }) {
-      const account = await createAccount();
-      await phone.launchApp(account);
-      await expect(getButton(page, t('settings'))).toBeVisible();
-      await replaceStoredValue(phone, `profile/${account.profileId}/medications/all`, '{');
-      await phone.setAirplaneMode(true);
-      await phone.launchApp();
-      await expect(page.getByRole('alert').getByText(t('sync.repairingOffline'))).toBeVisible();
+    async setUp(context) {
+      const { page, phone, t } = context;
+      const { profileId } = await showPendingRepair(context);
+      await phone.tapNotification(profileId);
+      await expect(page.getByRole('heading', { name: t('medication:day.title') })).toBeVisible();
     },
   },
   {
