@@ -125,7 +125,10 @@ export function Sheet({ isOpen, ...content }: SheetProps): ReactElement | null {
   useAndroidBack(isOpen, content.onClose);
 
   useEffect(() => {
-    if (isOpen) return sheetRef.current?.expand();
+    if (isOpen) {
+      sheetRef.current?.expand();
+      return;
+    }
     sheetRef.current?.close();
     // The library does not report the end of an animation that it skipped or interrupted.
     const timer = setTimeout(() => setIsMounted(false), ANIMATION_DURATION_MS);
